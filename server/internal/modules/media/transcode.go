@@ -1,0 +1,97 @@
+package media
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"image"
+	"image/color"
+
+	"github.com/disintegration/imaging"
+)
+
+// MaxFileBytes is the size limit of one uploaded file.
+const MaxFileBytes = 5 << 20
+
+const (
+	// A small file can decode to a very large bitmap, so the pixel count is checked before decoding.
+	maxPixelCount    = 4096 * 4096
+	displayEdge      = 1600
+	displayQuality   = 82
+	thumbnailEdge    = 320
+	thumbnailQuality = 70
+)
+
+// The reasons for refusing a file.
+var (
+	ErrFileTooLarge      = errors.New("file is too large")
+	ErrUnsupportedFormat = errors.New("file must be a complete JPEG or PNG image")
+	ErrTooManyPixels     = errors.New("image has too many pixels")
+)
+
+type transcodedImage struct {
+	width, height    int
+	placeholderColor string
+	files            map[Variant][]byte
+}
+
+func validateFile(content []byte) error {
+	if len(content) > MaxFileBytes {
+		return fmt.Errorf("%w: the limit is %d bytes", ErrFileTooLarge, MaxFileBytes)
+	}
+	// imaging also registers GIF, BMP and TIFF decoders, so the format name is checked.
+	config, format, err := image.DecodeConfig(bytes.NewReader(content))
+	if err != nil || (format != "jpeg" && format != "png") || config.Width == 0 || config.Height == 0 {
+		return ErrUnsupportedFormat
+	}
+	if config.Width*config.Height > maxPixelCount {
+		return fmt.Errorf("%w: the limit is %d, received %d × %d", ErrTooManyPixels, maxPixelCount, config.Width, config.Height)
+	}
+	return nil
+}
+
+// transcodeImage re-encodes the pixels as upright, opaque JPEG files, which drops all metadata.
+func transcodeImage(content []byte) (transcodedImage, error) {
+	source, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
+	if err != nil {
+		return transcodedImage{}, ErrUnsupportedFormat
+	}
+	display := flattenOntoWhite(imaging.Fit(source, displayEdge, displayEdge, imaging.CatmullRom))
+	thumbnail := imaging.Fit(display, thumbnailEdge, thumbnailEdge, imaging.CatmullRom)
+
+	displayFile, err := encodeJPEG(display, displayQuality)
+	if err != nil {
+		return transcodedImage{}, err
+	}
+	thumbnailFile, err := encodeJPEG(thumbnail, thumbnailQuality)
+	if err != nil {
+		return transcodedImage{}, err
+	}
+	return transcodedImage{
+		width:            display.Rect.Dx(),
+		height:           display.Rect.Dy(),
+		placeholderColor: computeAverageColor(thumbnail),
+		files:            map[Variant][]byte{VariantDisplay: displayFile, VariantThumbnail: thumbnailFile},
+	}, nil
+}
+
+func flattenOntoWhite(source *image.NRGBA) *image.NRGBA {
+	if source.Opaque() {
+		return source
+	}
+	background := imaging.New(source.Rect.Dx(), source.Rect.Dy(), color.White)
+	return imaging.Overlay(background, source, image.Point{}, 1)
+}
+
+func encodeJPEG(source image.Image, quality int) ([]byte, error) {
+	var buffer bytes.Buffer
+	if err := imaging.Encode(&buffer, source, imaging.JPEG, imaging.JPEGQuality(quality)); err != nil {
+		return nil, fmt.Errorf("encode JPEG: %w", err)
+	}
+	return buffer.Bytes(), nil
+}
+
+func computeAverageColor(source image.Image) string {
+	pixel := imaging.Resize(source, 1, 1, imaging.Box).NRGBAAt(0, 0)
+	return fmt.Sprintf("#%02x%02x%02x", pixel.R, pixel.G, pixel.B)
+}
