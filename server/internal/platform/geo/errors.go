@@ -1,0 +1,7 @@
+package geo
+
+import "errors"
+
+func newInvalidParameterError(parameter, requirement string) error {
+	return errors.New(parameter + " " + requirement)
+}

@@ -1,0 +1,92 @@
+package geo
+
+import (
+	"fmt"
+	"math"
+
+	"gorm.io/gorm"
+
+	"jianlin/server/api"
+)
+
+const (
+	maxMarkerCount = 150
+	// minCellDegrees is about one metre.
+	minCellDegrees = 1e-5
+)
+
+// Markers are the rows that are alone in their grid cell and the clusters of the others, at most 150 together.
+type Markers[Row any] struct {
+	Rows     []Row
+	Clusters []api.Cluster
+}
+
+type gridCell struct {
+	Point
+	Bounds
+	RowCount int
+}
+
+const boundsColumns = "min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east"
+
+// WithinBounds is a GORM scope for the located rows inside bounds. Nil keeps every row.
+func WithinBounds(bounds *Bounds) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		if bounds == nil {
+			return db
+		}
+		return db.Where("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?", bounds.South, bounds.North, bounds.West, bounds.East)
+	}
+}
+
+// LoadMarkers groups the located rows of query that lie inside viewport. A nil viewport is the extent of all of them.
+func LoadMarkers[Row any](query *gorm.DB, viewport *Bounds) (Markers[Row], error) {
+	query = query.Session(&gorm.Session{}).Where("lat IS NOT NULL").Session(&gorm.Session{})
+	if viewport == nil {
+		viewport = &Bounds{}
+		if err := query.Select(boundsColumns).Scan(viewport).Error; err != nil {
+			return Markers[Row]{}, fmt.Errorf("load marker extent: %w", err)
+		}
+	}
+
+	var cells []gridCell
+	err := query.Scopes(WithinBounds(viewport)).
+		Select("count(*) AS row_count, sum(lat) / count(*) AS lat, sum(lng) / count(*) AS lng, " + boundsColumns).
+		Group(fmt.Sprintf("floor(lat / %[1]g::float8), floor(lng / %[1]g::float8)", chooseCellDegrees(*viewport))).
+		Scan(&cells).Error
+	if err != nil {
+		return Markers[Row]{}, fmt.Errorf("load marker cells: %w", err)
+	}
+
+	markers := Markers[Row]{Rows: []Row{}, Clusters: []api.Cluster{}}
+	var pinPositions [][]any
+	for _, cell := range cells {
+		if cell.RowCount == 1 {
+			pinPositions = append(pinPositions, []any{cell.Lat, cell.Lng})
+			continue
+		}
+		markers.Clusters = append(markers.Clusters, api.Cluster{
+			Location: api.Coordinates(cell.Point),
+			Count:    cell.RowCount,
+			Bounds:   api.Bounds{South: cell.South, West: cell.West, North: cell.North, East: cell.East},
+		})
+	}
+	if len(pinPositions) > 0 {
+		if err := query.Where("(lat, lng) IN ?", pinPositions).Find(&markers.Rows).Error; err != nil {
+			return Markers[Row]{}, fmt.Errorf("load pins: %w", err)
+		}
+	}
+	return markers, nil
+}
+
+// chooseCellDegrees returns the smallest of a fixed series of cell sizes that keeps the markers within their limit.
+// The grid is anchored at (0, 0), so clusters stay in place while the map pans.
+func chooseCellDegrees(viewport Bounds) float64 {
+	for cellDegrees := minCellDegrees; ; cellDegrees *= math.Sqrt2 {
+		rowCount := math.Ceil((viewport.North-viewport.South)/cellDegrees) + 1
+		columnCount := math.Ceil((viewport.East-viewport.West)/cellDegrees) + 1
+		if rowCount*columnCount <= maxMarkerCount {
+			return cellDegrees
+		}
+	}
+}

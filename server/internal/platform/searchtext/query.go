@@ -1,0 +1,183 @@
+package searchtext
+
+import (
+	"strings"
+	"unicode/utf8"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+const (
+	minPrefixLength = 3
+	// shopSuffixes may end a query although the name lacks them: 火锅店 finds 老成都火锅.
+	shopSuffixes = "馆店厅"
+)
+
+// Query is a parsed search text. The zero value is blank.
+type Query struct {
+	text string
+	runs []run
+	expressions
+}
+
+// expressions are the tsquery literals of one run or of a whole query.
+type expressions struct {
+	// all matches a row that contains every part of the query.
+	all string
+	// any matches a row that contains at least one part.
+	any string
+	// whole matches a row that contains every word in full and every Han or Khmer run unbroken.
+	whole string
+}
+
+// ParseQuery parses what a user typed.
+func ParseQuery(text string) Query {
+	query := Query{text: strings.TrimSpace(text), runs: splitRuns(text)}
+	var all, some, whole []string
+	for _, run := range query.runs {
+		runExpressions := buildExpressions(run)
+		all = append(all, runExpressions.all)
+		some = append(some, runExpressions.any)
+		whole = append(whole, runExpressions.whole)
+	}
+	query.expressions = expressions{all: joinAll(all...), any: joinAny(some...), whole: joinAll(whole...)}
+	return query
+}
+
+// ParseOptionalQuery parses an optional request parameter; nil is blank.
+func ParseOptionalQuery(text *string) Query {
+	if text == nil {
+		return Query{}
+	}
+	return ParseQuery(*text)
+}
+
+// String returns the trimmed text.
+func (q Query) String() string {
+	return q.text
+}
+
+// IsBlank reports whether the text is empty or only white space.
+func (q Query) IsBlank() bool {
+	return q.text == ""
+}
+
+// Match is a GORM scope for the rows of table that match the query.
+// A blank query keeps every row, and one made only of symbols keeps none.
+func (q Query) Match(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		if q.IsBlank() {
+			return db
+		}
+		return db.Where(table+".text_tokens @@ ?::tsquery", q.all)
+	}
+}
+
+// MatchName is a GORM scope for the matching rows whose name contains at least one part of the query.
+func (q Query) MatchName(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		db = db.Where(table+".name_tokens @@ ?::tsquery", q.any)
+		if q.any == q.all {
+			return db
+		}
+		return q.Match(table)(db)
+	}
+}
+
+// MatchOutsideName is a GORM scope for the matching rows that MatchName leaves out.
+func (q Query) MatchOutsideName(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return q.Match(table)(db).Where("NOT "+table+".name_tokens @@ ?::tsquery", q.any)
+	}
+}
+
+// BuildRank returns an SQL integer from 0 to 5 that is lower for a better match of the name.
+func (q Query) BuildRank(table string) clause.Expr {
+	var completeRuns, leadingRuns []string
+	for _, run := range q.runs {
+		joined := joinUnits(run.listTexts())
+		completeRuns = append(completeRuns, joined+":A")
+		leadingRuns = append(leadingRuns, joined+":*A")
+	}
+	matches := table + ".name_tokens @@ ?::tsquery"
+	return gorm.Expr(
+		"CASE WHEN "+matches+" THEN CASE WHEN "+matches+" THEN 0 WHEN "+matches+" THEN 1 ELSE 3 END"+
+			" WHEN "+matches+" THEN 2 WHEN "+matches+" THEN 4 ELSE 5 END",
+		joinAll(leadingRuns...), joinAll(completeRuns...), q.whole, q.whole, q.all,
+	)
+}
+
+// OrderByRelevance is a GORM scope that puts the best name matches first, and shorter names first among equals.
+// It replaces any other order.
+func (q Query) OrderByRelevance(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		nameTokens := table + ".name_tokens"
+		return db.Order(clause.OrderBy{Expression: gorm.Expr("?, length("+nameTokens+"), "+nameTokens, q.BuildRank(table))})
+	}
+}
+
+func buildExpressions(run run) expressions {
+	texts := run.listTexts()
+	if run.script == scriptSpaced {
+		return buildWordExpressions(texts)
+	}
+	if len(texts) == 1 {
+		lexeme := texts[0]
+		if run.script == scriptClustered {
+			lexeme += ":*"
+		}
+		return expressions{all: lexeme, any: lexeme, whole: lexeme}
+	}
+	bigrams := listNgrams(texts, 2)
+	all := coverUnits(bigrams)
+	if len(texts) > 2 && strings.Contains(shopSuffixes, texts[len(texts)-1]) {
+		all = joinAny(all, coverUnits(bigrams[:len(bigrams)-1]))
+	}
+	return expressions{all: all, any: joinAny(bigrams...), whole: joinAll(bigrams...)}
+}
+
+// buildWordExpressions treats the last word as a prefix, and also accepts the words written without spaces.
+func buildWordExpressions(words []string) expressions {
+	lastIndex := len(words) - 1
+	terms := append(words[:lastIndex:lastIndex], formatPrefix(words[lastIndex]))
+	if lastIndex == 0 {
+		return expressions{all: terms[0], any: terms[0], whole: words[0]}
+	}
+	joined := joinUnits(words)
+	return expressions{
+		all:   joinAny(joinAll(terms...), formatPrefix(joined)),
+		any:   joinAny(joinAny(terms...), formatPrefix(joined)),
+		whole: joinAny(joinAll(listNgrams(words, 2)...), joined),
+	}
+}
+
+// coverUnits requires every unit to lie in some matching bigram, so that 西港火锅 matches 西港 with 火锅.
+func coverUnits(bigrams []string) string {
+	terms := []string{bigrams[0]}
+	for index := 1; index+2 < len(bigrams); index++ {
+		terms = append(terms, joinAny(bigrams[index], bigrams[index+1]))
+	}
+	if len(bigrams) > 1 {
+		terms = append(terms, bigrams[len(bigrams)-1])
+	}
+	return joinAll(terms...)
+}
+
+func formatPrefix(word string) string {
+	if utf8.RuneCountInString(word) < minPrefixLength {
+		return word
+	}
+	return word + ":*"
+}
+
+func joinAll(terms ...string) string {
+	return strings.Join(terms, " & ")
+}
+
+func joinAny(terms ...string) string {
+	if len(terms) < 2 {
+		return joinAll(terms...)
+	}
+	return "(" + strings.Join(terms, " | ") + ")"
+}

@@ -1,0 +1,159 @@
+package searchtext
+
+import (
+	"maps"
+	"slices"
+	"strings"
+	"unicode"
+)
+
+const (
+	// maxJoinedUnitCount bounds the units of one lexeme, which keeps it under PostgreSQL's 2 KB.
+	maxJoinedUnitCount = 12
+	maxPinyinNgramSize = 4
+	// minInitialCount keeps the initials of name fragments from matching every two-letter query.
+	minInitialCount = 3
+)
+
+// Document is the searchable text of one row. Blank entries are ignored.
+type Document struct {
+	// Names rank first. They also match by pinyin, by initials, and with or without spaces.
+	Names []string
+	// Keywords are short labels, such as a category or an area. They also match by pinyin.
+	Keywords []string
+	// Body is prose, which matches only as written.
+	Body []string
+}
+
+// Tokens is embedded in the model of a searchable table. Both columns are tsvectors with a GIN index.
+type Tokens struct {
+	NameTokens string
+	TextTokens string
+}
+
+// NewTokens indexes a document. TextTokens covers all of it, the names included.
+func NewTokens(document Document) Tokens {
+	lexemes := lexemeSet{}
+	for _, name := range document.Names {
+		lexemes.addName(name)
+		if separatedName := separateCompounds(name); separatedName != name {
+			lexemes.addName(separatedName)
+		}
+	}
+	nameTokens := lexemes.formatVector(":1A")
+
+	for _, run := range splitAllRuns(document.Keywords) {
+		lexemes.addKeyword(run)
+	}
+	for _, run := range splitAllRuns(document.Body) {
+		lexemes.addUnits(run)
+	}
+	return Tokens{NameTokens: nameTokens, TextTokens: lexemes.formatVector("")}
+}
+
+func splitAllRuns(texts []string) []run {
+	var runs []run
+	for _, text := range texts {
+		runs = append(runs, splitRuns(text)...)
+	}
+	return runs
+}
+
+// separateCompounds splits words such as CityGym, EBuy25 and Mary's into their parts.
+func separateCompounds(name string) string {
+	var separated strings.Builder
+	var previous rune
+	for _, character := range name {
+		if unicode.IsLower(previous) && unicode.IsUpper(character) ||
+			unicode.Is(unicode.Latin, previous) && unicode.IsDigit(character) ||
+			unicode.IsDigit(previous) && unicode.Is(unicode.Latin, character) ||
+			strings.ContainsRune(apostrophes, character) {
+			separated.WriteByte(' ')
+		}
+		separated.WriteRune(character)
+		previous = character
+	}
+	return separated.String()
+}
+
+// lexemeSet maps a lexeme to whether it spells a complete run of a name. Ranking finds those by weight A.
+type lexemeSet map[string]bool
+
+func (s lexemeSet) addLexemes(lexemes ...string) {
+	for _, lexeme := range lexemes {
+		if _, exists := s[lexeme]; !exists {
+			s[lexeme] = false
+		}
+	}
+}
+
+func (s lexemeSet) addUnits(run run) {
+	texts := run.listTexts()
+	switch run.script {
+	case scriptHan:
+		s.addLexemes(texts...)
+		s.addLexemes(listNgrams(texts, 2)...)
+	case scriptClustered:
+		// A query of one cluster is a prefix, which finds every cluster but the last through its bigram.
+		s.addLexemes(texts[len(texts)-1])
+		s.addLexemes(listNgrams(texts, 2)...)
+	default:
+		s.addLexemes(texts...)
+	}
+}
+
+func (s lexemeSet) addKeyword(run run) {
+	s.addUnits(run)
+	if run.script == scriptSpaced {
+		s.addLexemes(joinUnits(run.listTexts()))
+	}
+	if run.script == scriptHan {
+		syllables := listSyllables(run.listTexts())
+		s.addLexemes(joinUnits(syllables))
+		s.addLexemes(listNgrams(syllables, 2)...)
+		s.addLexemes(listNgrams(syllables, 3)...)
+	}
+}
+
+func (s lexemeSet) addName(name string) {
+	for _, run := range splitRuns(name) {
+		texts := run.listTexts()
+		s.addUnits(run)
+		s[joinUnits(texts)] = true
+		if run.script == scriptSpaced {
+			s.addLexemes(listNgrams(texts, 2)...)
+		}
+		if run.script == scriptHan {
+			syllables := listSyllables(texts)
+			s.addSpelling(syllables, 2)
+			s.addSpelling(replaceUmlauts(syllables), 2)
+			s.addSpelling(listInitials(syllables), minInitialCount)
+		}
+	}
+}
+
+// addSpelling indexes the pinyin of a Han run. A fragment longer than the n-grams is a prefix of a suffix.
+func (s lexemeSet) addSpelling(syllables []string, minSize int) {
+	s[joinUnits(syllables)] = true
+	for size := minSize; size <= maxPinyinNgramSize; size++ {
+		s.addLexemes(listNgrams(syllables, size)...)
+	}
+	for start := 1; len(syllables)-start > maxPinyinNgramSize; start++ {
+		s.addLexemes(joinUnits(syllables[start:]))
+	}
+}
+
+// formatVector returns a tsvector literal. Lexemes hold only letters, marks and digits, so none needs quoting.
+func (s lexemeSet) formatVector(completeRunSuffix string) string {
+	lexemes := slices.Sorted(maps.Keys(s))
+	for index, lexeme := range lexemes {
+		if s[lexeme] {
+			lexemes[index] += completeRunSuffix
+		}
+	}
+	return strings.Join(lexemes, " ")
+}
+
+func joinUnits(texts []string) string {
+	return strings.Join(texts[:min(len(texts), maxJoinedUnitCount)], "")
+}
