@@ -1,0 +1,63 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"time"
+
+	"github.com/spf13/cobra"
+
+	"jianlin/server/internal/app"
+	"jianlin/server/internal/config"
+	"jianlin/server/internal/platform/database"
+	"jianlin/server/migrations"
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Serve the API and run the periodic jobs until SIGINT or SIGTERM",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			return runServer(command.Context())
+		},
+	}
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := config.LoadServer(os.Environ())
+	if err != nil {
+		return err
+	}
+	if err := os.MkdirAll(settings.MediaDirectory, 0o750); err != nil {
+		return fmt.Errorf("create MEDIA_DIRECTORY: %w", err)
+	}
+	db, err := database.Open(ctx, settings.DatabaseURL, database.DefaultPoolSize)
+	if err != nil {
+		return err
+	}
+	defer database.Close(db)
+	if err := migrations.RequireApplied(db.WithContext(ctx)); err != nil {
+		return err
+	}
+
+	dependencies := app.Dependencies{
+		DB:                 db,
+		DatabaseURL:        settings.DatabaseURL,
+		Logger:             slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Now:                time.Now,
+		PublicURL:          settings.PublicURL,
+		JWTSecret:          []byte(settings.JWTSecret),
+		MediaDirectory:     settings.MediaDirectory,
+		RateLimitPerMinute: settings.RateLimitPerMinute,
+		TrustedProxies:     settings.TrustedProxies,
+	}
+
+	application, err := app.New(dependencies)
+	if err != nil {
+		return err
+	}
+	return application.Run(ctx, settings.HTTPAddress)
+}

@@ -1,0 +1,122 @@
+// Package app wires the modules into one HTTP server.
+package app
+
+import (
+	"context"
+	"net/http"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/adaptor"
+	"github.com/gofiber/fiber/v2/middleware/compress"
+	"github.com/gofiber/fiber/v2/middleware/cors"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/middleware"
+	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/identity"
+)
+
+const (
+	// A larger body breaks the connection, which a client cannot tell from being offline. Handlers enforce
+	// their own, lower limits with a proper response.
+	maxBodyBytes      = 16 << 20
+	maxHeaderBytes    = 32 << 10
+	transferTimeout   = time.Minute
+	idleTimeout       = 2 * time.Minute
+	readinessTimeout  = 2 * time.Second
+	corsMaxAgeSeconds = 3600
+)
+
+// App is the API server.
+type App struct {
+	Services *Services
+
+	dependencies Dependencies
+	server       *fiber.App
+}
+
+// New builds the services and registers every route.
+func New(dependencies Dependencies) (*App, error) {
+	app := &App{Services: NewServices(dependencies), dependencies: dependencies, server: newServer(dependencies)}
+	app.registerProbes()
+	app.registerMiddleware()
+	if err := app.registerAPI(); err != nil {
+		return nil, err
+	}
+	return app, nil
+}
+
+// MountHandler serves every path under pathPrefix with a net/http handler, which receives the full path.
+func (a *App) MountHandler(pathPrefix string, handler http.Handler) {
+	a.server.All(pathPrefix+"/*", middleware.PrepareContext(middleware.DefaultTimeout), func(c *fiber.Ctx) error {
+		ctx := c.UserContext()
+		return adaptor.HTTPHandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+			handler.ServeHTTP(writer, request.WithContext(ctx))
+		})(c)
+	})
+}
+
+func newServer(dependencies Dependencies) *fiber.App {
+	return fiber.New(fiber.Config{
+		ErrorHandler:                 middleware.HandleErrors(dependencies.Logger),
+		DisableStartupMessage:        true,
+		CaseSensitive:                true,
+		StrictRouting:                true,
+		Immutable:                    true,
+		BodyLimit:                    maxBodyBytes,
+		DisablePreParseMultipartForm: true,
+		ReadBufferSize:               maxHeaderBytes,
+		ReadTimeout:                  transferTimeout,
+		WriteTimeout:                 transferTimeout,
+		IdleTimeout:                  idleTimeout,
+		// Fiber reads the first address of X-Forwarded-For, which the caller controls.
+		ProxyHeader:             "X-Real-IP",
+		EnableIPValidation:      true,
+		EnableTrustedProxyCheck: true,
+		TrustedProxies:          dependencies.TrustedProxies,
+	})
+}
+
+// registerProbes comes before the middleware, so that probes are neither logged nor rate limited.
+func (a *App) registerProbes() {
+	a.server.Get("/healthz", func(c *fiber.Ctx) error {
+		return c.JSON(fiber.Map{"status": "ok"})
+	})
+	a.server.Get("/readyz", middleware.PrepareContext(readinessTimeout), func(c *fiber.Ctx) error {
+		if err := a.dependencies.DB.WithContext(c.UserContext()).Exec("SELECT 1").Error; err != nil {
+			return apierror.Unavailable("service_unavailable", "the database is unavailable")
+		}
+		return c.JSON(fiber.Map{"status": "ok"})
+	})
+}
+
+func (a *App) registerMiddleware() {
+	a.server.Use(middleware.LogRequests(a.dependencies.Logger))
+	a.server.Use(middleware.RecoverPanics(a.dependencies.Logger))
+	a.server.Use(middleware.SetDefaultHeaders)
+	if a.dependencies.AllowOrigin != nil {
+		a.server.Use(cors.New(cors.Config{AllowOriginsFunc: a.dependencies.AllowOrigin, MaxAge: corsMaxAgeSeconds}))
+	}
+	a.server.Use(middleware.LimitRate(a.dependencies.RateLimitPerMinute))
+	a.server.Use(middleware.RejectEncodedBodies)
+	a.server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+}
+
+func (a *App) registerAPI() error {
+	group := a.server.Group(api.BasePath)
+	group.Get("/openapi.json", func(c *fiber.Ctx) error {
+		return c.Type("json").Send(api.Document)
+	})
+
+	router, err := middleware.NewOperationRouter(group, api.Document, rejectToken)
+	if err != nil {
+		return err
+	}
+	api.RegisterHandlers(router, api.NewStrictHandler(newHandlers(a.Services), nil))
+	return nil
+}
+
+func rejectToken(context.Context, string) (identity.User, error) {
+	return identity.User{}, apierror.InvalidSession()
+}

@@ -1,0 +1,26 @@
+package app
+
+import (
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/catalog"
+)
+
+// The aliases give each embedded Handler its own field name.
+type (
+	catalogHandler = catalog.Handler
+)
+
+// handlers implements api.StrictServerInterface with the methods of every module's Handler.
+type handlers struct {
+	unroutedOperations
+	*catalogHandler
+}
+
+// unroutedOperations is one level deeper than the handlers, so that their methods take precedence.
+type unroutedOperations struct{ api.StrictServerInterface }
+
+func newHandlers(services *Services) api.StrictServerInterface {
+	var all handlers
+	all.catalogHandler = catalog.NewHandler(services.Catalog)
+	return all
+}

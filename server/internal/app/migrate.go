@@ -1,0 +1,32 @@
+package app
+
+import (
+	"context"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/platform/database"
+	"jianlin/server/migrations"
+)
+
+// Migrate applies the pending migrations and inserts the new launch content, in one transaction.
+// Replicas that start together take turns.
+func Migrate(ctx context.Context, db *gorm.DB) error {
+	steps := []func(tx *gorm.DB) error{
+		migrations.Apply,
+		catalog.InsertLaunchContent,
+	}
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := database.AcquireLock(tx, "migrate"); err != nil {
+			return fmt.Errorf("acquire the migration lock: %w", err)
+		}
+		for _, runStep := range steps {
+			if err := runStep(tx); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+}

@@ -1,0 +1,22 @@
+package app
+
+import (
+	"gorm.io/gorm"
+
+	"jianlin/server/internal/modules/catalog"
+)
+
+// Services are the modules' services, which handlers, jobs, seeding and tests share.
+type Services struct {
+	Catalog *catalog.Service
+}
+
+// NewServices builds each service after those that it uses.
+func NewServices(dependencies Dependencies) *Services {
+	// GORM fills CreatedAt and UpdatedAt from the injected clock.
+	db := dependencies.DB.Session(&gorm.Session{NowFunc: dependencies.Now})
+
+	services := &Services{}
+	services.Catalog = catalog.NewService(db)
+	return services
+}

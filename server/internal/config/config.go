@@ -1,0 +1,108 @@
+// Package config reads the production settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net"
+	"net/netip"
+	"net/url"
+	"reflect"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const (
+	minSecretLength            = 32
+	minSecretDistinctRuneCount = 8
+)
+
+// Database holds the settings of the commands that only use PostgreSQL.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Server holds the settings of `jianlin serve`.
+type Server struct {
+	Database
+	PublicURL          string   `env:"PUBLIC_URL,notEmpty"`
+	JWTSecret          string   `env:"JWT_SECRET,notEmpty"`
+	MediaDirectory     string   `env:"MEDIA_DIRECTORY,notEmpty"`
+	HTTPAddress        string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	RateLimitPerMinute int      `env:"RATE_LIMIT_PER_MINUTE" envDefault:"6000"`
+	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
+}
+
+// LoadDatabase reads Database from environment, a list of NAME=value entries.
+func LoadDatabase(environment []string) (Database, error) {
+	return env.ParseAsWithOptions[Database](env.Options{Environment: env.ToMap(environment)})
+}
+
+// LoadServer reads Server from environment. Its error names every variable that is missing or weak.
+func LoadServer(environment []string) (Server, error) {
+	settings, err := env.ParseAsWithOptions[Server](env.Options{Environment: env.ToMap(environment)})
+	if err != nil {
+		return Server{}, nameUnparsedVariable(err)
+	}
+	settings.PublicURL = strings.TrimSuffix(settings.PublicURL, "/")
+	for index, proxy := range settings.TrustedProxies {
+		settings.TrustedProxies[index] = strings.TrimSpace(proxy)
+	}
+	return settings, errors.Join(
+		validateHTTPSURL("PUBLIC_URL", settings.PublicURL),
+		validateSecret("JWT_SECRET", settings.JWTSecret),
+		validateRateLimit(settings.RateLimitPerMinute),
+		validateProxies(settings.TrustedProxies),
+	)
+}
+
+// nameUnparsedVariable adds the variable's name to a parse error, which names only the struct field.
+func nameUnparsedVariable(err error) error {
+	parseError, isParseError := errors.AsType[env.ParseError](err)
+	if !isParseError {
+		return err
+	}
+	field, _ := reflect.TypeFor[Server]().FieldByName(parseError.Name)
+	variable, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+	return fmt.Errorf("%s is invalid: %w", variable, err)
+}
+
+func validateHTTPSURL(variable, value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Hostname() == "" {
+		return fmt.Errorf("%s must be an absolute URL", variable)
+	}
+	isLoopback := parsed.Hostname() == "localhost" || net.ParseIP(parsed.Hostname()).IsLoopback()
+	if parsed.Scheme == "https" || (parsed.Scheme == "http" && isLoopback) {
+		return nil
+	}
+	return fmt.Errorf("%s must use https unless its host is loopback, received scheme %q", variable, parsed.Scheme)
+}
+
+func validateSecret(variable, value string) error {
+	distinctRunes := map[rune]bool{}
+	for _, character := range value {
+		distinctRunes[character] = true
+	}
+	if len(value) < minSecretLength || len(distinctRunes) < minSecretDistinctRuneCount {
+		return fmt.Errorf("%s must be at least %d random characters; generate it with `openssl rand -hex 32`", variable, minSecretLength)
+	}
+	return nil
+}
+
+func validateRateLimit(requestsPerMinute int) error {
+	if requestsPerMinute < 1 {
+		return fmt.Errorf("RATE_LIMIT_PER_MINUTE must be positive, received %d", requestsPerMinute)
+	}
+	return nil
+}
+
+func validateProxies(proxies []string) error {
+	for _, proxy := range proxies {
+		if _, err := netip.ParsePrefix(proxy); err != nil && net.ParseIP(proxy) == nil {
+			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, received %q", proxy)
+		}
+	}
+	return nil
+}
