@@ -52,6 +52,8 @@ func WrapPool(pool *sql.DB) (*gorm.DB, error) {
 		Logger: logger.Discard,
 		// The service that owns a use case opens its transaction.
 		SkipDefaultTransaction: true,
+		// Services test for gorm.ErrDuplicatedKey and gorm.ErrForeignKeyViolated.
+		TranslateError: true,
 	})
 }
 
