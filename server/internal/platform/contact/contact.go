@@ -1,0 +1,67 @@
+// Package contact normalizes Telegram usernames and masks a poster's contact details for visitors.
+package contact
+
+import (
+	"errors"
+	"regexp"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+)
+
+const (
+	mask                   = "***"
+	visiblePhonePrefixSize = 3
+)
+
+// ErrInvalidTelegram reports text that is neither a Telegram username nor a link to one.
+var ErrInvalidTelegram = errors.New("telegram must be a username of 4 to 32 letters, digits or underscores")
+
+var (
+	telegramPattern       = regexp.MustCompile(`^(?i:(?:https?://)?(?:t|telegram)\.me/)?@?([A-Za-z]\w{3,31})/?$`)
+	telegramInTextPattern = regexp.MustCompile(`(?i)([@＠]|\b(?:t|telegram)\.me/)\+?\w{4,}`)
+	// Eight or more digits count as a phone number, unless they form a date or a range of round prices.
+	dateOrRangePattern = regexp.MustCompile(`^(20\d\d[-.]\d\d[-.]\d\d|[1-9]\d{1,5}0 ?\p{Pd} ?[1-9]\d{1,5}0)$`)
+	digitRunPattern    = regexp.MustCompile(`[+＋]?\p{Nd}(?:[\p{Zs}\p{Pd}().（）]{0,2}\p{Nd}){7,}`)
+)
+
+// NormalizeTelegram returns the bare username in text, which may be `name`, `@name` or a t.me link.
+func NormalizeTelegram(text string) (string, error) {
+	trimmed := strings.TrimFunc(norm.NFKC.String(text), func(character rune) bool {
+		return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
+	})
+	match := telegramPattern.FindStringSubmatch(trimmed)
+	if match == nil {
+		return "", ErrInvalidTelegram
+	}
+	return match[1], nil
+}
+
+// MaskPhone keeps only the carrier prefix of a Cambodian E.164 number, or the first characters of a foreign one.
+func MaskPhone(number string) string {
+	if national, isCambodian := strings.CutPrefix(number, "+855"); isCambodian {
+		number = "0" + national
+	}
+	return number[:min(visiblePhonePrefixSize, len(number))] + " " + mask + " " + mask
+}
+
+// MaskTelegram keeps only the first letter of username.
+func MaskTelegram(username string) string {
+	return username[:min(1, len(username))] + mask
+}
+
+// MaskText hides the contact details that a poster repeats in prose: phone numbers, @names, t.me links and
+// telegramUsername, which may be empty.
+func MaskText(text, telegramUsername string) string {
+	text = telegramInTextPattern.ReplaceAllString(text, "${1}"+mask)
+	if telegramUsername != "" {
+		text = regexp.MustCompile("(?i)"+regexp.QuoteMeta(telegramUsername)).ReplaceAllString(text, mask)
+	}
+	return digitRunPattern.ReplaceAllStringFunc(text, func(digitRun string) string {
+		if dateOrRangePattern.MatchString(digitRun) {
+			return digitRun
+		}
+		return mask
+	})
+}
