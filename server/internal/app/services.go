@@ -4,11 +4,13 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/merchant"
 )
 
 // Services are the modules' services, which handlers, jobs, seeding and tests share.
 type Services struct {
-	Catalog *catalog.Service
+	Catalog  *catalog.Service
+	Merchant *merchant.Service
 }
 
 // NewServices builds each service after those that it uses.
@@ -18,5 +20,6 @@ func NewServices(dependencies Dependencies) *Services {
 
 	services := &Services{}
 	services.Catalog = catalog.NewService(db)
+	services.Merchant = merchant.NewService(db, dependencies.Now)
 	return services
 }

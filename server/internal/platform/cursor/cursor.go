@@ -6,6 +6,8 @@ import (
 	"encoding/json"
 	"fmt"
 	"time"
+
+	"jianlin/server/internal/platform/apierror"
 )
 
 const defaultLimit = 20
@@ -109,4 +111,8 @@ func encodePosition(last position[any]) (*string, error) {
 		return nil, fmt.Errorf("encode cursor: %w", err)
 	}
 	return new(base64.RawURLEncoding.EncodeToString(encoded)), nil
+}
+
+func newInvalidCursorError() error {
+	return apierror.InvalidRequest("cursor must be a nextCursor of the same list", []apierror.Violation{{Field: "cursor", Rule: "format"}})
 }

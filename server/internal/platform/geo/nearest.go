@@ -17,24 +17,26 @@ const distanceExpression = "position <-> ?::cube"
 // WithinRadius is a GORM scope for the located rows at most radiusKm from origin.
 func WithinRadius(origin Point, radiusKm int) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
-		return db.Where(BuildRadiusCondition(origin, radiusKm))
+		center, chordLength := origin.formatCube(), toChordLength(radiusKm)
+		// The enclosing cube selects the GiST index.
+		return db.Where("position <@ cube_enlarge(?::cube, ?, 3) AND "+distanceExpression+" <= ?", center, chordLength, center, chordLength)
 	}
 }
 
-// BuildRadiusCondition returns the SQL condition of WithinRadius. Its enclosing cube selects the GiST index.
-func BuildRadiusCondition(origin Point, radiusKm int) clause.Expr {
-	center, chordLength := origin.formatCube(), toChordLength(radiusKm)
-	return gorm.Expr("position <@ cube_enlarge(?::cube, ?, 3) AND "+distanceExpression+" <= ?", center, chordLength, center, chordLength)
+// Unlocated is a GORM scope for the rows whose position is unknown.
+func Unlocated(db *gorm.DB) *gorm.DB {
+	return db.Where("position IS NULL")
 }
 
 // OrderByDistance returns the segments of a nearest-first list: the located rows of query within radiusKm of
 // origin (0 for any distance), then its unlocated rows. The columns id and position must be unambiguous in query.
 func OrderByDistance[Row any](query *gorm.DB, origin Point, radiusKm int, getID func(Row) uuid.UUID) []cursor.Segment[Row] {
-	query = query.Session(&gorm.Session{})
-	return []cursor.Segment[Row]{
-		newNearestSegment(query, origin, radiusKm, getID),
-		cursor.Ascending(query.Where("position IS NULL"), cursor.NewKey("id", getID)),
-	}
+	return []cursor.Segment[Row]{NewNearestSegment(query, origin, radiusKm, getID), NewUnlocatedSegment(query, getID)}
+}
+
+// NewUnlocatedSegment is the second segment of OrderByDistance.
+func NewUnlocatedSegment[Row any](query *gorm.DB, getID func(Row) uuid.UUID) cursor.Segment[Row] {
+	return cursor.Ascending(Unlocated(query.Session(&gorm.Session{})), cursor.NewKey("id", getID))
 }
 
 type measuredRow[Row any] struct {
@@ -42,12 +44,13 @@ type measuredRow[Row any] struct {
 	Distance float64
 }
 
-func newNearestSegment[Row any](query *gorm.DB, origin Point, radiusKm int, getID func(Row) uuid.UUID) cursor.Segment[Row] {
+// NewNearestSegment is the first segment of OrderByDistance.
+func NewNearestSegment[Row any](query *gorm.DB, origin Point, radiusKm int, getID func(Row) uuid.UUID) cursor.Segment[Row] {
 	return func(after cursor.Keys, limit int) ([]cursor.Entry[Row], error) {
 		center := origin.formatCube()
 		columns := cmp.Or(strings.Join(query.Statement.Selects, ", "), "*")
 		// WITH TIES keeps the KNN index scan; ORDER BY distance, id disables it.
-		nearest := query.Select(columns+", "+distanceExpression+" AS distance", center).
+		nearest := query.Session(&gorm.Session{}).Select(columns+", "+distanceExpression+" AS distance", center).
 			Where("position IS NOT NULL").Order("distance").Clauses(fetchWithTies(limit))
 		if len(after) > 0 {
 			var afterDistance float64

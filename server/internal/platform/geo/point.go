@@ -12,6 +12,7 @@ import (
 	"strings"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/platform/apierror"
 )
 
 const earthRadiusKm = 6371.0088
@@ -103,4 +104,8 @@ func (p Point) formatCube() string {
 // toChordLength converts a distance along the surface to the distance between two unit vectors.
 func toChordLength(distanceKm int) float64 {
 	return 2 * math.Sin(float64(distanceKm)/earthRadiusKm/2)
+}
+
+func newInvalidParameterError(parameter, requirement string) error {
+	return apierror.InvalidRequest(parameter+" "+requirement, []apierror.Violation{{Field: parameter, Rule: "format"}})
 }

@@ -65,7 +65,7 @@ func foldCharacter(character rune) rune {
 		return '0' + character - khmerDigitZero
 	case character == 'đ' || character == 'Đ':
 		return 'd'
-	case unicode.Is(unicode.Latin, character):
+	case isLatin(character):
 		character, _ = utf8.DecodeRuneInString(norm.NFD.String(string(character)))
 	}
 	if simplified, isTraditional := getSimplifiedCharacters()[character]; isTraditional {

@@ -1,6 +1,7 @@
 package searchtext
 
 import (
+	"fmt"
 	"strings"
 	"unicode/utf8"
 
@@ -10,6 +11,7 @@ import (
 
 const (
 	minPrefixLength = 3
+	prefixSuffix    = ":*"
 	// shopSuffixes may end a query although the name lacks them: 火锅店 finds 老成都火锅.
 	shopSuffixes = "馆店厅"
 )
@@ -19,9 +21,11 @@ type Query struct {
 	text string
 	runs []run
 	expressions
+	// expanded is all, with the labels of WithLabels.
+	expanded string
 }
 
-// expressions are the tsquery literals of one run or of a whole query.
+// expressions are the tsquery literals of one run or of a whole query. Spaces surround every operand.
 type expressions struct {
 	// all matches a row that contains every part of the query.
 	all string
@@ -42,6 +46,7 @@ func ParseQuery(text string) Query {
 		whole = append(whole, runExpressions.whole)
 	}
 	query.expressions = expressions{all: joinAll(all...), any: joinAny(some...), whole: joinAll(whole...)}
+	query.expanded = query.all
 	return query
 }
 
@@ -63,6 +68,11 @@ func (q Query) IsBlank() bool {
 	return q.text == ""
 }
 
+// FormatMatch returns the tsquery that Match applies to text_tokens.
+func (q Query) FormatMatch() string {
+	return q.expanded
+}
+
 // Match is a GORM scope for the rows of table that match the query.
 // A blank query keeps every row, and one made only of symbols keeps none.
 func (q Query) Match(table string) func(*gorm.DB) *gorm.DB {
@@ -70,50 +80,65 @@ func (q Query) Match(table string) func(*gorm.DB) *gorm.DB {
 		if q.IsBlank() {
 			return db
 		}
-		return db.Where(table+".text_tokens @@ ?::tsquery", q.all)
+		return db.Where(table+".text_tokens @@ ?::tsquery", q.expanded)
 	}
 }
 
-// MatchName is a GORM scope for the matching rows whose name contains at least one part of the query.
+// MatchName is a GORM scope for the rows whose names alone match the query.
 func (q Query) MatchName(table string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
-		db = db.Where(table+".name_tokens @@ ?::tsquery", q.any)
-		if q.any == q.all {
-			return db
-		}
-		return q.Match(table)(db)
+		return db.Where(table+".text_tokens @@ ?::tsquery AND "+table+".name_tokens @@ ?::tsquery", q.all, q.all)
 	}
 }
 
-// MatchOutsideName is a GORM scope for the matching rows that MatchName leaves out.
-func (q Query) MatchOutsideName(table string) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		return q.Match(table)(db).Where("NOT "+table+".name_tokens @@ ?::tsquery", q.any)
+// SplitByLabels divides the matches into those whose own text contains a part of the query, and those that match
+// through labels alone, which can be too many to rank. labelsOnly is blank when the query names no label.
+func (q Query) SplitByLabels() (ownText, labelsOnly Query) {
+	if q.expanded == q.all {
+		return q, Query{}
 	}
+	ownText, labelsOnly = q, q
+	ownText.expanded = joinAll(q.expanded, q.any)
+	if q.all == q.any {
+		ownText.expanded = q.all
+	}
+	labelsOnly.expanded = joinAll(q.expanded, "! "+q.any)
+	return ownText, labelsOnly
 }
 
-// BuildRank returns an SQL integer from 0 to 5 that is lower for a better match of the name.
-func (q Query) BuildRank(table string) clause.Expr {
+// BuildRank returns an SQL integer that is lower for a better match. Among equal matches of a name,
+// it grows with the SQL expression nameLength, which must stay under 10,000.
+func (q Query) BuildRank(table, nameLength string) clause.NamedExpr {
 	var completeRuns, leadingRuns []string
 	for _, run := range q.runs {
 		joined := joinUnits(run.listTexts())
 		completeRuns = append(completeRuns, joined+":A")
 		leadingRuns = append(leadingRuns, joined+":*A")
 	}
-	matches := table + ".name_tokens @@ ?::tsquery"
-	return gorm.Expr(
-		"CASE WHEN "+matches+" THEN CASE WHEN "+matches+" THEN 0 WHEN "+matches+" THEN 1 ELSE 3 END"+
-			" WHEN "+matches+" THEN 2 WHEN "+matches+" THEN 4 ELSE 5 END",
-		joinAll(leadingRuns...), joinAll(completeRuns...), q.whole, q.whole, q.all,
-	)
+	return clause.NamedExpr{
+		SQL: fmt.Sprintf(rankTemplate, table+".name_tokens", nameLength),
+		Vars: []any{map[string]any{
+			"complete": joinAll(completeRuns...), "leading": joinAll(leadingRuns...), "whole": q.whole, "all": q.all, "any": q.any,
+		}},
+	}
 }
+
+// rankTemplate orders: the complete name, whole words at its start, whole words elsewhere, a prefix at its start,
+// every part anywhere in the name, some part in the name, and last no part in the name.
+const rankTemplate = `coalesce(%[2]s + 10000 * CASE
+	WHEN ts_match_vq(%[1]s, @leading) THEN
+		CASE WHEN ts_match_vq(%[1]s, @complete) THEN 0 WHEN ts_match_vq(%[1]s, @whole) THEN 1 ELSE 3 END
+	WHEN ts_match_vq(%[1]s, @whole) THEN 2
+	WHEN ts_match_vq(%[1]s, @all) THEN 4
+	WHEN ts_match_vq(%[1]s, @any) THEN 5
+END, 60000)`
 
 // OrderByRelevance is a GORM scope that puts the best name matches first, and shorter names first among equals.
 // It replaces any other order.
 func (q Query) OrderByRelevance(table string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
 		nameTokens := table + ".name_tokens"
-		return db.Order(clause.OrderBy{Expression: gorm.Expr("?, length("+nameTokens+"), "+nameTokens, q.BuildRank(table))})
+		return db.Order(clause.OrderBy{Expression: gorm.Expr("?, "+nameTokens, q.BuildRank(table, "length("+nameTokens+")"))})
 	}
 }
 
@@ -125,7 +150,7 @@ func buildExpressions(run run) expressions {
 	if len(texts) == 1 {
 		lexeme := texts[0]
 		if run.script == scriptClustered {
-			lexeme += ":*"
+			lexeme += prefixSuffix
 		}
 		return expressions{all: lexeme, any: lexeme, whole: lexeme}
 	}
@@ -168,7 +193,7 @@ func formatPrefix(word string) string {
 	if utf8.RuneCountInString(word) < minPrefixLength {
 		return word
 	}
-	return word + ":*"
+	return word + prefixSuffix
 }
 
 func joinAll(terms ...string) string {
@@ -179,5 +204,5 @@ func joinAny(terms ...string) string {
 	if len(terms) < 2 {
 		return joinAll(terms...)
 	}
-	return "(" + strings.Join(terms, " | ") + ")"
+	return "( " + strings.Join(terms, " | ") + " )"
 }

@@ -19,10 +19,12 @@ const (
 type Document struct {
 	// Names rank first. They also match by pinyin, by initials, and with or without spaces.
 	Names []string
-	// Keywords are short labels, such as a category or an area. They also match by pinyin.
+	// Keywords are short phrases, such as services or an area's names. They also match by pinyin.
 	Keywords []string
 	// Body is prose, which matches only as written.
 	Body []string
+	// LabelIDs name the row's labels; see Label.
+	LabelIDs []string
 }
 
 // Tokens is embedded in the model of a searchable table. Both columns are tsvectors with a GIN index.
@@ -48,6 +50,9 @@ func NewTokens(document Document) Tokens {
 	for _, run := range splitAllRuns(document.Body) {
 		lexemes.addUnits(run)
 	}
+	for _, labelID := range document.LabelIDs {
+		lexemes.addLexemes(labelPrefix + labelID)
+	}
 	return Tokens{NameTokens: nameTokens, TextTokens: lexemes.formatVector("")}
 }
 
@@ -65,8 +70,8 @@ func separateCompounds(name string) string {
 	var previous rune
 	for _, character := range name {
 		if unicode.IsLower(previous) && unicode.IsUpper(character) ||
-			unicode.Is(unicode.Latin, previous) && unicode.IsDigit(character) ||
-			unicode.IsDigit(previous) && unicode.Is(unicode.Latin, character) ||
+			isLatin(previous) && unicode.IsDigit(character) ||
+			unicode.IsDigit(previous) && isLatin(character) ||
 			strings.ContainsRune(apostrophes, character) {
 			separated.WriteByte(' ')
 		}
@@ -104,9 +109,7 @@ func (s lexemeSet) addUnits(run run) {
 
 func (s lexemeSet) addKeyword(run run) {
 	s.addUnits(run)
-	if run.script == scriptSpaced {
-		s.addLexemes(joinUnits(run.listTexts()))
-	}
+	s.addLexemes(joinUnits(run.listTexts()))
 	if run.script == scriptHan {
 		syllables := listSyllables(run.listTexts())
 		s.addLexemes(joinUnits(syllables))
