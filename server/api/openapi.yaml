@@ -27,8 +27,31 @@ paths:
   /search/content: { $ref: 'search.yaml#/paths/content' }
 
   # Accounts
+  /auth/options: { $ref: 'auth.yaml#/paths/options' }
+  /auth/sms-codes: { $ref: 'auth.yaml#/paths/smsCodes' }
+  /auth/phone-sessions: { $ref: 'auth.yaml#/paths/phoneSessions' }
+  /auth/email-sessions: { $ref: 'auth.yaml#/paths/emailSessions' }
+  /auth/sign-ups: { $ref: 'auth.yaml#/paths/signUps' }
+  /auth/password-resets: { $ref: 'auth.yaml#/paths/passwordResets' }
+  /me/account: { $ref: 'accounts.yaml#/paths/account' }
+  /me/session: { $ref: 'accounts.yaml#/paths/session' }
+  /me/reauthentication: { $ref: 'accounts.yaml#/paths/reauthentication' }
+  /me/phone: { $ref: 'accounts.yaml#/paths/phone' }
+  /me/email-bindings: { $ref: 'accounts.yaml#/paths/emailBindings' }
+  /me/password: { $ref: 'accounts.yaml#/paths/password' }
+  /me/devices: { $ref: 'accounts.yaml#/paths/devices' }
+  /me/devices/{id}: { $ref: 'accounts.yaml#/paths/device' }
+  /me/deletion: { $ref: 'accounts.yaml#/paths/deletion' }
 
   # Favorites, policies and support
+  /policy: { $ref: 'policies.yaml#/paths/policy' }
+  /me/policy-acceptance: { $ref: 'policies.yaml#/paths/acceptance' }
+  /admin/policy-versions: { $ref: 'policies.yaml#/paths/versions' }
+  /feedback/{id}: { $ref: 'support.yaml#/paths/feedback' }
+  /support-channels: { $ref: 'support.yaml#/paths/supportChannels' }
+  /admin/feedback: { $ref: 'support.yaml#/paths/feedbackList' }
+  /admin/feedback/{id}/status: { $ref: 'support.yaml#/paths/feedbackStatus' }
+  /admin/support-channels: { $ref: 'support.yaml#/paths/supportChannelSettings' }
 
   # Posts and images
 

@@ -19,6 +19,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"jianlin/server/dev/devdatabase"
+	"jianlin/server/dev/fakes"
 	"jianlin/server/dev/seed"
 	"jianlin/server/internal/app"
 	"jianlin/server/internal/platform/database"
@@ -58,6 +59,8 @@ func runServer() error {
 
 	// devRoutes serves the paths under /dev, which the production server does not have.
 	devRoutes := http.NewServeMux()
+	inbox := fakes.NewInbox(os.Stdout)
+	devRoutes.Handle("GET /dev/inbox", inbox)
 
 	dependencies := app.Dependencies{
 		DB:                 db,
@@ -69,6 +72,7 @@ func runServer() error {
 		MediaDirectory:     settings.MediaDirectory,
 		RateLimitPerMinute: math.MaxInt32,
 		AllowOrigin:        isLocalOrigin,
+		Account:            fakes.BuildAccountSettings(inbox),
 	}
 	if err := seed.InsertDemoData(ctx, dependencies, repositoryDirectory); err != nil {
 		return err

@@ -29,6 +29,7 @@ func newRootCommand() *cobra.Command {
 		Short:        "The server of 柬邻 (Jianlin), configured by environment variables",
 		SilenceUsage: true,
 	}
+	command.AddCommand(newGrantRoleCommand())
 	command.AddCommand(newMigrateCommand())
 	command.AddCommand(newServeCommand())
 	return command

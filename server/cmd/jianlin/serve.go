@@ -11,6 +11,9 @@ import (
 
 	"jianlin/server/internal/app"
 	"jianlin/server/internal/config"
+	"jianlin/server/internal/integrations/mail"
+	"jianlin/server/internal/integrations/sms"
+	"jianlin/server/internal/modules/account"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/migrations"
 )
@@ -55,9 +58,30 @@ func runServer(ctx context.Context) error {
 		TrustedProxies:     settings.TrustedProxies,
 	}
 
+	smtpSender, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return err
+	}
+	mailSender := mail.NewBackgroundSender(smtpSender, dependencies.Logger)
+	defer mailSender.Close()
+	dependencies.Account = buildAccountSettings(settings, mailSender)
+
 	application, err := app.New(dependencies)
 	if err != nil {
 		return err
 	}
 	return application.Run(ctx, settings.HTTPAddress)
+}
+
+func buildAccountSettings(settings config.Server, mailSender mail.Sender) account.Settings {
+	accountSettings := account.Settings{
+		MailSender:         mailSender,
+		SMSRegions:         settings.SMSRegions,
+		SMSDailyLimit:      settings.SMSDailyLimit,
+		AddressHourlyLimit: settings.AuthLimitPerHour,
+	}
+	if settings.SMSGatewayURL != "" {
+		accountSettings.SMSSender = sms.NewGateway(settings.SMSGatewayURL, settings.SMSGatewayToken)
+	}
+	return accountSettings
 }

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"html/template"
 	"io"
+	"math"
 	"net/http"
 	"regexp"
 	"slices"
@@ -15,6 +16,7 @@ import (
 
 	"jianlin/server/internal/integrations/mail"
 	"jianlin/server/internal/integrations/sms"
+	"jianlin/server/internal/modules/account"
 )
 
 var (
@@ -96,4 +98,15 @@ type FakeMailSender struct{ Inbox *Inbox }
 func (f FakeMailSender) Send(_ context.Context, message mail.Message) error {
 	link := linkPattern.FindString(message.Text)
 	return f.Inbox.addMessage(InboxMessage{To: message.To, Subject: message.Subject, Text: message.Text, Link: link})
+}
+
+// BuildAccountSettings sends every SMS and mail to inbox. It lifts the limits that all callers on one machine share.
+func BuildAccountSettings(inbox *Inbox) account.Settings {
+	return account.Settings{
+		MailSender:         FakeMailSender{Inbox: inbox},
+		SMSSender:          FakeSMSSender{Inbox: inbox},
+		SMSRegions:         []string{"KH", "CN", "HK", "MO", "TW", "MY", "SG", "TH", "VN"},
+		SMSDailyLimit:      math.MaxInt32,
+		AddressHourlyLimit: math.MaxInt32,
+	}
 }

@@ -36,7 +36,9 @@ type environment struct {
 
 // listSteps returns each step after those whose rows it refers to.
 func listSteps() []step {
-	return []step{}
+	return []step{
+		{name: "accounts", run: seedAccounts},
+	}
 }
 
 // InsertDemoData runs each step that this database has not completed. A step that fails writes no row.

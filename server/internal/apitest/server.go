@@ -4,6 +4,7 @@ package apitest
 import (
 	"context"
 	"crypto/rand"
+	"io"
 	"log/slog"
 	"math"
 	"net"
@@ -25,6 +26,7 @@ type Server struct {
 	URL          string
 	DB           *gorm.DB
 	Clock        *fakes.FakeClock
+	Inbox        *fakes.Inbox
 	Services     *app.Services
 	Dependencies app.Dependencies
 }
@@ -36,7 +38,7 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 
-	server := &Server{URL: "http://" + listener.Addr().String(), DB: db}
+	server := &Server{URL: "http://" + listener.Addr().String(), DB: db, Inbox: fakes.NewInbox(io.Discard)}
 	server.Clock = fakes.NewFakeClock(time.Now().Truncate(time.Second))
 	server.Dependencies = app.Dependencies{
 		DB:                 db,
@@ -47,6 +49,7 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 		JWTSecret:          []byte(rand.Text()),
 		MediaDirectory:     t.TempDir(),
 		RateLimitPerMinute: math.MaxInt32,
+		Account:            fakes.BuildAccountSettings(server.Inbox),
 	}
 	for _, override := range overrides {
 		override(&server.Dependencies)

@@ -2,7 +2,6 @@
 package app
 
 import (
-	"context"
 	"net/http"
 	"time"
 
@@ -14,7 +13,6 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/middleware"
 	"jianlin/server/internal/platform/apierror"
-	"jianlin/server/internal/platform/identity"
 )
 
 const (
@@ -109,14 +107,10 @@ func (a *App) registerAPI() error {
 		return c.Type("json").Send(api.Document)
 	})
 
-	router, err := middleware.NewOperationRouter(group, api.Document, rejectToken)
+	router, err := middleware.NewOperationRouter(group, api.Document, a.Services.Account.AuthenticateToken)
 	if err != nil {
 		return err
 	}
 	api.RegisterHandlers(router, api.NewStrictHandler(newHandlers(a.Services), nil))
 	return nil
-}
-
-func rejectToken(context.Context, string) (identity.User, error) {
-	return identity.User{}, apierror.InvalidSession()
 }

@@ -5,6 +5,8 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+
+	"jianlin/server/internal/modules/account"
 )
 
 // Dependencies are everything that an entry point decides: settings, the clock and the integrations.
@@ -20,6 +22,9 @@ type Dependencies struct {
 	// JWTSecret signs session tokens and private image URLs.
 	JWTSecret      []byte
 	MediaDirectory string
+
+	// Account holds the SMS and mail integrations and the sign-in limits.
+	Account account.Settings
 
 	RateLimitPerMinute int
 	// TrustedProxies are the addresses and ranges whose X-Real-IP header names the caller.

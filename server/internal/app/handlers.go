@@ -2,6 +2,7 @@ package app
 
 import (
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/account"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
 )
@@ -10,11 +11,13 @@ import (
 type (
 	catalogHandler  = catalog.Handler
 	merchantHandler = merchant.Handler
+	accountHandler  = account.Handler
 )
 
 // handlers implements api.StrictServerInterface with the methods of every module's Handler.
 type handlers struct {
 	unroutedOperations
+	*accountHandler
 	*catalogHandler
 	*merchantHandler
 }
@@ -24,6 +27,7 @@ type unroutedOperations struct{ api.StrictServerInterface }
 
 func newHandlers(services *Services) api.StrictServerInterface {
 	var all handlers
+	all.accountHandler = account.NewHandler(services.Account)
 	all.catalogHandler = catalog.NewHandler(services.Catalog)
 	all.merchantHandler = merchant.NewHandler(services.Merchant)
 	return all

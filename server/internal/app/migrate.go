@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/migrations"
 )
@@ -16,6 +17,7 @@ import (
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	steps := []func(tx *gorm.DB) error{
 		migrations.Apply,
+		policy.InsertLaunchContent,
 		catalog.InsertLaunchContent,
 	}
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

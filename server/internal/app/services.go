@@ -3,6 +3,7 @@ package app
 import (
 	"gorm.io/gorm"
 
+	"jianlin/server/internal/modules/account"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
 )
@@ -11,6 +12,7 @@ import (
 type Services struct {
 	Catalog  *catalog.Service
 	Merchant *merchant.Service
+	Account  *account.Service
 }
 
 // NewServices builds each service after those that it uses.
@@ -19,6 +21,7 @@ func NewServices(dependencies Dependencies) *Services {
 	db := dependencies.DB.Session(&gorm.Session{NowFunc: dependencies.Now})
 
 	services := &Services{}
+	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Catalog = catalog.NewService(db)
 	services.Merchant = merchant.NewService(db, dependencies.Now)
 	return services

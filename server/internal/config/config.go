@@ -11,6 +11,9 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/nyaruka/phonenumbers"
+
+	"jianlin/server/internal/platform/network"
 )
 
 const (
@@ -32,6 +35,14 @@ type Server struct {
 	HTTPAddress        string   `env:"HTTP_ADDRESS" envDefault:":8080"`
 	RateLimitPerMinute int      `env:"RATE_LIMIT_PER_MINUTE" envDefault:"6000"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
+
+	SMTPURL          string   `env:"SMTP_URL,notEmpty"`
+	MailFrom         string   `env:"MAIL_FROM,notEmpty"`
+	SMSGatewayURL    string   `env:"SMS_GATEWAY_URL"`
+	SMSGatewayToken  string   `env:"SMS_GATEWAY_TOKEN"`
+	SMSRegions       []string `env:"SMS_REGIONS" envDefault:"KH,CN,HK,MO,TW,MY,SG,TH,VN"`
+	SMSDailyLimit    int      `env:"SMS_DAILY_LIMIT" envDefault:"2000"`
+	AuthLimitPerHour int      `env:"AUTH_LIMIT_PER_HOUR" envDefault:"60"`
 }
 
 // LoadDatabase reads Database from environment, a list of NAME=value entries.
@@ -52,7 +63,10 @@ func LoadServer(environment []string) (Server, error) {
 	return settings, errors.Join(
 		validateHTTPSURL("PUBLIC_URL", settings.PublicURL),
 		validateSecret("JWT_SECRET", settings.JWTSecret),
-		validateRateLimit(settings.RateLimitPerMinute),
+		validateLimit("RATE_LIMIT_PER_MINUTE", settings.RateLimitPerMinute),
+		validateLimit("AUTH_LIMIT_PER_HOUR", settings.AuthLimitPerHour),
+		validateLimit("SMS_DAILY_LIMIT", settings.SMSDailyLimit),
+		validateSMSGateway(settings),
 		validateProxies(settings.TrustedProxies),
 	)
 }
@@ -73,8 +87,7 @@ func validateHTTPSURL(variable, value string) error {
 	if err != nil || parsed.Hostname() == "" {
 		return fmt.Errorf("%s must be an absolute URL", variable)
 	}
-	isLoopback := parsed.Hostname() == "localhost" || net.ParseIP(parsed.Hostname()).IsLoopback()
-	if parsed.Scheme == "https" || (parsed.Scheme == "http" && isLoopback) {
+	if parsed.Scheme == "https" || (parsed.Scheme == "http" && network.IsLoopback(parsed.Hostname())) {
 		return nil
 	}
 	return fmt.Errorf("%s must use https unless its host is loopback, received scheme %q", variable, parsed.Scheme)
@@ -91,11 +104,23 @@ func validateSecret(variable, value string) error {
 	return nil
 }
 
-func validateRateLimit(requestsPerMinute int) error {
-	if requestsPerMinute < 1 {
-		return fmt.Errorf("RATE_LIMIT_PER_MINUTE must be positive, received %d", requestsPerMinute)
+func validateLimit(variable string, limit int) error {
+	if limit < 1 {
+		return fmt.Errorf("%s must be positive, received %d", variable, limit)
 	}
 	return nil
+}
+
+func validateSMSGateway(settings Server) error {
+	if settings.SMSGatewayURL == "" {
+		return nil
+	}
+	for _, region := range settings.SMSRegions {
+		if !phonenumbers.GetSupportedRegions()[region] {
+			return fmt.Errorf("SMS_REGIONS must list ISO 3166-1 codes as in KH,CN, received %q", region)
+		}
+	}
+	return validateHTTPSURL("SMS_GATEWAY_URL", settings.SMSGatewayURL)
 }
 
 func validateProxies(proxies []string) error {

@@ -8,9 +8,6 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"net/url"
-
-	"jianlin/server/internal/platform/network"
 )
 
 // Message is the JSON body that the gateway receives.
@@ -35,18 +32,10 @@ type Gateway struct {
 }
 
 // NewGateway returns a Gateway for gatewayURL. A non-empty token is sent as a bearer token.
-func NewGateway(gatewayURL, token string) (*Gateway, error) {
-	parsedURL, err := url.Parse(gatewayURL)
-	if err != nil || parsedURL.Host == "" {
-		return nil, errors.New("SMS_GATEWAY_URL must be an absolute URL")
-	}
-	isLoopbackHTTP := parsedURL.Scheme == "http" && network.IsLoopback(parsedURL.Hostname())
-	if parsedURL.Scheme != "https" && !isLoopbackHTTP {
-		return nil, fmt.Errorf("SMS_GATEWAY_URL must use https except on loopback, received scheme %q", parsedURL.Scheme)
-	}
+func NewGateway(gatewayURL, token string) *Gateway {
 	// Following a redirect would repeat the POST as a GET and report an unsent message as accepted.
 	client := &http.Client{CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }}
-	return &Gateway{url: gatewayURL, token: token, client: client}, nil
+	return &Gateway{url: gatewayURL, token: token, client: client}
 }
 
 // Send posts message once. It does not retry, because a repeated request could be billed and delivered twice.

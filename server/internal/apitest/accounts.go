@@ -1,0 +1,86 @@
+package apitest
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"jianlin/server/api"
+	"jianlin/server/dev/fakes"
+	"jianlin/server/internal/modules/account"
+	"jianlin/server/internal/modules/policy"
+	"jianlin/server/internal/platform/identity"
+)
+
+// Member is a signed-in account. Its embedded Client sends the session token.
+type Member struct {
+	*Client
+	ID       uuid.UUID
+	DeviceID uuid.UUID
+	Nickname string
+	Token    string
+}
+
+// SignInMember creates a member and signs it in. Each override edits the account first.
+func (s *Server) SignInMember(t testing.TB, overrides ...func(*account.User)) *Member {
+	t.Helper()
+	policyVersion, err := policy.GetLatestVersionNumber(s.DB)
+	require.NoError(t, err)
+	user := account.NewUser(policyVersion)
+	for _, override := range overrides {
+		override(&user)
+	}
+	require.NoError(t, s.DB.Create(&user).Error)
+	return s.SignInDevice(t, user.ID)
+}
+
+// SignInModerator creates a moderator and signs it in.
+func (s *Server) SignInModerator(t testing.TB) *Member {
+	t.Helper()
+	return s.SignInMember(t, func(user *account.User) { user.Role = identity.RoleModerator })
+}
+
+// SignInDevice signs an existing account in on a new device.
+func (s *Server) SignInDevice(t testing.TB, userID uuid.UUID) *Member {
+	t.Helper()
+	var user account.User
+	require.NoError(t, s.DB.Take(&user, "id = ?", userID).Error)
+	session, err := s.Services.Account.CreateSession(t.Context(), user, BuildDevice())
+	require.NoError(t, err)
+	client := s.WithToken(session.Token)
+	return &Member{Client: client, ID: user.ID, DeviceID: session.DeviceID, Nickname: user.Nickname, Token: session.Token}
+}
+
+// WithPhone is an override of SignInMember that binds an E.164 number.
+func WithPhone(number string) func(*account.User) {
+	return func(user *account.User) { user.Phone = &number }
+}
+
+// WithEmail is an override of SignInMember that binds an address and a password.
+func WithEmail(t testing.TB, email, password string) func(*account.User) {
+	t.Helper()
+	passwordHash, err := account.HashPassword(password)
+	require.NoError(t, err)
+	return func(user *account.User) { user.Email, user.PasswordHash = &email, &passwordHash }
+}
+
+// BuildDevice describes a new installation.
+func BuildDevice() api.DeviceRegistration {
+	return api.DeviceRegistration{InstallationID: uuid.New(), Name: "iPhone 16", Platform: api.DevicePlatformIos}
+}
+
+// GetLatestMessage returns the last SMS or mail sent to recipient, and stops the test if there is none.
+func (s *Server) GetLatestMessage(t testing.TB, recipient string) fakes.InboxMessage {
+	t.Helper()
+	messages := s.Inbox.ListMessages(recipient)
+	require.NotEmpty(t, messages, "expected a message to %s", recipient)
+	return messages[0]
+}
+
+// RequestSMSCode has a code sent to the E.164 number and returns it.
+func (s *Server) RequestSMSCode(t testing.TB, number string) string {
+	t.Helper()
+	s.Post(t, "/auth/sms-codes", api.SmsCodeRequest{Phone: number}).RequireSuccess(t)
+	return s.GetLatestMessage(t, number).Code
+}
