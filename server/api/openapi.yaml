@@ -54,10 +54,33 @@ paths:
   /admin/support-channels: { $ref: 'support.yaml#/paths/supportChannelSettings' }
 
   # Posts and images
+  /images/{id}/{variant}: { $ref: 'posts.yaml#/paths/imageFile' }
+  /me/images: { $ref: 'posts.yaml#/paths/myImages' }
+  /me/posts: { $ref: 'posts.yaml#/paths/myPosts' }
+  /me/posts/{id}: { $ref: 'posts.yaml#/paths/myPost' }
+  /me/nickname-change: { $ref: 'posts.yaml#/paths/myNicknameChange' }
 
   # Reports, blocks and notifications
+  /reports: { $ref: 'reports.yaml#/paths/reports' }
+  /me/blocks: { $ref: 'reports.yaml#/paths/myBlocks' }
+  /me/blocks/{id}: { $ref: 'reports.yaml#/paths/myBlock' }
+  /me/notifications: { $ref: 'notifications.yaml#/paths/myNotifications' }
+  /me/notifications/unread-count: { $ref: 'notifications.yaml#/paths/myUnreadCount' }
+  /me/notifications/read: { $ref: 'notifications.yaml#/paths/myReadNotifications' }
 
   # Moderation
+  /admin/moderation/summary: { $ref: 'moderation.yaml#/paths/summary' }
+  /admin/moderation/queue: { $ref: 'moderation.yaml#/paths/queue' }
+  /admin/posts/{id}: { $ref: 'moderation.yaml#/paths/post' }
+  /admin/posts/{id}/approve: { $ref: 'moderation.yaml#/paths/approval' }
+  /admin/posts/{id}/reject: { $ref: 'moderation.yaml#/paths/rejection' }
+  /admin/posts/{id}/remove: { $ref: 'moderation.yaml#/paths/removal' }
+  /admin/reports: { $ref: 'moderation.yaml#/paths/reports' }
+  /admin/reports/{id}/resolve: { $ref: 'moderation.yaml#/paths/reportResolution' }
+  /admin/users: { $ref: 'moderation.yaml#/paths/users' }
+  /admin/users/{id}/posts: { $ref: 'moderation.yaml#/paths/userPosts' }
+  /admin/users/{id}/suspension: { $ref: 'moderation.yaml#/paths/userSuspension' }
+  /admin/audit-entries: { $ref: 'moderation.yaml#/paths/auditEntries' }
 
   # Reviews
 

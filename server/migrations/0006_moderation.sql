@@ -13,6 +13,17 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_user_index ON notifications (user_id, created_at DESC, id DESC);
 CREATE INDEX notifications_post_index ON notifications (post_id);
 
+-- Every replica listens on unread_count_changed to update the user's websockets.
+CREATE FUNCTION notify_unread_count_changed() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('unread_count_changed', coalesce(NEW.user_id, OLD.user_id)::text);
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER notifications_changed AFTER INSERT OR UPDATE OR DELETE ON notifications
+    FOR EACH ROW EXECUTE FUNCTION notify_unread_count_changed();
+
 CREATE TABLE reports (
     id              uuid PRIMARY KEY,
     reporter_id     uuid REFERENCES users ON DELETE SET NULL,

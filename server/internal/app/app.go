@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/gofiber/contrib/websocket"
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/adaptor"
 	"github.com/gofiber/fiber/v2/middleware/compress"
@@ -12,6 +13,7 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/middleware"
+	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/platform/apierror"
 )
 
@@ -30,8 +32,9 @@ const (
 type App struct {
 	Services *Services
 
-	dependencies Dependencies
-	server       *fiber.App
+	dependencies    Dependencies
+	server          *fiber.App
+	notificationHub *notification.Hub
 }
 
 // New builds the services and registers every route.
@@ -39,6 +42,7 @@ func New(dependencies Dependencies) (*App, error) {
 	app := &App{Services: NewServices(dependencies), dependencies: dependencies, server: newServer(dependencies)}
 	app.registerProbes()
 	app.registerMiddleware()
+	app.registerNotificationSocket()
 	if err := app.registerAPI(); err != nil {
 		return nil, err
 	}
@@ -99,6 +103,15 @@ func (a *App) registerMiddleware() {
 	a.server.Use(middleware.LimitRate(a.dependencies.RateLimitPerMinute))
 	a.server.Use(middleware.RejectEncodedBodies)
 	a.server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+}
+
+// registerNotificationSocket adds the websocket, which is outside OpenAPI and authenticates in its first message.
+func (a *App) registerNotificationSocket() {
+	a.notificationHub = notification.NewHub()
+	handler := notification.NewSocketHandler(a.Services.Notification, a.notificationHub, a.Services.Account.AuthenticateToken)
+	a.server.Get(api.BasePath+"/notifications/socket", websocket.New(func(connection *websocket.Conn) {
+		handler.ServeSocket(connection.Conn)
+	}))
 }
 
 func (a *App) registerAPI() error {

@@ -3,12 +3,29 @@ package app
 import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/account"
+	"jianlin/server/internal/modules/audit"
+	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/modules/moderation"
+	"jianlin/server/internal/modules/nickname"
+	"jianlin/server/internal/modules/notification"
+	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/modules/report"
+	"jianlin/server/internal/modules/upload"
 )
 
 // The aliases give each embedded Handler its own field name.
 type (
+	auditHandler        = audit.Handler
+	blockHandler        = block.Handler
+	moderationHandler   = moderation.Handler
+	nicknameHandler     = nickname.Handler
+	notificationHandler = notification.Handler
+	postHandler         = post.Handler
+	reportHandler       = report.Handler
+	uploadHandler       = upload.Handler
+
 	catalogHandler  = catalog.Handler
 	merchantHandler = merchant.Handler
 	accountHandler  = account.Handler
@@ -18,6 +35,14 @@ type (
 type handlers struct {
 	unroutedOperations
 	*accountHandler
+	*auditHandler
+	*blockHandler
+	*moderationHandler
+	*nicknameHandler
+	*notificationHandler
+	*postHandler
+	*reportHandler
+	*uploadHandler
 	*catalogHandler
 	*merchantHandler
 }
@@ -27,6 +52,15 @@ type unroutedOperations struct{ api.StrictServerInterface }
 
 func newHandlers(services *Services) api.StrictServerInterface {
 	var all handlers
+	all.postHandler = post.NewHandler(services.Post)
+	all.uploadHandler = upload.NewHandler(services.Upload, services.ImageSigner)
+	all.nicknameHandler = nickname.NewHandler(services.Nickname)
+	all.blockHandler = block.NewHandler(services.Block)
+	all.reportHandler = report.NewHandler(services.Report)
+	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)
+	all.moderationHandler = moderation.NewHandler(services.Moderation, services.ImageSigner)
+	all.auditHandler = audit.NewHandler(services.Audit)
+
 	all.accountHandler = account.NewHandler(services.Account)
 	all.catalogHandler = catalog.NewHandler(services.Catalog)
 	all.merchantHandler = merchant.NewHandler(services.Merchant)

@@ -9,6 +9,8 @@ import (
 // listJobs returns the periodic work of every module.
 func (a *App) listJobs() []jobs.Job {
 	return []jobs.Job{
+		{Name: "delete-orphaned-images", Interval: time.Hour, Run: a.Services.ImageStore.DeleteOrphans},
+		{Name: "erase-resolved-reports", Interval: time.Hour, Run: a.Services.Report.EraseResolvedReports},
 		{Name: "delete-expired-account-records", Interval: time.Hour, Run: a.Services.Account.DeleteExpiredRecords},
 	}
 }

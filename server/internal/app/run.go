@@ -33,6 +33,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.server.Listener(listener) })
 	group.Go(func() error {
+		a.notificationHub.Listen(ctx, a.dependencies.DatabaseURL, a.dependencies.Logger)
+		return nil
+	})
+	group.Go(func() error {
 		<-ctx.Done()
 		err := a.server.ShutdownWithTimeout(shutdownTimeout)
 		// Shutdown misses a listener on which the server has not yet started to accept.

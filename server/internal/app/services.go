@@ -4,12 +4,33 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/account"
+	"jianlin/server/internal/modules/audit"
+	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/modules/moderation"
+	"jianlin/server/internal/modules/nickname"
+	"jianlin/server/internal/modules/notification"
+	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/modules/report"
+	"jianlin/server/internal/modules/upload"
+	"jianlin/server/internal/platform/ratelimit"
 )
 
 // Services are the modules' services, which handlers, jobs, seeding and tests share.
 type Services struct {
+	ImageStore   *media.Store
+	ImageSigner  *media.Signer
+	Post         *post.Service
+	Upload       *upload.Service
+	Nickname     *nickname.Service
+	Block        *block.Service
+	Report       *report.Service
+	Notification *notification.Service
+	Audit        *audit.Service
+	Moderation   *moderation.Service
+
 	Catalog  *catalog.Service
 	Merchant *merchant.Service
 	Account  *account.Service
@@ -20,7 +41,20 @@ func NewServices(dependencies Dependencies) *Services {
 	// GORM fills CreatedAt and UpdatedAt from the injected clock.
 	db := dependencies.DB.Session(&gorm.Session{NowFunc: dependencies.Now})
 
+	limiter := ratelimit.NewLimiter(db, dependencies.Now)
+
 	services := &Services{}
+	services.ImageStore = media.NewStore(db, dependencies.MediaDirectory, dependencies.Now)
+	services.ImageSigner = media.NewSigner(dependencies.JWTSecret, dependencies.Now)
+	services.Post = post.NewService(db, services.ImageSigner, limiter, dependencies.Now)
+	services.Upload = upload.NewService(db, services.ImageStore, limiter, dependencies.Now)
+	services.Nickname = nickname.NewService(db, services.Post)
+	services.Block = block.NewService(db)
+	services.Report = report.NewService(db, limiter, dependencies.Now)
+	services.Notification = notification.NewService(db)
+	services.Audit = audit.NewService(db)
+	services.Moderation = moderation.NewService(db, dependencies.Now)
+
 	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Catalog = catalog.NewService(db)
 	services.Merchant = merchant.NewService(db, dependencies.Now)

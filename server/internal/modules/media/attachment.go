@@ -2,10 +2,39 @@ package media
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"jianlin/server/internal/platform/apierror"
 )
+
+// ResolveImages returns the image for each of ids, in order. Each must be one of currentImages, which the row being
+// saved already shows, or an unused upload of uploaderID. The rows stay locked against the orphan job until tx ends.
+func ResolveImages(tx *gorm.DB, uploaderID uuid.UUID, ids []uuid.UUID, currentImages Images) (Images, error) {
+	if len(ids) == 0 {
+		return Images{}, nil
+	}
+	var rows []imageRow
+	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+		Where("id IN ?", ids).
+		Where("id IN ? OR (uploader_id = ? AND post_id IS NULL AND owner_id IS NULL)", currentImages.ListIDs(), uploaderID).
+		Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("load images: %w", err)
+	}
+	images := make(Images, len(ids))
+	for index, id := range ids {
+		rowIndex := slices.IndexFunc(rows, func(row imageRow) bool { return row.ID == id })
+		if rowIndex < 0 {
+			return nil, apierror.InvalidField("imageIds", "unknownImage")
+		}
+		images[index] = rows[rowIndex].Image
+	}
+	return images, nil
+}
 
 // PublishImages makes images the complete set of public images of the merchant or attraction ownerID.
 // Its earlier images become orphans. Published images outlive the post and the account that supplied them.

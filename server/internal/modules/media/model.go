@@ -5,6 +5,7 @@ import (
 	"database/sql/driver"
 	"encoding/json"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -48,6 +49,17 @@ func (images Images) ListIDs() []uuid.UUID {
 		ids[index] = image.ID
 	}
 	return ids
+}
+
+// SelectByIDs returns the images that ids name, in the order of ids.
+func (images Images) SelectByIDs(ids []uuid.UUID) Images {
+	selected := Images{}
+	for _, id := range ids {
+		if index := slices.IndexFunc(images, func(image Image) bool { return image.ID == id }); index >= 0 {
+			selected = append(selected, images[index])
+		}
+	}
+	return selected
 }
 
 // imageRow records who uploaded an image and what shows it, which together decide who may load it.

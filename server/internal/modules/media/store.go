@@ -39,35 +39,40 @@ func NewStore(db *gorm.DB, directory string, now func() time.Time) *Store {
 
 // SaveImage validates content, strips its metadata and stores it in every variant. The image stays private until it
 // is attached to a published post or passed to PublishImages. uploaderID is nil for seeded content.
-func (store *Store) SaveImage(ctx context.Context, uploaderID *uuid.UUID, content []byte) (Image, error) {
+func (s *Store) SaveImage(ctx context.Context, uploaderID *uuid.UUID, content []byte) (Image, error) {
 	if err := validateFile(content); err != nil {
 		return Image{}, err
 	}
-	transcoded, err := store.transcodeExclusively(ctx, content)
+	transcoded, err := s.transcodeExclusively(ctx, content)
 	if err != nil {
 		return Image{}, err
 	}
 	image := Image{ID: uuid.New(), Width: transcoded.width, Height: transcoded.height, PlaceholderColor: transcoded.placeholderColor}
 
 	// The row comes first, so that the orphan job finds any files that a failed write leaves behind.
-	row := imageRow{Image: image, UploaderID: uploaderID, CreatedAt: store.now()}
-	if err := store.db.WithContext(ctx).Create(&row).Error; err != nil {
+	row := imageRow{Image: image, UploaderID: uploaderID, CreatedAt: s.now()}
+	if err := s.db.WithContext(ctx).Create(&row).Error; err != nil {
 		return Image{}, fmt.Errorf("insert image %s: %w", image.ID, err)
 	}
 	for variant, file := range transcoded.files {
-		if err := writeFile(store.buildPath(image.ID, variant), file); err != nil {
+		if err := writeFile(s.buildPath(image.ID, variant), file); err != nil {
 			return Image{}, fmt.Errorf("store image %s: %w", image.ID, err)
 		}
 	}
 	return image, nil
 }
 
+// ReadFile returns the JPEG bytes of one variant. It checks no permission.
+func (s *Store) ReadFile(id uuid.UUID, variant Variant) ([]byte, error) {
+	return os.ReadFile(s.buildPath(id, variant))
+}
+
 // RemoveFiles deletes the files of images whose rows are deleted. A missing file is not an error.
-func (store *Store) RemoveFiles(ids []uuid.UUID) error {
+func (s *Store) RemoveFiles(ids []uuid.UUID) error {
 	var failures []error
 	for _, id := range ids {
 		for _, variant := range []Variant{VariantDisplay, VariantThumbnail} {
-			if err := os.Remove(store.buildPath(id, variant)); !errors.Is(err, fs.ErrNotExist) {
+			if err := os.Remove(s.buildPath(id, variant)); !errors.Is(err, fs.ErrNotExist) {
 				failures = append(failures, err)
 			}
 		}
@@ -75,17 +80,17 @@ func (store *Store) RemoveFiles(ids []uuid.UUID) error {
 	return errors.Join(failures...)
 }
 
-func (store *Store) transcodeExclusively(ctx context.Context, content []byte) (transcodedImage, error) {
-	if err := store.decodeSlots.Acquire(ctx, 1); err != nil {
+func (s *Store) transcodeExclusively(ctx context.Context, content []byte) (transcodedImage, error) {
+	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
 		return transcodedImage{}, fmt.Errorf("wait for the image decoder: %w", err)
 	}
-	defer store.decodeSlots.Release(1)
+	defer s.decodeSlots.Release(1)
 	return transcodeImage(content)
 }
 
 // buildPath spreads the files over 256 subdirectories.
-func (store *Store) buildPath(id uuid.UUID, variant Variant) string {
-	return filepath.Join(store.directory, id.String()[:2], fmt.Sprintf("%s-%s.jpg", id, variant))
+func (s *Store) buildPath(id uuid.UUID, variant Variant) string {
+	return filepath.Join(s.directory, id.String()[:2], fmt.Sprintf("%s-%s.jpg", id, variant))
 }
 
 func writeFile(path string, content []byte) error {

@@ -22,11 +22,7 @@ func (image Image) ToAPI() api.Image {
 
 // ToAPI maps each image. The result is never nil.
 func (images Images) ToAPI() []api.Image {
-	mapped := make([]api.Image, len(images))
-	for index, image := range images {
-		mapped[index] = image.ToAPI()
-	}
-	return mapped
+	return api.MapItems(images, Image.ToAPI)
 }
 
 // ToOptionalAPI maps an image that may be absent.
@@ -56,31 +52,28 @@ type Signer struct {
 }
 
 // NewSigner returns a Signer keyed by secret.
-func NewSigner(secret string, now func() time.Time) *Signer {
-	return &Signer{secret: []byte(secret), now: now}
+func NewSigner(secret []byte, now func() time.Time) *Signer {
+	return &Signer{secret: secret, now: now}
 }
 
 // SignImage returns URLs that load whether or not the image is public. Only its author and staff may receive them.
-func (signer *Signer) SignImage(image Image) api.Image {
-	expires := signer.now().Truncate(signaturePeriod).Add(2 * signaturePeriod).Unix()
-	return image.toAPIWithQuery(fmt.Sprintf("?expires=%d&signature=%s", expires, signer.computeSignature(image.ID, expires)))
+func (s *Signer) SignImage(image Image) api.Image {
+	expires := s.now().Truncate(signaturePeriod).Add(2 * signaturePeriod).Unix()
+	return image.toAPIWithQuery(fmt.Sprintf("?expires=%d&signature=%s", expires, s.computeSignature(image.ID, expires)))
 }
 
 // SignImages signs each image. The result is never nil.
-func (signer *Signer) SignImages(images Images) []api.Image {
-	signed := make([]api.Image, len(images))
-	for index, image := range images {
-		signed[index] = signer.SignImage(image)
-	}
-	return signed
+func (s *Signer) SignImages(images Images) []api.Image {
+	return api.MapItems(images, s.SignImage)
 }
 
-func (signer *Signer) isValidSignature(id uuid.UUID, expires int64, signature string) bool {
-	return signer.now().Unix() < expires && hmac.Equal([]byte(signature), []byte(signer.computeSignature(id, expires)))
+// IsValidSignature reports whether the query parameters of a signed URL are authentic and unexpired.
+func (s *Signer) IsValidSignature(id uuid.UUID, expires int64, signature string) bool {
+	return s.now().Unix() < expires && hmac.Equal([]byte(signature), []byte(s.computeSignature(id, expires)))
 }
 
-func (signer *Signer) computeSignature(id uuid.UUID, expires int64) string {
-	digest := hmac.New(sha256.New, signer.secret)
+func (s *Signer) computeSignature(id uuid.UUID, expires int64) string {
+	digest := hmac.New(sha256.New, s.secret)
 	// The prefix keeps these signatures distinct from session tokens, which use the same secret.
 	digest.Write(fmt.Appendf(nil, "image:%s:%d", id, expires))
 	return base64.RawURLEncoding.EncodeToString(digest.Sum(nil))

@@ -1,0 +1,65 @@
+package apitest
+
+import (
+	"bytes"
+	"image"
+	"image/color"
+	"mime/multipart"
+	"net/http"
+	"testing"
+
+	"github.com/disintegration/imaging"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"jianlin/server/api"
+)
+
+// EncodeImage returns the file content of picture in format.
+func EncodeImage(t testing.TB, picture image.Image, format imaging.Format) []byte {
+	t.Helper()
+	var file bytes.Buffer
+	require.NoError(t, imaging.Encode(&file, picture, format))
+	return file.Bytes()
+}
+
+// BuildJPEG returns a small, valid JPEG file.
+func BuildJPEG(t testing.TB) []byte {
+	t.Helper()
+	return EncodeImage(t, imaging.New(16, 12, color.Gray{Y: 128}), imaging.JPEG)
+}
+
+// UploadFile sends content as an image upload.
+func (c *Client) UploadFile(t testing.TB, content []byte) Response {
+	t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	part, err := form.CreateFormFile("file", "menu.jpg")
+	require.NoError(t, err)
+	_, err = part.Write(content)
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return c.SendBytes(t, http.MethodPost, "/me/images", form.FormDataContentType(), body.Bytes())
+}
+
+// UploadImage uploads a small JPEG and returns it with signed URLs.
+func (c *Client) UploadImage(t testing.TB) api.Image {
+	t.Helper()
+	return DecodeJSON[api.Image](t, c.UploadFile(t, BuildJPEG(t)))
+}
+
+// UploadImages uploads count images and returns their ids.
+func (c *Client) UploadImages(t testing.TB, count int) []uuid.UUID {
+	t.Helper()
+	ids := make([]uuid.UUID, count)
+	for index := range ids {
+		ids[index] = c.UploadImage(t).ID
+	}
+	return ids
+}
+
+// GetUnsignedImage requests an image's file without a signature.
+func (c *Client) GetUnsignedImage(t testing.TB, id uuid.UUID) Response {
+	t.Helper()
+	return c.Get(t, "/images/"+id.String()+"/display")
+}

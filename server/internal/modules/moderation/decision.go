@@ -1,0 +1,71 @@
+// Package moderation is the staff side of user content: the queue, decisions, reports and suspensions.
+package moderation
+
+import (
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+
+	"jianlin/server/internal/modules/audit"
+	"jianlin/server/internal/modules/nickname"
+	"jianlin/server/internal/modules/notification"
+	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/platform/textlimit"
+)
+
+const maxReasonLength = 200
+
+// Service performs the signed-in moderator's actions.
+type Service struct {
+	db  *gorm.DB
+	now func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, now func() time.Time) *Service {
+	return &Service{db: db, now: now}
+}
+
+// DecidePost commits the new status, the approval's effect, the audit entry and the notification together.
+func (s *Service) DecidePost(ctx context.Context, decision post.Decision) (err error) {
+	if decision.Event != post.EventApprove {
+		if decision.Reason, err = trimReason(decision.Reason); err != nil {
+			return err
+		}
+	}
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return s.applyDecision(ctx, tx, decision)
+	})
+}
+
+func (s *Service) applyDecision(ctx context.Context, tx *gorm.DB, decision post.Decision) error {
+	decided, err := post.Decide(tx, decision, s.now())
+	if err != nil {
+		return err
+	}
+	if decision.Event == post.EventApprove {
+		if err := s.applyApprovalEffect(ctx, tx, decided); err != nil {
+			return err
+		}
+	}
+	entry := audit.Entry{Action: "post." + string(decision.Event), TargetID: decided.ID.String(), Summary: decision.Reason}
+	if err := audit.Record(ctx, tx, entry); err != nil {
+		return err
+	}
+	return notification.NotifyAuthor(tx, decided, decision.Event)
+}
+
+// applyApprovalEffect applies an approved change request. For the other kinds, the status is the whole effect.
+func (s *Service) applyApprovalEffect(ctx context.Context, tx *gorm.DB, approved post.Post) error {
+	switch approved.Kind {
+	case post.KindNickname:
+		return nickname.ApplyChange(tx, approved)
+	default:
+		return nil
+	}
+}
+
+func trimReason(reason string) (string, error) {
+	return textlimit.Trim("reason", reason, 1, maxReasonLength)
+}

@@ -1,0 +1,40 @@
+package nickname
+
+import (
+	"context"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/post"
+)
+
+// Handler serves the member's nickname change.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler.
+func NewHandler(service *Service) *Handler {
+	return &Handler{service: service}
+}
+
+// GetNicknameChange returns the member's pending or rejected change, if any.
+func (h *Handler) GetNicknameChange(ctx context.Context, _ api.GetNicknameChangeRequestObject) (api.GetNicknameChangeResponseObject, error) {
+	change, exists, err := h.service.findOpenChange(ctx)
+	if err != nil || !exists {
+		return api.GetNicknameChange200JSONResponse{}, err
+	}
+	return api.GetNicknameChange200JSONResponse{Change: new(h.mapChange(change))}, nil
+}
+
+// SubmitNicknameChange submits a nickname for moderation.
+func (h *Handler) SubmitNicknameChange(ctx context.Context, request api.SubmitNicknameChangeRequestObject) (api.SubmitNicknameChangeResponseObject, error) {
+	change, err := h.service.submitChange(ctx, request.Body.Nickname)
+	if err != nil {
+		return nil, err
+	}
+	return api.SubmitNicknameChange200JSONResponse(h.mapChange(change)), nil
+}
+
+func (h *Handler) mapChange(change post.Post) api.NicknameChange {
+	return api.NicknameChange{Nickname: change.Title, State: h.service.posts.MapState(change)}
+}

@@ -1,0 +1,52 @@
+package post
+
+import (
+	"context"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/textlimit"
+)
+
+const excerptLength = 80
+
+// Handler serves the operations that apply to a member's posts of every kind.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler.
+func NewHandler(service *Service) *Handler {
+	return &Handler{service: service}
+}
+
+// ListMyPosts returns one page of the member's posts in every status.
+func (h *Handler) ListMyPosts(ctx context.Context, request api.ListMyPostsRequestObject) (api.ListMyPostsResponseObject, error) {
+	kinds := publicKinds
+	if request.Params.Kind != nil {
+		kinds = []Kind{Kind(*request.Params.Kind)}
+	}
+	page, err := h.service.listOwnPosts(ctx, kinds, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	if err != nil {
+		return nil, err
+	}
+	return api.ListMyPosts200JSONResponse{Items: api.MapItems(page.Rows, h.mapOwnPost), NextCursor: page.NextCursor}, nil
+}
+
+// DeleteMyPost deletes one of the member's posts.
+func (h *Handler) DeleteMyPost(ctx context.Context, request api.DeleteMyPostRequestObject) (api.DeleteMyPostResponseObject, error) {
+	return api.DeleteMyPost204Response{}, h.service.Delete(ctx, request.ID)
+}
+
+func (h *Handler) mapOwnPost(post Post) api.MyPost {
+	item := api.MyPost{
+		State:    h.service.MapState(post),
+		Title:    post.Title,
+		Subtitle: post.Subtitle,
+		Excerpt:  textlimit.BuildExcerpt(post.Body, excerptLength),
+	}
+	if len(post.Images) > 0 {
+		item.Cover = new(h.service.signer.SignImage(post.Images[0]))
+	}
+	return item
+}

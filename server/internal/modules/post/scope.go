@@ -1,0 +1,60 @@
+package post
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// Scope narrows or extends a query that includes the posts table.
+type Scope = func(*gorm.DB) *gorm.DB
+
+// Each exclusion is NOT EXISTS, because NOT IN would also hide the rows whose author or parent is NULL.
+const visibleCondition = `
+	posts.status = 'published'
+	AND posts.kind IN @publicKinds
+	AND (posts.expires_at IS NULL OR posts.expires_at >= @now)
+	AND NOT EXISTS (SELECT FROM users WHERE users.id = posts.author_id AND users.suspended_at IS NOT NULL)
+	AND NOT EXISTS (SELECT FROM blocks WHERE blocks.user_id = @viewerID AND blocks.blocked_user_id = posts.author_id)
+	AND NOT EXISTS (SELECT FROM merchants WHERE merchants.id = posts.parent_merchant_id AND merchants.status <> 'active')
+	AND NOT EXISTS (SELECT FROM attractions WHERE attractions.id = posts.parent_id AND attractions.is_hidden)
+	AND NOT EXISTS (
+		SELECT FROM posts AS parents WHERE parents.id = posts.parent_guide_id AND (
+			parents.status <> 'published'
+			OR EXISTS (SELECT FROM users WHERE users.id = parents.author_id AND users.suspended_at IS NOT NULL)
+			OR EXISTS (SELECT FROM blocks WHERE blocks.user_id = @viewerID AND blocks.blocked_user_id = parents.author_id)))`
+
+// VisibleTo keeps the posts that viewerID may see: published, not expired, by an author who is neither suspended nor
+// blocked by the viewer, and under a visible parent. Pass uuid.Nil for a visitor.
+func VisibleTo(viewerID uuid.UUID, now time.Time) Scope {
+	return buildViewerScope(visibleCondition, viewerID, now)
+}
+
+// Visible is VisibleTo for the request's user.
+func (s *Service) Visible(ctx context.Context) Scope {
+	return VisibleTo(getViewerID(ctx), s.now())
+}
+
+// VisibleOrOwn also keeps the viewer's own posts in every status. Use it to load single posts: its OR makes lists slow.
+func (s *Service) VisibleOrOwn(ctx context.Context) Scope {
+	return buildViewerScope("(posts.author_id = @viewerID OR ("+visibleCondition+"))", getViewerID(ctx), s.now())
+}
+
+// WithDetail selects posts with their row of detailTable and the author's nickname.
+// Scan the result into a struct that embeds Post and the detail model.
+func WithDetail(detailTable string) Scope {
+	return func(db *gorm.DB) *gorm.DB {
+		const nicknameColumn = "(SELECT nickname FROM users WHERE users.id = posts.author_id) AS author_nickname"
+		return db.Table("posts").
+			Select("posts.*, " + detailTable + ".*, " + nicknameColumn).
+			Joins("JOIN " + detailTable + " ON " + detailTable + ".post_id = posts.id")
+	}
+}
+
+func buildViewerScope(condition string, viewerID uuid.UUID, now time.Time) Scope {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where(condition, map[string]any{"viewerID": viewerID, "now": now, "publicKinds": publicKinds})
+	}
+}
