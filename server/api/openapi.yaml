@@ -25,6 +25,7 @@ paths:
   /search/suggestions: { $ref: 'search.yaml#/paths/suggestions' }
   /search/products: { $ref: 'search.yaml#/paths/products' }
   /search/content: { $ref: 'search.yaml#/paths/content' }
+  /admin/pinned-search-terms: { $ref: 'search.yaml#/paths/pinnedTerms' }
 
   # Accounts
   /auth/options: { $ref: 'auth.yaml#/paths/options' }

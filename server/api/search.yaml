@@ -11,7 +11,7 @@ paths:
     post:
       operationId: countSearch
       summary: Count one submitted search anonymously
-      description: The query is discarded unless it is a pinned term or a published name.
+      description: The query is discarded unless it is the name of a category or of an active merchant.
       requestBody:
         required: true
         content:
@@ -60,6 +60,32 @@ paths:
         '200':
           description: The matches, grouped by type.
           content: { application/json: { schema: { $ref: '#/components/schemas/ContentMatches' } } }
+        default: { $ref: 'common.yaml#/components/responses/Failure' }
+  pinnedTerms:
+    get:
+      operationId: listPinnedSearchTerms
+      summary: The terms that lead the trending list, in display order
+      responses:
+        '200':
+          description: The pinned terms.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SearchTerms' } } }
+        default: { $ref: 'common.yaml#/components/responses/Failure' }
+    put:
+      operationId: replacePinnedSearchTerms
+      summary: Replace the pinned terms
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [items]
+              properties:
+                items: { type: array, maxItems: 10, items: { type: string, maxLength: 20 } }
+      responses:
+        '200':
+          description: The pinned terms, trimmed and without blanks or repeats.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SearchTerms' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
 components:
   schemas:

@@ -23,12 +23,6 @@ type Service struct {
 	catalog atomic.Pointer[searchCatalog]
 }
 
-// searchCatalog is read once, because only a release changes the catalog.
-type searchCatalog struct {
-	taxonomy taxonomy
-	labels   []searchtext.Label
-}
-
 // NewService returns a Service on db.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
 	return &Service{db: db, now: now}
@@ -137,18 +131,6 @@ func (s *Service) runWithCorrection(ctx context.Context, filter Filter, load loa
 	filter.Query = correction.WithLabels(catalog.labels)
 	_, err = load(candidates, filter)
 	return filter.Query, err
-}
-
-func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) {
-	if catalog := s.catalog.Load(); catalog != nil {
-		return catalog, nil
-	}
-	taxonomy, err := loadTaxonomy(ctx, s.db)
-	if err != nil {
-		return nil, err
-	}
-	s.catalog.Store(&searchCatalog{taxonomy: taxonomy, labels: taxonomy.buildLabels()})
-	return s.catalog.Load(), nil
 }
 
 func (s *Service) buildSummaries(_ context.Context, rows []summaryRow, query searchtext.Query) ([]api.MerchantSummary, error) {

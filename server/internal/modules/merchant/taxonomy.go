@@ -10,11 +10,11 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/platform/apierror"
-	"jianlin/server/internal/platform/searchtext"
 )
 
 // taxonomy is the catalog, arranged for classifying and searching merchants.
 type taxonomy struct {
+	categories []catalog.Category
 	cityIDByArea       map[string]string
 	parentIDByCategory map[string]string
 	childIDsByCategory map[string][]string
@@ -30,6 +30,7 @@ func loadTaxonomy(ctx context.Context, db *gorm.DB) (taxonomy, error) {
 	}
 
 	loaded := taxonomy{
+		categories: categories,
 		cityIDByArea:       map[string]string{},
 		parentIDByCategory: map[string]string{},
 		childIDsByCategory: map[string][]string{},
@@ -67,14 +68,6 @@ func (t taxonomy) listLabelIDs(merchant *Merchant) []string {
 		labelIDs = append(labelIDs, formatCategoryLabel(parentID))
 	}
 	return labelIDs
-}
-
-func (t taxonomy) buildLabels() []searchtext.Label {
-	var labels []searchtext.Label
-	for labelID, names := range t.namesByLabel {
-		labels = append(labels, searchtext.NewLabel(labelID, names...))
-	}
-	return labels
 }
 
 // listCategoryTree returns the category and its subcategories.

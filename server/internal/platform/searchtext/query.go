@@ -111,9 +111,9 @@ func (q Query) SplitByLabels() (ownText, labelsOnly Query) {
 func (q Query) BuildRank(table, nameLength string) clause.NamedExpr {
 	var completeRuns, leadingRuns []string
 	for _, run := range q.runs {
-		joined := joinUnits(run.listTexts())
-		completeRuns = append(completeRuns, joined+":A")
-		leadingRuns = append(leadingRuns, joined+":*A")
+		lexeme := completeRunPrefix + joinUnits(run.listTexts())
+		completeRuns = append(completeRuns, lexeme)
+		leadingRuns = append(leadingRuns, lexeme+prefixSuffix)
 	}
 	return clause.NamedExpr{
 		SQL: fmt.Sprintf(rankTemplate, table+".name_tokens", nameLength),

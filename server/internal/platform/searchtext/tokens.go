@@ -13,6 +13,8 @@ const (
 	maxPinyinNgramSize = 4
 	// minInitialCount keeps the initials of name fragments from matching every two-letter query.
 	minInitialCount = 3
+	// completeRunPrefix marks the lexeme that spells a complete run of a name, which ranking looks for.
+	completeRunPrefix = "="
 )
 
 // Document is the searchable text of one row. Blank entries are ignored.
@@ -27,7 +29,8 @@ type Document struct {
 	LabelIDs []string
 }
 
-// Tokens is embedded in the model of a searchable table. Both columns are tsvectors with a GIN index.
+// Tokens is embedded in the model of a searchable table. Both columns are tsvectors:
+// text_tokens has a GIN index and selects the matches, and name_tokens ranks them.
 type Tokens struct {
 	NameTokens string
 	TextTokens string
@@ -42,7 +45,8 @@ func NewTokens(document Document) Tokens {
 			lexemes.addName(separatedName)
 		}
 	}
-	nameTokens := lexemes.formatVector(":1A")
+	nameTokens := lexemes.formatVector()
+	maps.DeleteFunc(lexemes, func(lexeme string, _ struct{}) bool { return strings.HasPrefix(lexeme, completeRunPrefix) })
 
 	for _, run := range splitAllRuns(document.Keywords) {
 		lexemes.addKeyword(run)
@@ -53,7 +57,7 @@ func NewTokens(document Document) Tokens {
 	for _, labelID := range document.LabelIDs {
 		lexemes.addLexemes(labelPrefix + labelID)
 	}
-	return Tokens{NameTokens: nameTokens, TextTokens: lexemes.formatVector("")}
+	return Tokens{NameTokens: nameTokens, TextTokens: lexemes.formatVector()}
 }
 
 func splitAllRuns(texts []string) []run {
@@ -81,15 +85,16 @@ func separateCompounds(name string) string {
 	return separated.String()
 }
 
-// lexemeSet maps a lexeme to whether it spells a complete run of a name. Ranking finds those by weight A.
-type lexemeSet map[string]bool
+type lexemeSet map[string]struct{}
 
 func (s lexemeSet) addLexemes(lexemes ...string) {
 	for _, lexeme := range lexemes {
-		if _, exists := s[lexeme]; !exists {
-			s[lexeme] = false
-		}
+		s[lexeme] = struct{}{}
 	}
+}
+
+func (s lexemeSet) addCompleteRun(texts []string) {
+	s.addLexemes(joinUnits(texts), completeRunPrefix+joinUnits(texts))
 }
 
 func (s lexemeSet) addUnits(run run) {
@@ -122,7 +127,7 @@ func (s lexemeSet) addName(name string) {
 	for _, run := range splitRuns(name) {
 		texts := run.listTexts()
 		s.addUnits(run)
-		s[joinUnits(texts)] = true
+		s.addCompleteRun(texts)
 		if run.script == scriptSpaced {
 			s.addLexemes(listNgrams(texts, 2)...)
 		}
@@ -137,7 +142,7 @@ func (s lexemeSet) addName(name string) {
 
 // addSpelling indexes the pinyin of a Han run. A fragment longer than the n-grams is a prefix of a suffix.
 func (s lexemeSet) addSpelling(syllables []string, minSize int) {
-	s[joinUnits(syllables)] = true
+	s.addCompleteRun(syllables)
 	for size := minSize; size <= maxPinyinNgramSize; size++ {
 		s.addLexemes(listNgrams(syllables, size)...)
 	}
@@ -146,15 +151,9 @@ func (s lexemeSet) addSpelling(syllables []string, minSize int) {
 	}
 }
 
-// formatVector returns a tsvector literal. Lexemes hold only letters, marks and digits, so none needs quoting.
-func (s lexemeSet) formatVector(completeRunSuffix string) string {
-	lexemes := slices.Sorted(maps.Keys(s))
-	for index, lexeme := range lexemes {
-		if s[lexeme] {
-			lexemes[index] += completeRunSuffix
-		}
-	}
-	return strings.Join(lexemes, " ")
+// formatVector returns a tsvector literal. No lexeme holds a character that would need quoting.
+func (s lexemeSet) formatVector() string {
+	return strings.Join(slices.Sorted(maps.Keys(s)), " ")
 }
 
 func joinUnits(texts []string) string {

@@ -1,0 +1,137 @@
+package search
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/searchtext"
+)
+
+const (
+	maxTermCount               = 10
+	maxCategorySuggestionCount = 3
+	// suggestedRowCount exceeds maxTermCount, because branches repeat a name.
+	suggestedRowCount      = 50
+	maxMatchCountPerSource = 5
+)
+
+// ContentSource returns the best matches, at most limit, among the content of one module that the caller may see.
+type ContentSource func(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error)
+
+// Service implements everything on the search screen except the merchant list.
+type Service struct {
+	db        *gorm.DB
+	now       func() time.Time
+	merchants *merchant.Service
+	sources   []ContentSource
+}
+
+// NewService returns a Service that lists content in the order of sources.
+func NewService(db *gorm.DB, now func() time.Time, merchants *merchant.Service, sources ...ContentSource) *Service {
+	return &Service{db: db, now: now, merchants: merchants, sources: sources}
+}
+
+// ListSuggestions returns the category names and then the merchant names that a partly typed query matches.
+func (s *Service) ListSuggestions(ctx context.Context, query searchtext.Query, cityID string) ([]string, error) {
+	categoryNames, err := s.merchants.CompleteCategoryName(ctx, query)
+	if err != nil {
+		return nil, err
+	}
+	merchants, err := s.findMerchantsByName(ctx, query, cityID)
+	if err != nil {
+		return nil, err
+	}
+	merchantNames := api.MapItems(merchants, func(found merchant.Merchant) string { return found.Name })
+	return selectDistinctTerms(categoryNames[:min(len(categoryNames), maxCategorySuggestionCount)], merchantNames), nil
+}
+
+type productRow struct {
+	merchant.Product
+	MerchantName string
+	CategoryID   string
+	Rank         int
+}
+
+// SearchProducts returns one page of the matching products of active merchants, best match first.
+func (s *Service) SearchProducts(ctx context.Context, query searchtext.Query, cityID string, request cursor.Request) (api.ProductMatchPage, error) {
+	matches := s.selectMerchants(ctx, cityID).
+		Joins("JOIN products ON products.merchant_id = merchants.id").
+		Scopes(query.MatchName("products")).
+		Select("products.id, products.name, price_text, image, merchant_id, merchants.name AS merchant_name, category_id, ? AS rank",
+			query.BuildRank("products", "octet_length(products.name)"))
+	page, err := cursor.Fetch(request, cursor.Ascending(s.db.WithContext(ctx).Table("(?) AS matches", matches),
+		cursor.NewKey("rank", func(row productRow) int { return row.Rank }),
+		cursor.NewKey("id", func(row productRow) uuid.UUID { return row.ID })))
+	return api.ProductMatchPage{Items: api.MapItems(page.Rows, toAPIProductMatch), NextCursor: page.NextCursor}, err
+}
+
+// SearchContent returns the best few matches of each source.
+func (s *Service) SearchContent(ctx context.Context, query searchtext.Query) ([]api.ContentMatch, error) {
+	matches := []api.ContentMatch{}
+	if query.IsBlank() {
+		return matches, nil
+	}
+	for _, searchSource := range s.sources {
+		sourceMatches, err := searchSource(ctx, query, maxMatchCountPerSource)
+		if err != nil {
+			return nil, err
+		}
+		matches = append(matches, sourceMatches...)
+	}
+	return matches, nil
+}
+
+// findMerchantsByName returns the id and name of the active merchants whose names match best.
+func (s *Service) findMerchantsByName(ctx context.Context, query searchtext.Query, cityID string) ([]merchant.Merchant, error) {
+	var merchants []merchant.Merchant
+	err := s.selectMerchants(ctx, cityID).Scopes(query.MatchName("merchants")).
+		Select("id, name, ? AS rank", query.BuildRank("merchants", "octet_length(name)")).
+		Order("rank, id").Limit(suggestedRowCount).Find(&merchants).Error
+	if err != nil {
+		return nil, fmt.Errorf("find merchants by name: %w", err)
+	}
+	return merchants, nil
+}
+
+func (s *Service) selectMerchants(ctx context.Context, cityID string) *gorm.DB {
+	query := merchant.Active(s.db.WithContext(ctx).Table("merchants"))
+	if cityID != "" {
+		query = query.Where("city_id = ?", cityID)
+	}
+	return query
+}
+
+// selectDistinctTerms returns the first maxTermCount trimmed terms that are searchable and differ when normalized.
+func selectDistinctTerms(termLists ...[]string) []string {
+	terms := []string{}
+	isSeen := map[string]bool{"": true}
+	for _, term := range slices.Concat(termLists...) {
+		if normalized := searchtext.Normalize(term); !isSeen[normalized] && len(terms) < maxTermCount {
+			isSeen[normalized] = true
+			terms = append(terms, strings.TrimSpace(term))
+		}
+	}
+	return terms
+}
+
+func toAPIProductMatch(row productRow) api.ProductMatch {
+	product := row.ToAPI()
+	return api.ProductMatch{
+		ID:           product.ID,
+		Name:         product.Name,
+		PriceText:    product.PriceText,
+		Image:        product.Image,
+		MerchantID:   row.MerchantID,
+		MerchantName: row.MerchantName,
+		CategoryID:   row.CategoryID,
+	}
+}
