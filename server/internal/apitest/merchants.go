@@ -21,16 +21,19 @@ func (s *Server) CreateMerchant(t testing.TB, fields merchant.Merchant) *merchan
 	return s.CreateMerchants(t, fields)[0]
 }
 
-// CreateMerchants stores merchants. Unset fields describe an active hot pot restaurant in Phnom Penh that joins now.
+// BuildMerchant fills in the unset fields of a hot pot restaurant in Phnom Penh that joins now.
+func (s *Server) BuildMerchant(fields merchant.Merchant) *merchant.Merchant {
+	fields.Name = cmp.Or(fields.Name, "测试商家")
+	fields.CategoryID = cmp.Or(fields.CategoryID, "hot-pot")
+	fields.AreaID = cmp.Or(fields.AreaID, "daun-penh")
+	fields.JoinedAt = cmp.Or(fields.JoinedAt, s.Clock.Now())
+	return &fields
+}
+
+// CreateMerchants stores merchants with the defaults of BuildMerchant.
 func (s *Server) CreateMerchants(t testing.TB, fields ...merchant.Merchant) []*merchant.Merchant {
 	t.Helper()
-	merchants := api.MapItems(fields, func(created merchant.Merchant) *merchant.Merchant {
-		created.Name = cmp.Or(created.Name, "测试商家")
-		created.CategoryID = cmp.Or(created.CategoryID, "hot-pot")
-		created.AreaID = cmp.Or(created.AreaID, "daun-penh")
-		created.JoinedAt = cmp.Or(created.JoinedAt, s.Clock.Now())
-		return &created
-	})
+	merchants := api.MapItems(fields, s.BuildMerchant)
 	require.NoError(t, s.DB.Transaction(func(tx *gorm.DB) error { return merchant.Save(t.Context(), tx, merchants...) }))
 	return merchants
 }

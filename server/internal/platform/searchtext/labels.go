@@ -22,12 +22,15 @@ func NewLabel(id string, names ...string) Label {
 	for _, run := range splitAllRuns(names) {
 		lexemes.addKeyword(run)
 	}
+	for _, name := range names {
+		lexemes.addLexemes(joinPhrases(splitRuns(name)))
+	}
 	return Label{id: id, lexemes: slices.Sorted(maps.Keys(lexemes))}
 }
 
 // Completes reports whether the query, which may be partly typed, spells a part of one of the label's names.
 func (l Label) Completes(query Query) bool {
-	return len(query.runs) > 0 && l.matchesOperand(strings.Join(listPhrases(query.runs), "")+prefixSuffix)
+	return len(query.runs) > 0 && l.matchesOperand(joinPhrases(query.runs)+prefixSuffix)
 }
 
 // WithLabels returns a query in which each part also matches the rows that carry a label of that name.
@@ -50,4 +53,8 @@ func (l Label) matchesOperand(operand string) bool {
 	lexeme, isPrefix := strings.CutSuffix(operand, prefixSuffix)
 	index, isFound := slices.BinarySearch(l.lexemes, lexeme)
 	return isFound || isPrefix && index < len(l.lexemes) && strings.HasPrefix(l.lexemes[index], lexeme)
+}
+
+func joinPhrases(runs []run) string {
+	return strings.Join(listPhrases(runs), "")
 }
