@@ -12,6 +12,7 @@ import (
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/modules/report"
+	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/modules/upload"
 )
 
@@ -28,6 +29,7 @@ type (
 
 	catalogHandler  = catalog.Handler
 	merchantHandler = merchant.Handler
+	searchHandler   = search.Handler
 	accountHandler  = account.Handler
 )
 
@@ -45,6 +47,7 @@ type handlers struct {
 	*uploadHandler
 	*catalogHandler
 	*merchantHandler
+	*searchHandler
 }
 
 // unroutedOperations is one level deeper than the handlers, so that their methods take precedence.
@@ -64,5 +67,6 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.accountHandler = account.NewHandler(services.Account)
 	all.catalogHandler = catalog.NewHandler(services.Catalog)
 	all.merchantHandler = merchant.NewHandler(services.Merchant)
+	all.searchHandler = search.NewHandler(services.Search)
 	return all
 }

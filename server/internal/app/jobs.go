@@ -12,5 +12,6 @@ func (a *App) listJobs() []jobs.Job {
 		{Name: "delete-orphaned-images", Interval: time.Hour, Run: a.Services.ImageStore.DeleteOrphans},
 		{Name: "erase-resolved-reports", Interval: time.Hour, Run: a.Services.Report.EraseResolvedReports},
 		{Name: "delete-expired-account-records", Interval: time.Hour, Run: a.Services.Account.DeleteExpiredRecords},
+		{Name: "delete-expired-search-counts", Interval: time.Hour, Run: a.Services.Search.DeleteExpiredCounts},
 	}
 }

@@ -8,6 +8,7 @@ import (
 
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/policy"
+	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/migrations"
 )
@@ -19,6 +20,7 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		migrations.Apply,
 		policy.InsertLaunchContent,
 		catalog.InsertLaunchContent,
+		search.InsertLaunchContent,
 	}
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.AcquireLock(tx, "migrate"); err != nil {

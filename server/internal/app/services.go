@@ -14,6 +14,7 @@ import (
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/modules/report"
+	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/modules/upload"
 	"jianlin/server/internal/platform/ratelimit"
 )
@@ -33,6 +34,7 @@ type Services struct {
 
 	Catalog  *catalog.Service
 	Merchant *merchant.Service
+	Search   *search.Service
 	Account  *account.Service
 }
 
@@ -58,5 +60,6 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Catalog = catalog.NewService(db)
 	services.Merchant = merchant.NewService(db, dependencies.Now)
+	services.Search = search.NewService(db, dependencies.Now, services.Merchant)
 	return services
 }

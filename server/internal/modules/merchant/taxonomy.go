@@ -14,7 +14,7 @@ import (
 
 // taxonomy is the catalog, arranged for classifying and searching merchants.
 type taxonomy struct {
-	categories []catalog.Category
+	categories         []catalog.Category
 	cityIDByArea       map[string]string
 	parentIDByCategory map[string]string
 	childIDsByCategory map[string][]string
@@ -30,7 +30,7 @@ func loadTaxonomy(ctx context.Context, db *gorm.DB) (taxonomy, error) {
 	}
 
 	loaded := taxonomy{
-		categories: categories,
+		categories:         categories,
 		cityIDByArea:       map[string]string{},
 		parentIDByCategory: map[string]string{},
 		childIDsByCategory: map[string][]string{},
