@@ -84,8 +84,19 @@ paths:
   /admin/audit-entries: { $ref: 'moderation.yaml#/paths/auditEntries' }
 
   # Reviews
+  /reviews: { $ref: 'reviews.yaml#/paths/reviews' }
+  /reviews/summary: { $ref: 'reviews.yaml#/paths/reviewSummary' }
+  /me/reviews/{id}: { $ref: 'reviews.yaml#/paths/myReview' }
 
   # Guides
+  /guides: { $ref: 'guides.yaml#/paths/guides' }
+  /guides/{id}: { $ref: 'guides.yaml#/paths/guide' }
+  /guides/{id}/comments: { $ref: 'comments.yaml#/paths/guideComments' }
+  /me/guides/{id}: { $ref: 'guides.yaml#/paths/myGuide' }
+  /me/comments/{id}: { $ref: 'comments.yaml#/paths/myComment' }
+  /me/useful-votes/{id}: { $ref: 'guides.yaml#/paths/myUsefulVote' }
+  /admin/guides: { $ref: 'guides.yaml#/paths/editorialGuides' }
+  /admin/guides/{id}: { $ref: 'guides.yaml#/paths/editorialGuide' }
 
   # Housing
 

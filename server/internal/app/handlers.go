@@ -6,12 +6,15 @@ import (
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/comment"
+	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/modules/report"
+	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/modules/upload"
 )
@@ -26,6 +29,10 @@ type (
 	postHandler         = post.Handler
 	reportHandler       = report.Handler
 	uploadHandler       = upload.Handler
+
+	reviewHandler  = review.Handler
+	guideHandler   = guide.Handler
+	commentHandler = comment.Handler
 
 	catalogHandler  = catalog.Handler
 	merchantHandler = merchant.Handler
@@ -45,6 +52,9 @@ type handlers struct {
 	*postHandler
 	*reportHandler
 	*uploadHandler
+	*reviewHandler
+	*guideHandler
+	*commentHandler
 	*catalogHandler
 	*merchantHandler
 	*searchHandler
@@ -63,6 +73,10 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)
 	all.moderationHandler = moderation.NewHandler(services.Moderation, services.ImageSigner)
 	all.auditHandler = audit.NewHandler(services.Audit)
+
+	all.reviewHandler = review.NewHandler(services.Review)
+	all.guideHandler = guide.NewHandler(services.Guide)
+	all.commentHandler = comment.NewHandler(services.Comment)
 
 	all.accountHandler = account.NewHandler(services.Account)
 	all.catalogHandler = catalog.NewHandler(services.Catalog)

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/platform/database"
@@ -21,6 +22,7 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		policy.InsertLaunchContent,
 		catalog.InsertLaunchContent,
 		search.InsertLaunchContent,
+		guide.InsertLaunchContent,
 	}
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.AcquireLock(tx, "migrate"); err != nil {

@@ -7,6 +7,8 @@ import (
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/comment"
+	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/moderation"
@@ -14,6 +16,7 @@ import (
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/modules/report"
+	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/modules/upload"
 	"jianlin/server/internal/platform/ratelimit"
@@ -31,6 +34,10 @@ type Services struct {
 	Notification *notification.Service
 	Audit        *audit.Service
 	Moderation   *moderation.Service
+
+	Review  *review.Service
+	Guide   *guide.Service
+	Comment *comment.Service
 
 	Catalog  *catalog.Service
 	Merchant *merchant.Service
@@ -57,9 +64,13 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Audit = audit.NewService(db)
 	services.Moderation = moderation.NewService(db, dependencies.Now)
 
+	services.Review = review.NewService(db, services.Post)
+	services.Guide = guide.NewService(db, services.Post)
+	services.Comment = comment.NewService(db, services.Post, services.Guide)
+
 	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Catalog = catalog.NewService(db)
-	services.Merchant = merchant.NewService(db, dependencies.Now)
-	services.Search = search.NewService(db, dependencies.Now, services.Merchant)
+	services.Merchant = merchant.NewService(db, services.Review, dependencies.Now)
+	services.Search = search.NewService(db, dependencies.Now, services.Merchant, services.Guide.SearchContent)
 	return services
 }

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/geo"
 	"jianlin/server/internal/platform/searchtext"
@@ -19,13 +20,14 @@ import (
 // Service reads the directory as users see it.
 type Service struct {
 	db      *gorm.DB
+	reviews *review.Service
 	now     func() time.Time
 	catalog atomic.Pointer[searchCatalog]
 }
 
 // NewService returns a Service on db.
-func NewService(db *gorm.DB, now func() time.Time) *Service {
-	return &Service{db: db, now: now}
+func NewService(db *gorm.DB, reviews *review.Service, now func() time.Time) *Service {
+	return &Service{db: db, reviews: reviews, now: now}
 }
 
 // GetDetail returns an active merchant with its products and its rating.
@@ -133,6 +135,11 @@ func (s *Service) runWithCorrection(ctx context.Context, filter Filter, load loa
 	return filter.Query, err
 }
 
-func (s *Service) buildSummaries(_ context.Context, rows []summaryRow, query searchtext.Query) ([]api.MerchantSummary, error) {
-	return api.MapItems(rows, func(row summaryRow) api.MerchantSummary { return toAPISummary(&row.Merchant, query) }), nil
+func (s *Service) buildSummaries(ctx context.Context, rows []summaryRow, query searchtext.Query) ([]api.MerchantSummary, error) {
+	ratings, err := s.reviews.LoadRatings(ctx, api.MapItems(rows, func(row summaryRow) uuid.UUID { return row.ID }))
+	return api.MapItems(rows, func(row summaryRow) api.MerchantSummary {
+		summary := toAPISummary(&row.Merchant, query)
+		summary.Rating = ratings[row.ID]
+		return summary
+	}), err
 }

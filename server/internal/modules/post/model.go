@@ -16,7 +16,7 @@ type Post struct {
 	Kind Kind
 	// AuthorID is nil for editorial content.
 	AuthorID *uuid.UUID
-	// AuthorNickname is filled only by the WithDetail scope.
+	// AuthorNickname is filled only by the WithAuthor and WithDetail scopes.
 	AuthorNickname  string `gorm:"->"`
 	ParentID        *uuid.UUID
 	Status          Status

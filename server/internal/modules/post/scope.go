@@ -12,12 +12,14 @@ import (
 type Scope = func(*gorm.DB) *gorm.DB
 
 // Each exclusion is NOT EXISTS, because NOT IN would also hide the rows whose author or parent is NULL.
-const visibleCondition = `
+const postCondition = `
 	posts.status = 'published'
 	AND posts.kind IN @publicKinds
 	AND (posts.expires_at IS NULL OR posts.expires_at >= @now)
 	AND NOT EXISTS (SELECT FROM users WHERE users.id = posts.author_id AND users.suspended_at IS NOT NULL)
-	AND NOT EXISTS (SELECT FROM blocks WHERE blocks.user_id = @viewerID AND blocks.blocked_user_id = posts.author_id)
+	AND NOT EXISTS (SELECT FROM blocks WHERE blocks.user_id = @viewerID AND blocks.blocked_user_id = posts.author_id)`
+
+const visibleCondition = postCondition + `
 	AND NOT EXISTS (SELECT FROM merchants WHERE merchants.id = posts.parent_merchant_id AND merchants.status <> 'active')
 	AND NOT EXISTS (SELECT FROM attractions WHERE attractions.id = posts.parent_id AND attractions.is_hidden)
 	AND NOT EXISTS (
@@ -37,19 +39,36 @@ func (s *Service) Visible(ctx context.Context) Scope {
 	return VisibleTo(getViewerID(ctx), s.now())
 }
 
+// VisibleIgnoringParent is Visible for posts that have no parent, or whose parent is known to be visible.
+// PostgreSQL plans it in a fraction of the time.
+func (s *Service) VisibleIgnoringParent(ctx context.Context) Scope {
+	return buildViewerScope(postCondition, getViewerID(ctx), s.now())
+}
+
 // VisibleOrOwn also keeps the viewer's own posts in every status. Use it to load single posts: its OR makes lists slow.
 func (s *Service) VisibleOrOwn(ctx context.Context) Scope {
 	return buildViewerScope("(posts.author_id = @viewerID OR ("+visibleCondition+"))", getViewerID(ctx), s.now())
 }
 
-// WithDetail selects posts with their row of detailTable and the author's nickname.
+const postColumns = "posts.*, (SELECT nickname FROM users WHERE users.id = posts.author_id) AS author_nickname"
+
+// WithAuthor selects posts with the author's nickname.
+func WithAuthor(db *gorm.DB) *gorm.DB {
+	return db.Table("posts").Select(postColumns)
+}
+
+// WithDetail is WithAuthor plus the post's row of detailTable: the named columns, or all of them.
 // Scan the result into a struct that embeds Post and the detail model.
-func WithDetail(detailTable string) Scope {
+func WithDetail(detailTable string, columns ...string) Scope {
+	if len(columns) == 0 {
+		columns = []string{"*"}
+	}
+	selection := postColumns
+	for _, column := range columns {
+		selection += ", " + detailTable + "." + column
+	}
 	return func(db *gorm.DB) *gorm.DB {
-		const nicknameColumn = "(SELECT nickname FROM users WHERE users.id = posts.author_id) AS author_nickname"
-		return db.Table("posts").
-			Select("posts.*, " + detailTable + ".*, " + nicknameColumn).
-			Joins("JOIN " + detailTable + " ON " + detailTable + ".post_id = posts.id")
+		return db.Table("posts").Select(selection).Joins("JOIN " + detailTable + " ON " + detailTable + ".post_id = posts.id")
 	}
 }
 

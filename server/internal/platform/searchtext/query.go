@@ -91,6 +91,13 @@ func (q Query) MatchName(table string) func(*gorm.DB) *gorm.DB {
 	}
 }
 
+// MatchOutsideName is a GORM scope for the matching rows that MatchName leaves out.
+func (q Query) MatchOutsideName(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return q.Match(table)(db).Where("NOT "+table+".name_tokens @@ ?::tsquery", q.all)
+	}
+}
+
 // SplitByLabels divides the matches into those whose own text contains a part of the query, and those that match
 // through labels alone, which can be too many to rank. labelsOnly is blank when the query names no label.
 func (q Query) SplitByLabels() (ownText, labelsOnly Query) {

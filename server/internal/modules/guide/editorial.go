@@ -1,0 +1,124 @@
+package guide
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/audit"
+	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/identity"
+	"jianlin/server/internal/platform/searchtext"
+	"jianlin/server/internal/platform/textlimit"
+)
+
+const (
+	minSummaryLength = 4
+	// editorialScoreBonus is the lead in useful votes that a member's guide needs to rank with an editorial one.
+	editorialScoreBonus = 5
+)
+
+// ListEditorial returns one page of the editorial guides that match query, most recently updated first.
+func (s *Service) ListEditorial(ctx context.Context, query searchtext.Query, request cursor.Request) (api.EditorialGuidePage, error) {
+	guides := s.db.WithContext(ctx).Scopes(post.WithDetail(tableName, detailColumns...), keepEditorial, query.Match(tableName))
+	page, err := cursor.Fetch(request, cursor.Descending(guides, newestKeys...))
+	return api.EditorialGuidePage{Items: api.MapItems(page.Rows, toAPIEditorial), NextCursor: page.NextCursor}, err
+}
+
+// GetEditorial returns an editorial guide. A member's guide is not found.
+func (s *Service) GetEditorial(ctx context.Context, id uuid.UUID) (api.EditorialGuide, error) {
+	row, err := s.loadGuide(ctx, id, keepEditorial, detailColumns)
+	return toAPIEditorial(row), err
+}
+
+// SaveEditorial creates or replaces an editorial guide and publishes it. Its votes and comments stay.
+func (s *Service) SaveEditorial(ctx context.Context, id uuid.UUID, input api.EditorialGuideInput) (api.EditorialGuide, error) {
+	submission, err := buildEditorialSubmission(id, input)
+	if err != nil {
+		return api.EditorialGuide{}, err
+	}
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := post.SaveEditorial(tx, identity.MustGetUser(ctx).ID, submission, tx.NowFunc()); err != nil {
+			return err
+		}
+		return audit.Record(ctx, tx, audit.Entry{Action: "guide.save", TargetID: id.String(), Summary: submission.Title})
+	})
+	if err != nil {
+		return api.EditorialGuide{}, err
+	}
+	return s.GetEditorial(ctx, id)
+}
+
+// DeleteEditorial deletes an editorial guide. Its comments, votes and favorites follow by cascade.
+func (s *Service) DeleteEditorial(ctx context.Context, id uuid.UUID) error {
+	guide, err := s.GetEditorial(ctx, id)
+	if err != nil {
+		return err
+	}
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Delete(&post.Post{}, "id = ?", id).Error; err != nil {
+			return fmt.Errorf("delete guide %s: %w", id, err)
+		}
+		return audit.Record(ctx, tx, audit.Entry{Action: "guide.delete", TargetID: id.String(), Summary: guide.Title})
+	})
+}
+
+func keepEditorial(db *gorm.DB) *gorm.DB {
+	return db.Where("posts.author_id IS NULL")
+}
+
+func buildEditorialSubmission(id uuid.UUID, input api.EditorialGuideInput) (post.Submission, error) {
+	title, err := textlimit.Trim("title", input.Title, minTitleLength, maxTitleLength)
+	if err != nil {
+		return post.Submission{}, err
+	}
+	summary, err := textlimit.Trim("summary", input.Summary, minSummaryLength, excerptLength)
+	if err != nil {
+		return post.Submission{}, err
+	}
+	blocks, err := normalizeEach("blocks", input.Blocks, normalizeBlock)
+	if err != nil {
+		return post.Submission{}, err
+	}
+	links, err := normalizeEach("links", input.Links, normalizeLink)
+	if err != nil {
+		return post.Submission{}, err
+	}
+	return post.Submission{
+		ID:       id,
+		Kind:     post.KindGuide,
+		Title:    title,
+		Subtitle: sectionNames[input.Section],
+		Body:     summary,
+		ImageIDs: api.GetValue(input.ImageIds),
+		Detail: &Guide{
+			PostID:     id,
+			ScoreBonus: editorialScoreBonus,
+			Type:       api.GuideTypeExperience,
+			Section:    input.Section,
+			CityID:     input.City,
+			Blocks:     blocks,
+			Links:      links,
+			Tokens:     buildTokens(input.Section, title, append(listTexts(blocks), summary)...),
+		},
+	}, nil
+}
+
+func toAPIEditorial(row guideRow) api.EditorialGuide {
+	return api.EditorialGuide{
+		ID:          row.ID,
+		Section:     row.Section,
+		City:        row.CityID,
+		Title:       row.Title,
+		Summary:     row.Body,
+		Blocks:      row.Blocks,
+		Links:       row.Links,
+		Images:      row.Images.ToAPI(),
+		UsefulCount: row.UsefulCount,
+		UpdatedAt:   row.SubmittedAt,
+	}
+}
