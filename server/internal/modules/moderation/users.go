@@ -84,11 +84,11 @@ func (s *Service) suspendUser(ctx context.Context, id uuid.UUID, input string) e
 }
 
 func (s *Service) applySuspension(ctx context.Context, tx *gorm.DB, id uuid.UUID, reason string) error {
-	var role identity.Role
+	var role string
 	if err := tx.Table("users").Where("id = ?", id).Pluck("role", &role).Error; err != nil {
 		return fmt.Errorf("load the role of user %s: %w", id, err)
 	}
-	if role == identity.RoleModerator {
+	if identity.Role(role) == identity.RoleModerator {
 		return apierror.Conflict("cannot_suspend_staff", "a moderator cannot be suspended; revoke the role first")
 	}
 	if err := updateSuspension(tx, id, new(s.now()), &reason); err != nil {
