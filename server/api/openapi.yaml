@@ -99,6 +99,15 @@ paths:
   /admin/guides/{id}: { $ref: 'guides.yaml#/paths/editorialGuide' }
 
   # Housing
+  /housing/listings: { $ref: 'housing.yaml#/paths/listings' }
+  /housing/listings/counts: { $ref: 'housing.yaml#/paths/listingCounts' }
+  /housing/listings/markers: { $ref: 'housing.yaml#/paths/listingMarkers' }
+  /housing/agency-listings/{id}: { $ref: 'housing.yaml#/paths/agencyListing' }
+  /housing/user-listings/{id}: { $ref: 'housing.yaml#/paths/userListing' }
+  /me/listings/{id}: { $ref: 'housing.yaml#/paths/ownListing' }
+  /admin/housing/sync-runs: { $ref: 'housing.yaml#/paths/syncRuns' }
+  /admin/housing/hidden-listings: { $ref: 'housing.yaml#/paths/hiddenListings' }
+  /admin/housing/hidden-listings/{id}: { $ref: 'housing.yaml#/paths/hiddenListing' }
 
   # Classifieds
 

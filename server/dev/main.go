@@ -62,6 +62,13 @@ func runServer() error {
 	inbox := fakes.NewInbox(os.Stdout)
 	devRoutes.Handle("GET /dev/inbox", inbox)
 
+	partnerFeed, err := seed.LoadPartnerFeed(repositoryDirectory, time.Now())
+	if err != nil {
+		return err
+	}
+	partnerPhotos := http.FileServer(http.Dir(repositoryDirectory + "/.local/demo-images"))
+	devRoutes.Handle("GET "+fakes.PartnerPhotoPath, http.StripPrefix(fakes.PartnerPhotoPath, partnerPhotos))
+
 	dependencies := app.Dependencies{
 		DB:                 db,
 		DatabaseURL:        settings.DatabaseURL,
@@ -70,6 +77,7 @@ func runServer() error {
 		PublicURL:          settings.PublicURL,
 		JWTSecret:          []byte(settings.JWTSecret),
 		MediaDirectory:     settings.MediaDirectory,
+		PartnerFeed:        partnerFeed,
 		RateLimitPerMinute: math.MaxInt32,
 		AllowOrigin:        isLocalOrigin,
 		Account:            fakes.BuildAccountSettings(inbox),

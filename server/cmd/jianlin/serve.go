@@ -12,6 +12,7 @@ import (
 	"jianlin/server/internal/app"
 	"jianlin/server/internal/config"
 	"jianlin/server/internal/integrations/mail"
+	"jianlin/server/internal/integrations/partnerfeed"
 	"jianlin/server/internal/integrations/sms"
 	"jianlin/server/internal/modules/account"
 	"jianlin/server/internal/platform/database"
@@ -65,6 +66,13 @@ func runServer(ctx context.Context) error {
 	mailSender := mail.NewBackgroundSender(smtpSender, dependencies.Logger)
 	defer mailSender.Close()
 	dependencies.Account = buildAccountSettings(settings, mailSender)
+
+	if settings.PartnerFeedURL != "" {
+		dependencies.PartnerFeed, err = partnerfeed.NewClient(settings.PartnerFeedURL, settings.PartnerFeedToken)
+		if err != nil {
+			return err
+		}
+	}
 
 	application, err := app.New(dependencies)
 	if err != nil {

@@ -37,6 +37,7 @@ type environment struct {
 // listSteps returns each step after those whose rows it refers to.
 func listSteps() []step {
 	return []step{
+		{name: "agency-listings", run: seedAgencyListings},
 		{name: "accounts", run: seedAccounts},
 	}
 }

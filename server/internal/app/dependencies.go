@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"jianlin/server/internal/integrations/partnerfeed"
 	"jianlin/server/internal/modules/account"
 )
 
@@ -25,6 +26,9 @@ type Dependencies struct {
 
 	// Account holds the SMS and mail integrations and the sign-in limits.
 	Account account.Settings
+
+	// PartnerFeed is nil when there is no partner agency.
+	PartnerFeed partnerfeed.Feed
 
 	RateLimitPerMinute int
 	// TrustedProxies are the addresses and ranges whose X-Real-IP header names the caller.

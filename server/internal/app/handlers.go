@@ -8,6 +8,8 @@ import (
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/comment"
 	"jianlin/server/internal/modules/guide"
+	"jianlin/server/internal/modules/housing"
+	"jianlin/server/internal/modules/listingsync"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
@@ -30,6 +32,9 @@ type (
 	reportHandler       = report.Handler
 	uploadHandler       = upload.Handler
 
+	housingHandler     = housing.Handler
+	listingSyncHandler = listingsync.Handler
+
 	reviewHandler  = review.Handler
 	guideHandler   = guide.Handler
 	commentHandler = comment.Handler
@@ -46,6 +51,8 @@ type handlers struct {
 	*accountHandler
 	*auditHandler
 	*blockHandler
+	*housingHandler
+	*listingSyncHandler
 	*moderationHandler
 	*nicknameHandler
 	*notificationHandler
@@ -73,6 +80,9 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)
 	all.moderationHandler = moderation.NewHandler(services.Moderation, services.ImageSigner)
 	all.auditHandler = audit.NewHandler(services.Audit)
+
+	all.housingHandler = housing.NewHandler(services.Housing)
+	all.listingSyncHandler = listingsync.NewHandler(services.ListingSync)
 
 	all.reviewHandler = review.NewHandler(services.Review)
 	all.guideHandler = guide.NewHandler(services.Guide)

@@ -9,6 +9,8 @@ import (
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/comment"
 	"jianlin/server/internal/modules/guide"
+	"jianlin/server/internal/modules/housing"
+	"jianlin/server/internal/modules/listingsync"
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/moderation"
@@ -34,6 +36,9 @@ type Services struct {
 	Notification *notification.Service
 	Audit        *audit.Service
 	Moderation   *moderation.Service
+
+	Housing     *housing.Service
+	ListingSync *listingsync.Service
 
 	Review  *review.Service
 	Guide   *guide.Service
@@ -70,7 +75,9 @@ func NewServices(dependencies Dependencies) *Services {
 
 	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Catalog = catalog.NewService(db)
+	services.Housing = housing.NewService(db, services.Catalog, services.Post)
+	services.ListingSync = listingsync.NewService(db, services.Catalog, dependencies.PartnerFeed, dependencies.Now)
 	services.Merchant = merchant.NewService(db, services.Review, dependencies.Now)
-	services.Search = search.NewService(db, dependencies.Now, services.Merchant, services.Guide.SearchContent)
+	services.Search = search.NewService(db, dependencies.Now, services.Merchant, services.Guide.SearchContent, services.Housing.SearchContent)
 	return services
 }

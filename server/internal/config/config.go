@@ -43,6 +43,9 @@ type Server struct {
 	SMSRegions       []string `env:"SMS_REGIONS" envDefault:"KH,CN,HK,MO,TW,MY,SG,TH,VN"`
 	SMSDailyLimit    int      `env:"SMS_DAILY_LIMIT" envDefault:"2000"`
 	AuthLimitPerHour int      `env:"AUTH_LIMIT_PER_HOUR" envDefault:"60"`
+
+	PartnerFeedURL   string `env:"PARTNER_FEED_URL"`
+	PartnerFeedToken string `env:"PARTNER_FEED_TOKEN"`
 }
 
 // LoadDatabase reads Database from environment, a list of NAME=value entries.
@@ -67,6 +70,7 @@ func LoadServer(environment []string) (Server, error) {
 		validateLimit("AUTH_LIMIT_PER_HOUR", settings.AuthLimitPerHour),
 		validateLimit("SMS_DAILY_LIMIT", settings.SMSDailyLimit),
 		validateSMSGateway(settings),
+		validatePartnerFeed(settings.PartnerFeedURL),
 		validateProxies(settings.TrustedProxies),
 	)
 }
@@ -121,6 +125,13 @@ func validateSMSGateway(settings Server) error {
 		}
 	}
 	return validateHTTPSURL("SMS_GATEWAY_URL", settings.SMSGatewayURL)
+}
+
+func validatePartnerFeed(feedURL string) error {
+	if feedURL == "" {
+		return nil
+	}
+	return validateHTTPSURL("PARTNER_FEED_URL", feedURL)
 }
 
 func validateProxies(proxies []string) error {

@@ -27,6 +27,8 @@ type Area struct {
 	Lat         float64
 	Lng         float64
 	SortOrder   int
+	// City is filled by Service.ResolveArea and by AreaIndex.
+	City *City
 }
 
 // Category is a node of the two-level industry tree. ParentID is nil at the top level.

@@ -42,7 +42,7 @@ func (s *Service) ListCategories(ctx context.Context) ([]Category, error) {
 // ResolveArea returns the area that a request's areaId field names, or a violation of that field.
 func (s *Service) ResolveArea(ctx context.Context, areaID string) (Area, error) {
 	var area Area
-	err := s.db.WithContext(ctx).Take(&area, "id = ?", areaID).Error
+	err := s.db.WithContext(ctx).Joins("City").Take(&area, "areas.id = ?", areaID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Area{}, apierror.InvalidField("areaId", "enum")
 	}
