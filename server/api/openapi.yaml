@@ -114,6 +114,14 @@ paths:
   # Shops
 
   # Travel and websites
+  /attractions: { $ref: 'travel.yaml#/paths/attractions' }
+  /attractions/markers: { $ref: 'travel.yaml#/paths/attractionMarkers' }
+  /attractions/{id}: { $ref: 'travel.yaml#/paths/attraction' }
+  /admin/attractions: { $ref: 'travel.yaml#/paths/adminAttractions' }
+  /admin/attractions/{id}: { $ref: 'travel.yaml#/paths/adminAttraction' }
+  /websites: { $ref: 'websites.yaml#/paths/websites' }
+  /admin/websites: { $ref: 'websites.yaml#/paths/adminWebsites' }
+  /admin/websites/{id}: { $ref: 'websites.yaml#/paths/adminWebsite' }
 
   # Directory administration
 

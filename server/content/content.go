@@ -33,3 +33,8 @@ func ReadJSONFrom[T any](files fs.FS, fileName string) (T, error) {
 	}
 	return value, nil
 }
+
+// GetSortOrder returns the sort order of the item at index in its file, leaving gaps for the items that editors add.
+func GetSortOrder(index int) int {
+	return (index + 1) * 10
+}

@@ -27,7 +27,6 @@ CREATE TABLE attractions (
     CHECK ((lat IS NULL) = (lng IS NULL))
 );
 
-CREATE INDEX attractions_name_tokens_index ON attractions USING gin (name_tokens);
 CREATE INDEX attractions_text_tokens_index ON attractions USING gin (text_tokens);
 
 CREATE TABLE websites (
@@ -43,5 +42,4 @@ CREATE TABLE websites (
     text_tokens tsvector NOT NULL
 );
 
-CREATE INDEX websites_name_tokens_index ON websites USING gin (name_tokens);
 CREATE INDEX websites_text_tokens_index ON websites USING gin (text_tokens);

@@ -3,6 +3,7 @@ package app
 import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/account"
+	"jianlin/server/internal/modules/attraction"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
@@ -19,6 +20,7 @@ import (
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/modules/upload"
+	"jianlin/server/internal/modules/website"
 )
 
 // The aliases give each embedded Handler its own field name.
@@ -38,6 +40,9 @@ type (
 	reviewHandler  = review.Handler
 	guideHandler   = guide.Handler
 	commentHandler = comment.Handler
+
+	attractionHandler = attraction.Handler
+	websiteHandler    = website.Handler
 
 	catalogHandler  = catalog.Handler
 	merchantHandler = merchant.Handler
@@ -62,6 +67,8 @@ type handlers struct {
 	*reviewHandler
 	*guideHandler
 	*commentHandler
+	*attractionHandler
+	*websiteHandler
 	*catalogHandler
 	*merchantHandler
 	*searchHandler
@@ -87,6 +94,9 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.reviewHandler = review.NewHandler(services.Review)
 	all.guideHandler = guide.NewHandler(services.Guide)
 	all.commentHandler = comment.NewHandler(services.Comment)
+
+	all.attractionHandler = attraction.NewHandler(services.Attraction, services.Review)
+	all.websiteHandler = website.NewHandler(services.Website)
 
 	all.accountHandler = account.NewHandler(services.Account)
 	all.catalogHandler = catalog.NewHandler(services.Catalog)

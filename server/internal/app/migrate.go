@@ -6,10 +6,12 @@ import (
 
 	"gorm.io/gorm"
 
+	"jianlin/server/internal/modules/attraction"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/modules/search"
+	"jianlin/server/internal/modules/website"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/migrations"
 )
@@ -23,6 +25,8 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		catalog.InsertLaunchContent,
 		search.InsertLaunchContent,
 		guide.InsertLaunchContent,
+		attraction.InsertLaunchContent,
+		website.InsertLaunchContent,
 	}
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.AcquireLock(tx, "migrate"); err != nil {

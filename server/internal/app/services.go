@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/account"
+	"jianlin/server/internal/modules/attraction"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
@@ -21,6 +22,7 @@ import (
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
 	"jianlin/server/internal/modules/upload"
+	"jianlin/server/internal/modules/website"
 	"jianlin/server/internal/platform/ratelimit"
 )
 
@@ -43,6 +45,9 @@ type Services struct {
 	Review  *review.Service
 	Guide   *guide.Service
 	Comment *comment.Service
+
+	Attraction *attraction.Service
+	Website    *website.Service
 
 	Catalog  *catalog.Service
 	Merchant *merchant.Service
@@ -73,11 +78,19 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Guide = guide.NewService(db, services.Post)
 	services.Comment = comment.NewService(db, services.Post, services.Guide)
 
+	services.Attraction = attraction.NewService(db)
+	services.Website = website.NewService(db)
+
 	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Catalog = catalog.NewService(db)
 	services.Housing = housing.NewService(db, services.Catalog, services.Post)
 	services.ListingSync = listingsync.NewService(db, services.Catalog, dependencies.PartnerFeed, dependencies.Now)
 	services.Merchant = merchant.NewService(db, services.Review, dependencies.Now)
-	services.Search = search.NewService(db, dependencies.Now, services.Merchant, services.Guide.SearchContent, services.Housing.SearchContent)
+	services.Search = search.NewService(db, dependencies.Now, services.Merchant,
+		services.Guide.SearchContent,
+		services.Attraction.SearchContent,
+		services.Website.SearchContent,
+		services.Housing.SearchContent,
+	)
 	return services
 }

@@ -25,6 +25,15 @@ func Trim(field, value string, minLength, maxLength int) (string, error) {
 	return "", apierror.InvalidRequest(message, []apierror.Violation{{Field: field, Rule: rule}})
 }
 
+// TrimRequired is Trim for a field that must not be blank and whose maximum length the OpenAPI schema enforces.
+func TrimRequired(field, value string) (string, error) {
+	trimmed := strings.TrimFunc(value, isWhiteSpace)
+	if trimmed == "" {
+		return "", apierror.InvalidField(field, "required")
+	}
+	return trimmed, nil
+}
+
 // BuildExcerpt returns text on one line, cut to maxLength code points and then ended with an ellipsis.
 func BuildExcerpt(text string, maxLength int) string {
 	characters := []rune(strings.Join(strings.Fields(text), " "))

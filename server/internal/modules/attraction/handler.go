@@ -1,0 +1,159 @@
+package attraction
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/review"
+	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/searchtext"
+)
+
+// Handler implements the attraction operations of the API.
+type Handler struct {
+	service *Service
+	reviews *review.Service
+}
+
+// NewHandler returns a Handler that calls service, and reviews for the ratings.
+func NewHandler(service *Service, reviews *review.Service) *Handler {
+	return &Handler{service: service, reviews: reviews}
+}
+
+// ListAttractions implements GET /attractions.
+func (h *Handler) ListAttractions(ctx context.Context, request api.ListAttractionsRequestObject) (api.ListAttractionsResponseObject, error) {
+	params := request.Params
+	filter := Filter{City: api.GetValue(params.City), Query: searchtext.ParseOptionalQuery(params.Query)}
+	page, err := h.service.ListAttractions(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
+	if err != nil {
+		return nil, err
+	}
+	summaries, err := h.buildSummaries(ctx, page.Rows...)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListAttractions200JSONResponse{Items: summaries, NextCursor: page.NextCursor}, nil
+}
+
+// ListAttractionMarkers implements GET /attractions/markers.
+func (h *Handler) ListAttractionMarkers(ctx context.Context, request api.ListAttractionMarkersRequestObject) (api.ListAttractionMarkersResponseObject, error) {
+	attractions, err := h.service.ListCityAttractions(ctx, request.Params.City)
+	if err != nil {
+		return nil, err
+	}
+	summaries, err := h.buildSummaries(ctx, attractions...)
+	if err != nil {
+		return nil, err
+	}
+	response := api.ListAttractionMarkers200JSONResponse{Located: []api.AttractionSummary{}, Unlocated: []api.AttractionSummary{}}
+	for _, summary := range summaries {
+		if summary.Location == nil {
+			response.Unlocated = append(response.Unlocated, summary)
+		} else {
+			response.Located = append(response.Located, summary)
+		}
+	}
+	return response, nil
+}
+
+// GetAttraction implements GET /attractions/{id}.
+func (h *Handler) GetAttraction(ctx context.Context, request api.GetAttractionRequestObject) (api.GetAttractionResponseObject, error) {
+	attraction, err := h.service.GetAttraction(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	summaries, err := h.buildSummaries(ctx, attraction)
+	if err != nil {
+		return nil, err
+	}
+	summary := summaries[0]
+	return api.GetAttraction200JSONResponse{
+		ID:       summary.ID,
+		City:     summary.City,
+		Name:     summary.Name,
+		Tags:     summary.Tags,
+		Scene:    summary.Scene,
+		Lighting: summary.Lighting,
+		Location: summary.Location,
+		Cover:    summary.Cover,
+		Rating:   summary.Rating,
+		Details:  api.AttractionDetails(attraction.Details),
+		Photos:   api.MapItems(attraction.Photos, toAPIPhoto),
+	}, nil
+}
+
+// ListAdminAttractions implements GET /admin/attractions.
+func (h *Handler) ListAdminAttractions(ctx context.Context, request api.ListAdminAttractionsRequestObject) (api.ListAdminAttractionsResponseObject, error) {
+	params := request.Params
+	filter := Filter{City: api.GetValue(params.City), Query: searchtext.ParseOptionalQuery(params.Query), IncludesHidden: true}
+	page, err := h.service.ListAttractions(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
+	if err != nil {
+		return nil, err
+	}
+	return api.ListAdminAttractions200JSONResponse{Items: api.MapItems(page.Rows, toAPIAdminAttraction), NextCursor: page.NextCursor}, nil
+}
+
+// CreateAttraction implements POST /admin/attractions.
+func (h *Handler) CreateAttraction(ctx context.Context, request api.CreateAttractionRequestObject) (api.CreateAttractionResponseObject, error) {
+	attraction, err := h.service.CreateAttraction(ctx, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateAttraction201JSONResponse(toAPIAdminAttraction(attraction)), nil
+}
+
+// UpdateAttraction implements PUT /admin/attractions/{id}.
+func (h *Handler) UpdateAttraction(ctx context.Context, request api.UpdateAttractionRequestObject) (api.UpdateAttractionResponseObject, error) {
+	attraction, err := h.service.UpdateAttraction(ctx, request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateAttraction200JSONResponse(toAPIAdminAttraction(attraction)), nil
+}
+
+func (h *Handler) buildSummaries(ctx context.Context, attractions ...Attraction) ([]api.AttractionSummary, error) {
+	ratings, err := h.reviews.LoadRatings(ctx, api.MapItems(attractions, func(attraction Attraction) uuid.UUID { return attraction.ID }))
+	return api.MapItems(attractions, func(attraction Attraction) api.AttractionSummary {
+		return toAPISummary(attraction, ratings[attraction.ID])
+	}), err
+}
+
+func toAPISummary(attraction Attraction, rating *api.Rating) api.AttractionSummary {
+	summary := api.AttractionSummary{
+		ID:       attraction.ID,
+		City:     api.CityID(attraction.CityID),
+		Name:     attraction.Name,
+		Tags:     attraction.Tags,
+		Scene:    api.AttractionScene(attraction.Scene),
+		Lighting: api.AttractionLighting(attraction.Lighting),
+		Location: attraction.ToCoordinates(),
+		Rating:   rating,
+	}
+	if len(attraction.Photos) > 0 {
+		summary.Cover = new(attraction.Photos[0].Image.ToAPI())
+	}
+	return summary
+}
+
+func toAPIPhoto(photo Photo) api.AttractionPhoto {
+	return api.AttractionPhoto{Image: photo.Image.ToAPI(), Credit: photo.Credit}
+}
+
+func toAPIAdminAttraction(attraction Attraction) api.AdminAttraction {
+	return api.AdminAttraction{
+		ID:        attraction.ID,
+		City:      api.CityID(attraction.CityID),
+		Name:      attraction.Name,
+		Aliases:   attraction.Aliases,
+		Tags:      attraction.Tags,
+		Scene:     api.AttractionScene(attraction.Scene),
+		Lighting:  api.AttractionLighting(attraction.Lighting),
+		Location:  attraction.ToCoordinates(),
+		Details:   api.AttractionDetails(attraction.Details),
+		Photos:    api.MapItems(attraction.Photos, toAPIPhoto),
+		SortOrder: attraction.SortOrder,
+		Hidden:    attraction.IsHidden,
+	}
+}

@@ -1,0 +1,62 @@
+package website
+
+import (
+	"context"
+
+	"jianlin/server/api"
+)
+
+// Handler implements the website operations of the API.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler that calls service.
+func NewHandler(service *Service) *Handler {
+	return &Handler{service: service}
+}
+
+// ListWebsites implements GET /websites.
+func (h *Handler) ListWebsites(ctx context.Context, _ api.ListWebsitesRequestObject) (api.ListWebsitesResponseObject, error) {
+	websites, err := h.service.ListWebsites(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListWebsites200JSONResponse{Items: api.MapItems(websites, toAPIWebsite)}, nil
+}
+
+// CreateWebsite implements POST /admin/websites.
+func (h *Handler) CreateWebsite(ctx context.Context, request api.CreateWebsiteRequestObject) (api.CreateWebsiteResponseObject, error) {
+	website, err := h.service.CreateWebsite(ctx, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateWebsite201JSONResponse(toAPIWebsite(website)), nil
+}
+
+// UpdateWebsite implements PUT /admin/websites/{id}.
+func (h *Handler) UpdateWebsite(ctx context.Context, request api.UpdateWebsiteRequestObject) (api.UpdateWebsiteResponseObject, error) {
+	website, err := h.service.UpdateWebsite(ctx, request.ID, *request.Body)
+	if err != nil {
+		return nil, err
+	}
+	return api.UpdateWebsite200JSONResponse(toAPIWebsite(website)), nil
+}
+
+// DeleteWebsite implements DELETE /admin/websites/{id}.
+func (h *Handler) DeleteWebsite(ctx context.Context, request api.DeleteWebsiteRequestObject) (api.DeleteWebsiteResponseObject, error) {
+	return api.DeleteWebsite204Response{}, h.service.DeleteWebsite(ctx, request.ID)
+}
+
+func toAPIWebsite(website Website) api.Website {
+	return api.Website{
+		ID:        website.ID,
+		Category:  website.Category,
+		Title:     website.Title,
+		URL:       website.URL,
+		Operator:  website.Operator,
+		Icon:      api.WebsiteIcon(website.Icon),
+		Keywords:  website.Keywords,
+		SortOrder: website.SortOrder,
+	}
+}
