@@ -35,7 +35,17 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	return db, nil
 }
 
+// Drop deletes the database of databaseURL, and disconnects its remaining sessions.
+func Drop(ctx context.Context, databaseURL string) error {
+	return executeOnServer(ctx, databaseURL, "DROP DATABASE %s WITH (FORCE)")
+}
+
 func createDatabase(ctx context.Context, databaseURL string) error {
+	return executeOnServer(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'")
+}
+
+// executeOnServer runs a statement from outside the database of databaseURL, whose name replaces %s.
+func executeOnServer(ctx context.Context, databaseURL, statementFormat string) error {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return err
@@ -46,6 +56,6 @@ func createDatabase(ctx context.Context, databaseURL string) error {
 	if err != nil {
 		return err
 	}
-	_, err = connection.Exec(ctx, "CREATE DATABASE "+quotedName+" TEMPLATE template0 ENCODING 'UTF8'")
+	_, err = connection.Exec(ctx, fmt.Sprintf(statementFormat, quotedName))
 	return errors.Join(err, connection.Close(ctx))
 }
