@@ -45,6 +45,8 @@ paths:
   /me/deletion: { $ref: 'accounts.yaml#/paths/deletion' }
 
   # Favorites, policies and support
+  /me/favorites: { $ref: 'favorites.yaml#/paths/favorites' }
+  /me/favorites/{targetType}/{id}: { $ref: 'favorites.yaml#/paths/favorite' }
   /policy: { $ref: 'policies.yaml#/paths/policy' }
   /me/policy-acceptance: { $ref: 'policies.yaml#/paths/acceptance' }
   /admin/policy-versions: { $ref: 'policies.yaml#/paths/versions' }

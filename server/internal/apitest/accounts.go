@@ -1,6 +1,8 @@
 package apitest
 
 import (
+	"net/http"
+	"net/url"
 	"testing"
 
 	"github.com/google/uuid"
@@ -83,4 +85,23 @@ func (s *Server) RequestSMSCode(t testing.TB, number string) string {
 	t.Helper()
 	s.Post(t, "/auth/sms-codes", api.SmsCodeRequest{Phone: number}).RequireSuccess(t)
 	return s.GetLatestMessage(t, number).Code
+}
+
+// SignInWithPhone submits an SMS code from a new installation.
+func (c *Client) SignInWithPhone(t testing.TB, phone, code string) Response {
+	t.Helper()
+	consent := api.SignUpConsent{AgeConfirmed: true, PolicyAccepted: true}
+	return c.Post(t, "/auth/phone-sessions", api.PhoneSignIn{Phone: phone, Code: code, Consent: consent, Device: BuildDevice()})
+}
+
+// SignInWithEmail submits a password from a new installation.
+func (c *Client) SignInWithEmail(t testing.TB, email, password string) Response {
+	t.Helper()
+	return c.Post(t, "/auth/email-sessions", api.EmailSignIn{Email: email, Password: password, Device: BuildDevice()})
+}
+
+// SubmitForm posts fields to a web page, as its HTML form does.
+func (c *Client) SubmitForm(t testing.TB, pageURL string, fields url.Values) Response {
+	t.Helper()
+	return c.SendBytes(t, http.MethodPost, pageURL, "application/x-www-form-urlencoded", []byte(fields.Encode()))
 }

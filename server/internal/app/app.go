@@ -14,6 +14,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/middleware"
 	"jianlin/server/internal/modules/notification"
+	"jianlin/server/internal/modules/webpage"
 	"jianlin/server/internal/platform/apierror"
 )
 
@@ -46,6 +47,8 @@ func New(dependencies Dependencies) (*App, error) {
 	if err := app.registerAPI(); err != nil {
 		return nil, err
 	}
+	services := app.Services
+	app.MountHandler("/pages", webpage.NewHandler(services.Account, services.Deletion, services.Support, dependencies.Logger))
 	return app, nil
 }
 

@@ -8,6 +8,8 @@ import (
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/comment"
+	"jianlin/server/internal/modules/deletion"
+	"jianlin/server/internal/modules/favorite"
 	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/housing"
 	"jianlin/server/internal/modules/listingsync"
@@ -15,10 +17,12 @@ import (
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
 	"jianlin/server/internal/modules/notification"
+	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/modules/report"
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
+	"jianlin/server/internal/modules/support"
 	"jianlin/server/internal/modules/upload"
 	"jianlin/server/internal/modules/website"
 )
@@ -48,12 +52,20 @@ type (
 	merchantHandler = merchant.Handler
 	searchHandler   = search.Handler
 	accountHandler  = account.Handler
+	favoriteHandler = favorite.Handler
+	deletionHandler = deletion.Handler
+	supportHandler  = support.Handler
+	policyHandler   = policy.Handler
 )
 
 // handlers implements api.StrictServerInterface with the methods of every module's Handler.
 type handlers struct {
 	unroutedOperations
 	*accountHandler
+	*favoriteHandler
+	*deletionHandler
+	*supportHandler
+	*policyHandler
 	*auditHandler
 	*blockHandler
 	*housingHandler
@@ -99,6 +111,10 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.websiteHandler = website.NewHandler(services.Website)
 
 	all.accountHandler = account.NewHandler(services.Account)
+	all.favoriteHandler = favorite.NewHandler(services.Favorite)
+	all.deletionHandler = deletion.NewHandler(services.Deletion)
+	all.supportHandler = support.NewHandler(services.Support)
+	all.policyHandler = policy.NewHandler(services.Policy)
 	all.catalogHandler = catalog.NewHandler(services.Catalog)
 	all.merchantHandler = merchant.NewHandler(services.Merchant)
 	all.searchHandler = search.NewHandler(services.Search)

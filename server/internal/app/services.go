@@ -9,6 +9,8 @@ import (
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/comment"
+	"jianlin/server/internal/modules/deletion"
+	"jianlin/server/internal/modules/favorite"
 	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/housing"
 	"jianlin/server/internal/modules/listingsync"
@@ -17,10 +19,12 @@ import (
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
 	"jianlin/server/internal/modules/notification"
+	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/modules/report"
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
+	"jianlin/server/internal/modules/support"
 	"jianlin/server/internal/modules/upload"
 	"jianlin/server/internal/modules/website"
 	"jianlin/server/internal/platform/ratelimit"
@@ -53,6 +57,10 @@ type Services struct {
 	Merchant *merchant.Service
 	Search   *search.Service
 	Account  *account.Service
+	Favorite *favorite.Service
+	Deletion *deletion.Service
+	Support  *support.Service
+	Policy   *policy.Service
 }
 
 // NewServices builds each service after those that it uses.
@@ -92,5 +100,9 @@ func NewServices(dependencies Dependencies) *Services {
 		services.Website.SearchContent,
 		services.Housing.SearchContent,
 	)
+	services.Policy = policy.NewService(db)
+	services.Support = support.NewService(db, limiter)
+	services.Deletion = deletion.NewService(db, services.ImageStore)
+	services.Favorite = favorite.NewService(db, services.Merchant, services.Guide, dependencies.Now)
 	return services
 }

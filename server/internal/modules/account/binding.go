@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -45,12 +46,11 @@ func (s *Service) BindPhone(ctx context.Context, binding api.PhoneBinding) error
 	if err != nil {
 		return err
 	}
-	result := s.db.WithContext(ctx).Model(&user).
-		Where("NOT EXISTS (SELECT FROM users WHERE phone = ? AND id <> ?)", number, user.ID).Update("phone", number)
-	if result.Error == nil && result.RowsAffected == 0 {
+	err = s.db.WithContext(ctx).Model(&user).Update("phone", number).Error
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return apierror.Conflict("phone_taken", "phone belongs to another account")
 	}
-	return result.Error
+	return err
 }
 
 // RequestEmailBinding mails a link that gives the caller the address. One that has an account is told so by mail only.

@@ -15,6 +15,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/integrations/mail"
 	"jianlin/server/internal/integrations/sms"
+	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/identity"
@@ -91,12 +92,26 @@ func GrantRole(ctx context.Context, db *gorm.DB, identifier string, role identit
 	}
 
 	var user User
-	result := db.WithContext(ctx).Model(&user).Clauses(clause.Returning{}).
-		Where("? IN (email, phone)", normalized).Update("role", role)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return User{}, fmt.Errorf("no account has %s; sign up in the app first", normalized)
-	}
-	return user, result.Error
+	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Model(&user).Clauses(clause.Returning{}).Where("? IN (email, phone)", normalized).Update("role", role)
+		if result.Error != nil {
+			return result.Error
+		}
+		if result.RowsAffected == 0 {
+			return fmt.Errorf("no account has %s; sign up in the app first", normalized)
+		}
+		return audit.Record(ctx, tx, audit.Entry{Action: "user.grant_role", TargetID: user.ID.String(), Summary: string(role)})
+	})
+	return user, err
+}
+
+// DeleteUser removes user, to which no other row may refer, and the codes and links that hold its identifiers.
+func DeleteUser(tx *gorm.DB, user User) error {
+	return errors.Join(
+		tx.Delete(&smsCode{}, "phone = ?", user.Phone).Error,
+		tx.Delete(&EmailToken{}, "email = ?", user.Email).Error,
+		tx.Delete(&user).Error,
+	)
 }
 
 // DeleteExpiredRecords removes expired codes, links, sessions and rate-limit counters.
