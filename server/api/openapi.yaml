@@ -126,6 +126,8 @@ paths:
   /admin/websites/{id}: { $ref: 'websites.yaml#/paths/adminWebsite' }
 
   # Directory administration
+  /admin/merchant-imports: { $ref: 'merchant-import.yaml#/paths/imports' }
+  /admin/merchant-imports/template: { $ref: 'merchant-import.yaml#/paths/template' }
 
 components:
   securitySchemes:

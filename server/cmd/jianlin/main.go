@@ -32,6 +32,8 @@ func newRootCommand() *cobra.Command {
 	command.AddCommand(newGrantRoleCommand())
 	command.AddCommand(newMigrateCommand())
 	command.AddCommand(newServeCommand())
+	command.AddCommand(newImportMerchantsCommand())
+	command.AddCommand(newWriteImportTemplateCommand())
 	return command
 }
 

@@ -14,6 +14,7 @@ import (
 	"jianlin/server/internal/modules/housing"
 	"jianlin/server/internal/modules/listingsync"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/modules/merchantimport"
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
 	"jianlin/server/internal/modules/notification"
@@ -37,6 +38,8 @@ type (
 	postHandler         = post.Handler
 	reportHandler       = report.Handler
 	uploadHandler       = upload.Handler
+
+	merchantImportHandler = merchantimport.Handler
 
 	housingHandler     = housing.Handler
 	listingSyncHandler = listingsync.Handler
@@ -71,6 +74,7 @@ type handlers struct {
 	*housingHandler
 	*listingSyncHandler
 	*moderationHandler
+	*merchantImportHandler
 	*nicknameHandler
 	*notificationHandler
 	*postHandler
@@ -94,6 +98,7 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.postHandler = post.NewHandler(services.Post)
 	all.uploadHandler = upload.NewHandler(services.Upload, services.ImageSigner)
 	all.nicknameHandler = nickname.NewHandler(services.Nickname)
+	all.merchantImportHandler = merchantimport.NewHandler(services.MerchantImport)
 	all.blockHandler = block.NewHandler(services.Block)
 	all.reportHandler = report.NewHandler(services.Report)
 	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)

@@ -16,6 +16,7 @@ import (
 	"jianlin/server/internal/modules/listingsync"
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/modules/merchantimport"
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
 	"jianlin/server/internal/modules/notification"
@@ -42,6 +43,8 @@ type Services struct {
 	Notification *notification.Service
 	Audit        *audit.Service
 	Moderation   *moderation.Service
+
+	MerchantImport *merchantimport.Service
 
 	Housing     *housing.Service
 	ListingSync *listingsync.Service
@@ -104,5 +107,6 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Support = support.NewService(db, limiter)
 	services.Deletion = deletion.NewService(db, services.ImageStore)
 	services.Favorite = favorite.NewService(db, services.Merchant, services.Guide, dependencies.Now)
+	services.MerchantImport = merchantimport.NewService(db, services.Catalog)
 	return services
 }

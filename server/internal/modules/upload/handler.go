@@ -53,16 +53,12 @@ func (h *Handler) GetImageFile(ctx context.Context, request api.GetImageFileRequ
 }
 
 func readFilePart(body *multipart.Reader) ([]byte, error) {
-	for {
-		part, err := body.NextPart()
-		if err != nil {
-			return nil, err
-		}
-		if part.FormName() == "file" {
-			// One byte past the limit is enough for the store to refuse the file.
-			return io.ReadAll(io.LimitReader(part, media.MaxFileBytes+1))
-		}
+	part, err := api.FindFilePart(body)
+	if err != nil {
+		return nil, err
 	}
+	// One byte past the limit is enough for the store to refuse the file.
+	return io.ReadAll(io.LimitReader(part, media.MaxFileBytes+1))
 }
 
 func buildFileResponse(content []byte, cacheControl string) api.GetImageFile200ImageJpegResponse {
