@@ -112,6 +112,15 @@ paths:
   /admin/housing/hidden-listings/{id}: { $ref: 'housing.yaml#/paths/hiddenListing' }
 
   # Classifieds
+  /classifieds: { $ref: 'classifieds.yaml#/paths/classifieds' }
+  /classifieds/{id}: { $ref: 'classifieds.yaml#/paths/classified' }
+  /me/classifieds/{id}: { $ref: 'classifieds.yaml#/paths/myClassified' }
+  /me/shops: { $ref: 'shops.yaml#/paths/myShops' }
+  /me/shops/{id}/claim: { $ref: 'shops.yaml#/paths/shopClaim' }
+  /me/shops/{id}/edit: { $ref: 'shops.yaml#/paths/shopEdit' }
+  /me/shop-onboardings/{id}: { $ref: 'shops.yaml#/paths/shopOnboarding' }
+  /me/shop-applications: { $ref: 'shops.yaml#/paths/shopApplications' }
+  /me/similar-shops: { $ref: 'shops.yaml#/paths/similarShops' }
 
   # Shops
 

@@ -7,6 +7,7 @@ import (
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/classified"
 	"jianlin/server/internal/modules/comment"
 	"jianlin/server/internal/modules/deletion"
 	"jianlin/server/internal/modules/favorite"
@@ -23,6 +24,7 @@ import (
 	"jianlin/server/internal/modules/report"
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
+	"jianlin/server/internal/modules/shop"
 	"jianlin/server/internal/modules/support"
 	"jianlin/server/internal/modules/upload"
 	"jianlin/server/internal/modules/website"
@@ -38,6 +40,9 @@ type (
 	postHandler         = post.Handler
 	reportHandler       = report.Handler
 	uploadHandler       = upload.Handler
+
+	classifiedHandler = classified.Handler
+	shopHandler       = shop.Handler
 
 	merchantImportHandler = merchantimport.Handler
 
@@ -80,6 +85,8 @@ type handlers struct {
 	*postHandler
 	*reportHandler
 	*uploadHandler
+	*classifiedHandler
+	*shopHandler
 	*reviewHandler
 	*guideHandler
 	*commentHandler
@@ -104,6 +111,9 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)
 	all.moderationHandler = moderation.NewHandler(services.Moderation, services.ImageSigner)
 	all.auditHandler = audit.NewHandler(services.Audit)
+
+	all.classifiedHandler = classified.NewHandler(services.Classified)
+	all.shopHandler = shop.NewHandler(services.Shop)
 
 	all.housingHandler = housing.NewHandler(services.Housing)
 	all.listingSyncHandler = listingsync.NewHandler(services.ListingSync)

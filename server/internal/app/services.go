@@ -8,6 +8,7 @@ import (
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/block"
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/classified"
 	"jianlin/server/internal/modules/comment"
 	"jianlin/server/internal/modules/deletion"
 	"jianlin/server/internal/modules/favorite"
@@ -25,6 +26,7 @@ import (
 	"jianlin/server/internal/modules/report"
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/modules/search"
+	"jianlin/server/internal/modules/shop"
 	"jianlin/server/internal/modules/support"
 	"jianlin/server/internal/modules/upload"
 	"jianlin/server/internal/modules/website"
@@ -33,6 +35,9 @@ import (
 
 // Services are the modules' services, which handlers, jobs, seeding and tests share.
 type Services struct {
+	Classified *classified.Service
+	Shop       *shop.Service
+
 	ImageStore   *media.Store
 	ImageSigner  *media.Signer
 	Post         *post.Service
@@ -97,11 +102,14 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Housing = housing.NewService(db, services.Catalog, services.Post)
 	services.ListingSync = listingsync.NewService(db, services.Catalog, dependencies.PartnerFeed, dependencies.Now)
 	services.Merchant = merchant.NewService(db, services.Review, dependencies.Now)
+	services.Classified = classified.NewService(db, services.Post)
+	services.Shop = shop.NewService(db, services.Post, services.Catalog)
 	services.Search = search.NewService(db, dependencies.Now, services.Merchant,
 		services.Guide.SearchContent,
 		services.Attraction.SearchContent,
 		services.Website.SearchContent,
 		services.Housing.SearchContent,
+		services.Classified.SearchContent,
 	)
 	services.Policy = policy.NewService(db)
 	services.Support = support.NewService(db, limiter)

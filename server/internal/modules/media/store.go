@@ -47,6 +47,11 @@ func (s *Store) SaveImage(ctx context.Context, uploaderID *uuid.UUID, content []
 	if err != nil {
 		return Image{}, err
 	}
+	return s.SaveTranscoded(ctx, uploaderID, transcoded)
+}
+
+// SaveTranscoded stores transcoded under a new id.
+func (s *Store) SaveTranscoded(ctx context.Context, uploaderID *uuid.UUID, transcoded TranscodedImage) (Image, error) {
 	image := Image{ID: uuid.New(), Width: transcoded.width, Height: transcoded.height, PlaceholderColor: transcoded.placeholderColor}
 
 	// The row comes first, so that the orphan job finds any files that a failed write leaves behind.
@@ -80,12 +85,12 @@ func (s *Store) RemoveFiles(ids []uuid.UUID) error {
 	return errors.Join(failures...)
 }
 
-func (s *Store) transcodeExclusively(ctx context.Context, content []byte) (transcodedImage, error) {
+func (s *Store) transcodeExclusively(ctx context.Context, content []byte) (TranscodedImage, error) {
 	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
-		return transcodedImage{}, fmt.Errorf("wait for the image decoder: %w", err)
+		return TranscodedImage{}, fmt.Errorf("wait for the image decoder: %w", err)
 	}
 	defer s.decodeSlots.Release(1)
-	return transcodeImage(content)
+	return TranscodeImage(content)
 }
 
 // buildPath spreads the files over 256 subdirectories.

@@ -29,7 +29,8 @@ var (
 	ErrTooManyPixels     = errors.New("image has too many pixels")
 )
 
-type transcodedImage struct {
+// TranscodedImage is a picture encoded in every variant and not yet stored.
+type TranscodedImage struct {
 	width, height    int
 	placeholderColor string
 	files            map[Variant][]byte
@@ -50,24 +51,24 @@ func validateFile(content []byte) error {
 	return nil
 }
 
-// transcodeImage re-encodes the pixels as upright, opaque JPEG files, which drops all metadata.
-func transcodeImage(content []byte) (transcodedImage, error) {
+// TranscodeImage re-encodes the pixels as upright, opaque JPEG files, which drops all metadata.
+func TranscodeImage(content []byte) (TranscodedImage, error) {
 	source, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
-		return transcodedImage{}, ErrUnsupportedFormat
+		return TranscodedImage{}, ErrUnsupportedFormat
 	}
 	display := flattenOntoWhite(imaging.Fit(source, displayEdge, displayEdge, imaging.CatmullRom))
 	thumbnail := imaging.Fit(display, thumbnailEdge, thumbnailEdge, imaging.CatmullRom)
 
 	displayFile, err := encodeJPEG(display, displayQuality)
 	if err != nil {
-		return transcodedImage{}, err
+		return TranscodedImage{}, err
 	}
 	thumbnailFile, err := encodeJPEG(thumbnail, thumbnailQuality)
 	if err != nil {
-		return transcodedImage{}, err
+		return TranscodedImage{}, err
 	}
-	return transcodedImage{
+	return TranscodedImage{
 		width:            display.Rect.Dx(),
 		height:           display.Rect.Dy(),
 		placeholderColor: computeAverageColor(thumbnail),

@@ -79,11 +79,12 @@ func toAPIDetail(ctx context.Context, merchant *Merchant, summary api.MerchantSu
 		AmbienceImages: merchant.AmbienceImages.ToAPI(),
 		MenuImages:     merchant.MenuImages.ToAPI(),
 		Products:       api.MapItems(merchant.Products, Product.ToAPI),
-		Ownership:      getOwnership(ctx, merchant),
+		Ownership:      GetOwnership(ctx, merchant),
 	}
 }
 
-func getOwnership(ctx context.Context, merchant *Merchant) api.Ownership {
+// GetOwnership returns who owns the merchant, as seen by the request's user.
+func GetOwnership(ctx context.Context, merchant *Merchant) api.Ownership {
 	if merchant.OwnerID == nil {
 		return api.OwnershipUnclaimed
 	}

@@ -11,6 +11,7 @@ import (
 	"jianlin/server/internal/modules/nickname"
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/modules/shop"
 	"jianlin/server/internal/platform/textlimit"
 )
 
@@ -61,6 +62,12 @@ func (s *Service) applyApprovalEffect(ctx context.Context, tx *gorm.DB, approved
 	switch approved.Kind {
 	case post.KindNickname:
 		return nickname.ApplyChange(tx, approved)
+	case post.KindShopClaim:
+		return shop.ApplyClaim(ctx, tx, approved)
+	case post.KindShopOnboarding:
+		return shop.ApplyOnboarding(ctx, tx, approved)
+	case post.KindShopEdit:
+		return shop.ApplyEdit(ctx, tx, approved)
 	default:
 		return nil
 	}

@@ -1,0 +1,71 @@
+package classified
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/searchtext"
+)
+
+// Service submits and reads classifieds.
+type Service struct {
+	db    *gorm.DB
+	posts *post.Service
+}
+
+// Filter selects classifieds. A zero field matches all of them.
+type Filter struct {
+	Category api.ClassifiedCategory
+	CityID   api.CityID
+	Query    searchtext.Query
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, posts *post.Service) *Service {
+	return &Service{db: db, posts: posts}
+}
+
+// ListPage returns one page of the visible classifieds that match filter, last approved first.
+func (s *Service) ListPage(ctx context.Context, filter Filter, request cursor.Request) (cursor.Page[Classified], error) {
+	query := s.selectClassifieds(ctx).Scopes(s.posts.Visible(ctx), filter.Query.Match(tableName))
+	if filter.Category != "" {
+		query = query.Where("classifieds.category = ?", filter.Category)
+	}
+	if filter.CityID != "" {
+		query = query.Where("classifieds.city_id = ?", filter.CityID)
+	}
+	return cursor.Fetch(request, cursor.Descending(query,
+		cursor.NewKey("posts.approved_at", func(row Classified) time.Time { return *row.ApprovedAt }),
+		cursor.NewKey("posts.id", func(row Classified) uuid.UUID { return row.ID }),
+	))
+}
+
+// GetClassified returns a visible classified, or the caller's own in any status.
+func (s *Service) GetClassified(ctx context.Context, id uuid.UUID) (Classified, error) {
+	var row Classified
+	err := s.selectClassifieds(ctx).Scopes(s.posts.VisibleOrOwn(ctx)).Take(&row, "posts.id = ?", id).Error
+	return row, err
+}
+
+// SearchContent returns the visible classifieds that best match query, for the main search.
+func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error) {
+	var rows []Classified
+	matches := s.selectClassifieds(ctx).Scopes(s.posts.Visible(ctx), query.Match(tableName), query.OrderByRelevance(tableName))
+	if err := matches.Limit(limit).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("search classifieds: %w", err)
+	}
+	return api.MapItems(rows, func(row Classified) api.ContentMatch {
+		return api.ContentMatch{Type: api.ContentTypeClassified, ID: row.ID, Title: row.Title}
+	}), nil
+}
+
+func (s *Service) selectClassifieds(ctx context.Context) *gorm.DB {
+	return s.db.WithContext(ctx).Scopes(post.WithDetail(tableName)).Where("posts.kind = ?", post.KindClassified)
+}

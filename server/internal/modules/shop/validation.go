@@ -1,0 +1,103 @@
+package shop
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+
+	"jianlin/server/api"
+	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/geo"
+	"jianlin/server/internal/platform/phone"
+	"jianlin/server/internal/platform/textlimit"
+)
+
+// normalizeOwnerProfile also requires an address and a phone, which an imported merchant may lack.
+func normalizeOwnerProfile(input api.ShopProfile, names catalogNames) (api.ShopProfile, error) {
+	profile, err := normalizeProfile(input, names)
+	switch {
+	case err != nil:
+		return profile, err
+	case profile.Address == "":
+		return profile, apierror.InvalidField("address", "minLength")
+	case len(profile.Phones) == 0:
+		return profile, apierror.InvalidField("phones", "minItems")
+	default:
+		return profile, nil
+	}
+}
+
+// normalizeProfile returns profile with trimmed texts and E.164 phones, or the first violation.
+func normalizeProfile(profile api.ShopProfile, names catalogNames) (api.ShopProfile, error) {
+	profile.Products = append([]api.ShopProduct{}, profile.Products...)
+	var phonesErr error
+	profile.Phones, phonesErr = normalizePhones(profile.Phones)
+	err := cmp.Or(
+		trimField("name", &profile.Name, 1, 200),
+		trimField("englishName", &profile.EnglishName, 0, 200),
+		trimField("khmerName", &profile.KhmerName, 0, 200),
+		trimField("address", &profile.Address, 0, 300),
+		trimField("englishAddress", &profile.EnglishAddress, 0, 300),
+		trimField("intro", &profile.Intro, 0, 2000),
+		trimField("scope", &profile.Scope, 0, 500),
+		trimProducts(profile.Products),
+		validatePlacement(profile, names),
+		phonesErr,
+	)
+	return profile, err
+}
+
+func normalizeEvidence(evidence api.ShopEvidence) (api.ShopEvidence, error) {
+	number, err := phone.Normalize(evidence.ContactPhone)
+	if err != nil {
+		return evidence, apierror.InvalidField("contactPhone", "format")
+	}
+	evidence.ContactPhone = number
+	err = cmp.Or(trimField("contactName", &evidence.ContactName, 1, 30), trimField("note", &evidence.Note, 0, 300))
+	return evidence, err
+}
+
+func trimField(field string, value *string, minLength, maxLength int) (err error) {
+	*value, err = textlimit.Trim(field, *value, minLength, maxLength)
+	return err
+}
+
+func trimProducts(products []api.ShopProduct) error {
+	for index := range products {
+		err := cmp.Or(
+			trimField(fmt.Sprintf("products.%d.name", index), &products[index].Name, 1, 60),
+			trimField(fmt.Sprintf("products.%d.priceText", index), &products[index].PriceText, 0, 30),
+		)
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func normalizePhones(texts []string) ([]string, error) {
+	numbers := []string{}
+	for index, text := range texts {
+		number, err := phone.Normalize(text)
+		if err != nil {
+			return nil, apierror.InvalidField(fmt.Sprintf("phones.%d", index), "format")
+		}
+		if !slices.Contains(numbers, number) {
+			numbers = append(numbers, number)
+		}
+	}
+	return numbers, nil
+}
+
+func validatePlacement(profile api.ShopProfile, names catalogNames) error {
+	switch {
+	case names.byCategoryID[profile.CategoryID] == "":
+		return apierror.InvalidField("categoryId", "enum")
+	case names.byAreaID[profile.AreaID] == "":
+		return apierror.InvalidField("areaId", "enum")
+	case profile.Location != nil && !geo.Point(*profile.Location).IsInCambodia():
+		return apierror.InvalidField("location", "outsideCambodia")
+	default:
+		return nil
+	}
+}
