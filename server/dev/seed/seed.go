@@ -39,6 +39,9 @@ func listSteps() []step {
 	return []step{
 		{name: "agency-listings", run: seedAgencyListings},
 		{name: "accounts", run: seedAccounts},
+		{name: "merchants", run: seedMerchants},
+		{name: "shops", run: seedShops},
+		{name: "classifieds", run: seedClassifieds},
 	}
 }
 
