@@ -1,0 +1,1 @@
+export { LocationPickerScreen as default } from '@/features/location';

@@ -1,0 +1,1 @@
+export { MerchantDetailScreen as default } from '@/features/merchant-detail';

@@ -1,0 +1,1 @@
+export { MerchantMapScreen as default } from '@/features/merchants';

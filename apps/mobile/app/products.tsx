@@ -1,0 +1,1 @@
+export { ProductResultsScreen as default } from '@/features/search';

@@ -1,0 +1,53 @@
+import type { Schemas } from '@jianlin/api-schema';
+import { Image } from 'expo-image';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/design-system';
+import { useIntegrations } from '@/integrations';
+import { cn } from '@/utils/cn';
+
+interface PhotoProps {
+  image: Schemas['Image'] | undefined;
+  size?: 'thumbnail' | 'display';
+  /** Shown when there is no image or it fails to load, such as an `ArtCover`. */
+  fallback?: ReactNode;
+  /** Gives the size and corners. */
+  className: string;
+}
+
+export function Photo({ image, size = 'thumbnail', fallback = <MissingPhoto />, className }: PhotoProps): ReactElement {
+  const { apiUrl } = useIntegrations();
+  // Holds the URL, not a flag, so that a recycled row does not inherit another image's failure.
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const url = size === 'thumbnail' ? image?.thumbnailUrl : image?.url;
+  // Only the signed URL of an unapproved image has a query. Such an image must not outlast the session on disk.
+  const cachePolicy = url?.includes('?') ? 'memory' : 'memory-disk';
+
+  return (
+    <View className={cn('overflow-hidden', className)}>
+      {image && url !== failedUrl ? (
+        <Image
+          testID="photo"
+          alt=""
+          source={{ uri: `${apiUrl}${url}` }}
+          recyclingKey={image.id}
+          cachePolicy={cachePolicy}
+          transition={180}
+          style={[StyleSheet.absoluteFill, { backgroundColor: image.placeholderColor }]}
+          onError={() => setFailedUrl(url)}
+        />
+      ) : (
+        fallback
+      )}
+    </View>
+  );
+}
+
+function MissingPhoto(): ReactElement {
+  return (
+    <View className="absolute inset-0 items-center justify-center bg-surface-muted">
+      <Icon name="image-outline" size={26} color="foreground-muted" />
+    </View>
+  );
+}

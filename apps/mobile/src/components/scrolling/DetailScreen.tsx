@@ -1,0 +1,109 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  BackButton,
+  IconButton,
+  type IconButtonProps,
+  LightStatusBar,
+  Screen,
+  Skeleton,
+  Text,
+} from '@/design-system';
+
+import { OfflineBanner } from '../states/OfflineBanner';
+import { getVisibleData, QueryFallback, type QuerySnapshot } from '../states/QueryState';
+import { TextCardSkeletons } from '../states/Skeletons';
+import { ScrollContent } from './ScrollContent';
+import { useRefreshableScroll } from './use-refreshable-scroll';
+
+const COVER_HEIGHT = 216;
+const CARD_OVERLAP = 28;
+const HEADER_HEIGHT = 48;
+/** Keeps the white status bar readable over a pale cover. */
+const STATUS_BAR_SCRIM = ['rgba(0, 0, 0, 0.35)', 'rgba(0, 0, 0, 0)'] as const;
+
+interface DetailQueryStateProps<Data> {
+  query: QuerySnapshot<Data>;
+  /** Renders the whole screen, usually a `DetailScreen`. */
+  children: (data: Data) => ReactElement;
+}
+
+/** Shows a full-screen skeleton, error or "内容已下架" until `query` has data. */
+export function DetailQueryState<Data>({ query, children }: DetailQueryStateProps<Data>): ReactElement {
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
+  const skeleton = (
+    <>
+      <Skeleton className="h-44 rounded-card" />
+      <TextCardSkeletons />
+    </>
+  );
+  return (
+    <Screen title="">
+      <ScrollContent>
+        <QueryFallback query={query} skeleton={skeleton} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+interface DetailScreenProps {
+  query: QuerySnapshot<unknown>;
+  /** Shown in the header once the cover has scrolled away. */
+  title: string;
+  /** Fills the cover area, such as a `CoverAlbum`. */
+  cover: ReactNode;
+  headerActions?: Omit<IconButtonProps, 'variant'>[];
+  /** An `ActionBar`. */
+  footer?: ReactNode;
+  /** Cards; the first overlaps the cover. */
+  children: ReactNode;
+}
+
+export function DetailScreen({ query, title, cover, headerActions = [], footer, children }: DetailScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { refreshControl } = useRefreshableScroll(query.refetch);
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const solidStyle = useAnimatedStyle(() => ({ opacity: withTiming(isHeaderSolid ? 1 : 0, { duration: 160 }) }));
+  const buttonVariant = isHeaderSolid ? 'plain' : 'overlay';
+
+  return (
+    <View className="flex-1 bg-canvas">
+      {!isHeaderSolid && <LightStatusBar />}
+      <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
+        <LinearGradient colors={STATUS_BAR_SCRIM} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[StyleSheet.absoluteFill, solidStyle]}>
+          <View className="flex-1 border-b border-border bg-surface" />
+        </Animated.View>
+        <View className="flex-row items-center px-3" style={{ height: HEADER_HEIGHT }}>
+          <BackButton variant={buttonVariant} />
+          <Text variant="heading" numberOfLines={1} className="flex-1 px-1">
+            {isHeaderSolid ? title : ''}
+          </Text>
+          {headerActions.map((action) => (
+            <IconButton key={action.label} variant={buttonVariant} {...action} />
+          ))}
+        </View>
+      </View>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderSolid(nativeEvent.contentOffset.y > COVER_HEIGHT - CARD_OVERLAP - 2 * HEADER_HEIGHT)
+        }
+        contentContainerStyle={{ paddingBottom: 16 + (footer ? 0 : insets.bottom) }}
+      >
+        <View style={{ height: COVER_HEIGHT + insets.top }}>{cover}</View>
+        <View className="gap-3 px-4" style={{ marginTop: -CARD_OVERLAP }}>
+          <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
+          {children}
+        </View>
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}

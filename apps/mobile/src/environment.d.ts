@@ -1,0 +1,11 @@
+/// <reference types="expo/types" />
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,1 @@
+export { MerchantDetailScreen } from './MerchantDetailScreen';

@@ -1,0 +1,49 @@
+import type { Schemas } from '@jianlin/api-schema';
+
+export interface MerchantFilters {
+  query?: string;
+  categoryId?: string;
+  areaIds: string[];
+  openNow: boolean;
+  sort: 'default' | 'nearest';
+  radiusKm?: Schemas['Radius'];
+  allCities: boolean;
+}
+
+/** Filters are route params, so that the list and the map hand them to each other and a link can carry them. */
+export type FilterParams = Partial<Record<keyof MerchantFilters, string>>;
+
+export const RADII_KM: Schemas['Radius'][] = [1, 2, 5, 10];
+
+export const DEFAULT_FILTERS: MerchantFilters = {
+  query: undefined,
+  categoryId: undefined,
+  areaIds: [],
+  openNow: false,
+  sort: 'default',
+  radiusKm: undefined,
+  allCities: false,
+};
+
+/** The nearest sort and the radius take effect only while there is a location. */
+export function parseFilterParams(params: FilterParams, hasLocation: boolean): MerchantFilters {
+  return {
+    query: params.query || undefined,
+    categoryId: params.categoryId || undefined,
+    areaIds: params.areaIds ? String(params.areaIds).split(',') : [],
+    openNow: params.openNow === 'true',
+    sort: hasLocation && params.sort === 'nearest' ? 'nearest' : 'default',
+    radiusKm: hasLocation ? RADII_KM.find((radiusKm) => radiusKm === Number(params.radiusKm)) : undefined,
+    allCities: params.allCities === 'true',
+  };
+}
+
+/** A filter that is off becomes an undefined param, which removes it from the route. */
+export function buildFilterParams(filters: Partial<MerchantFilters>): FilterParams {
+  return Object.fromEntries(Object.entries(filters).map(([name, value]) => [name, String(value || '') || undefined]));
+}
+
+/** Whether anything but the keyword and the city excludes merchants. */
+export function hasNarrowingFilter({ categoryId, areaIds, openNow, radiusKm }: MerchantFilters): boolean {
+  return categoryId !== undefined || areaIds.length > 0 || openNow || radiusKm !== undefined;
+}

@@ -1,0 +1,97 @@
+import type { operations, Schemas } from '@jianlin/api-schema';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { readData } from '@/services/api-client';
+import { buildLocationHeader, buildLocationKey } from '@/services/location-request';
+import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
+import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
+import { useApiClient } from '@/services/services-context';
+import { useCityId, useSavedLocation } from '@/store/user-location.store';
+
+import type { MerchantFilters } from './filters/merchant-filters';
+
+type ListQueryParams = NonNullable<operations['listMerchants']['parameters']['query']>;
+
+/** The selected city is added to every request unless `allCities` is set. */
+export type MerchantListParams = Omit<ListQueryParams, 'city' | 'cursor'> & { allCities?: boolean };
+
+interface MerchantRequest {
+  key: unknown[];
+  query: ListQueryParams;
+  header: ReturnType<typeof buildLocationHeader>;
+}
+
+/** The position is sent only with a request whose result depends on it. */
+function useMerchantRequest({ allCities, ...params }: MerchantListParams): MerchantRequest {
+  const cityId = useCityId();
+  const savedLocation = useSavedLocation();
+  const location = params.sort === 'nearest' || params.radiusKm ? savedLocation : null;
+  const query = { ...params, city: allCities ? undefined : cityId };
+  return { key: [query, buildLocationKey(location)], query, header: buildLocationHeader(location) };
+}
+
+export function useMerchantListQuery(params: MerchantListParams): PagedQuery<Schemas['MerchantPage']> {
+  const api = useApiClient();
+  const { key, query, header } = useMerchantRequest(params);
+  return usePagedQuery({
+    queryKey: ['merchants', 'list', ...key],
+    fetchPage: (cursor, signal) => api.GET('/merchants', { params: { query: { ...query, cursor }, header }, signal }),
+    ...(params.bounds && TRANSIENT_QUERY_OPTIONS),
+  });
+}
+
+export function useMerchantCountsQuery(filters: MerchantFilters, enabled = true): UseQueryResult<Schemas['MerchantCounts']> {
+  const api = useApiClient();
+  const { key, query, header } = useMerchantRequest({ ...filters, sort: undefined });
+  return useQuery({
+    queryKey: ['merchants', 'counts', ...key],
+    queryFn: ({ signal }) => readData(api.GET('/merchants/counts', { params: { query, header }, signal })),
+    placeholderData: keepPreviousData,
+    enabled,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
+/** Without `bounds`, the markers cover every match. */
+export function useMerchantMarkersQuery(
+  filters: MerchantFilters,
+  { bounds, enabled }: { bounds?: string; enabled: boolean },
+): UseQueryResult<Schemas['MerchantMarkers']> {
+  const api = useApiClient();
+  const { key, query, header } = useMerchantRequest({ ...filters, sort: undefined, bounds });
+  return useQuery({
+    queryKey: ['merchants', 'markers', ...key],
+    queryFn: ({ signal }) => readData(api.GET('/merchants/markers', { params: { query, header }, signal })),
+    // Pins stay on the map while a pan loads the next ones.
+    placeholderData: bounds ? keepPreviousData : undefined,
+    enabled,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
+/** While it loads, `data` is a placeholder built from a cached list row, if there is one. */
+export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['merchants', 'detail', id],
+    queryFn: ({ signal }) => readData(api.GET('/merchants/{id}', { params: { path: { id } }, signal })),
+    placeholderData: () => buildPlaceholderMerchant(queryClient, id),
+  });
+}
+
+function buildPlaceholderMerchant(queryClient: QueryClient, id: string): Schemas['Merchant'] | undefined {
+  const summary = queryClient
+    .getQueriesData<InfiniteData<Schemas['MerchantPage']>>({ queryKey: ['merchants', 'list'] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((merchant) => merchant.id === id);
+  return summary && { ...summary, phones: [], ambienceImages: [], menuImages: [], products: [], ownership: 'other' };
+}

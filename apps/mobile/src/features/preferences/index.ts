@@ -1,0 +1,1 @@
+export { PreferencesScreen, THEME_LABELS } from './PreferencesScreen';

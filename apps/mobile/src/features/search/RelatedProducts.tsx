@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SectionCard, TextButton } from '@/design-system';
+import { buildFilterParams, ProductTile } from '@/features/merchants';
+
+import { useProductMatchesQuery } from './queries';
+
+const PREVIEW_PRODUCT_COUNT = 3;
+
+export function RelatedProducts({ query, allCities }: { query: string; allCities: boolean }): ReactElement | null {
+  const firstPage = useProductMatchesQuery(query, allCities).data?.pages[0];
+  if (!firstPage || firstPage.items.length === 0) return null;
+
+  const { items, nextCursor } = firstPage;
+  const action = items.length > PREVIEW_PRODUCT_COUNT && (
+    <TextButton
+      hasChevron
+      label={nextCursor ? '全部商品' : `全部 ${items.length} 件`}
+      onPress={() => router.push({ pathname: '/products', params: buildFilterParams({ query, allCities }) })}
+    />
+  );
+  return (
+    <SectionCard title="相关商品" action={action}>
+      <View className="-mx-1 flex-row">
+        {items.slice(0, PREVIEW_PRODUCT_COUNT).map((product) => (
+          <ProductTile
+            key={product.id}
+            product={product}
+            categoryId={product.categoryId}
+            caption={product.merchantName}
+            className="w-1/3 px-1"
+            onPress={() => router.push(`/merchants/${product.merchantId}`)}
+          />
+        ))}
+      </View>
+    </SectionCard>
+  );
+}

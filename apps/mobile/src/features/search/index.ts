@@ -1,0 +1,2 @@
+export { ProductResultsScreen } from './ProductResultsScreen';
+export { SearchScreen } from './SearchScreen';

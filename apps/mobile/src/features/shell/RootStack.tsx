@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+/**
+ * Screens draw their own headers. A modal screen takes `animation: 'slide_from_bottom'`, not
+ * `presentation: 'modal'`, which on iOS would cover the sheets and toasts that are mounted at the root.
+ */
+export function RootStack(): ReactElement {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,20 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns "1月6日" in the phone's time zone, with the year when it is not the year of `nowMs`. */
+export function formatDate(time: string | number, nowMs: number): string {
+  const date = new Date(time);
+  const year = date.getFullYear() === new Date(nowMs).getFullYear() ? '' : `${date.getFullYear()}年`;
+  return `${year}${date.getMonth() + 1}月${date.getDate()}日`;
+}
+
+/** Returns "刚刚", "10 分钟前", "2 小时前" or "3 天前", and the date from 7 days on. */
+export function formatRelativeTime(time: string | number, nowMs: number): string {
+  const elapsedMs = nowMs - new Date(time).getTime();
+  if (elapsedMs < MINUTE_MS) return '刚刚';
+  if (elapsedMs < HOUR_MS) return `${Math.floor(elapsedMs / MINUTE_MS)} 分钟前`;
+  if (elapsedMs < DAY_MS) return `${Math.floor(elapsedMs / HOUR_MS)} 小时前`;
+  if (elapsedMs < 7 * DAY_MS) return `${Math.floor(elapsedMs / DAY_MS)} 天前`;
+  return formatDate(time, nowMs);
+}
