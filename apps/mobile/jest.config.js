@@ -1,0 +1,16 @@
+const TRANSFORMED_PACKAGES = ['(jest-)?react-native', '@react-native', '@?expo', '@sentry', '@shopify', 'standard-navigation'];
+
+const sharedConfig = {
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/node_modules/@react-native/babel-preset/'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...sharedConfig, preset: 'jest-expo/ios', testMatch: ['<rootDir>/src/**/!(*.android).test.ts?(x)'] },
+    { ...sharedConfig, preset: 'jest-expo/android', testMatch: ['<rootDir>/src/**/*.android.test.ts?(x)'] },
+  ],
+};

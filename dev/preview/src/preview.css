@@ -1,0 +1,36 @@
+/* A phone shows neither a focus ring on inputs nor permanent scroll bars. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+.hand-off-banner {
+  position: fixed;
+  inset: 0 0 auto;
+  margin: 0;
+  padding: 6px 10px;
+  background: #222;
+  color: #fff;
+  font-size: 11px;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+  pointer-events: none;
+}
+
+.fake-map {
+  position: absolute;
+  inset: 0;
+  overflow: clip;
+  touch-action: none;
+  user-select: none;
+}
+
+.fake-map > div {
+  position: absolute;
+  width: max-content;
+  transform: translate(-50%, -50%);
+}
