@@ -9,7 +9,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressI
 }
 
 // nativewind ignores className on animated components, so the class is resolved inside the animated wrapper.
-const AnimatedPressable = Animated.createAnimatedComponent((props: TouchableProps & { ref?: Ref<View> }) => (
+const AnimatedPressable = Animated.createAnimatedComponent((props: PressableProps & { ref?: Ref<View> }) => (
   <Pressable {...props} />
 ));
 

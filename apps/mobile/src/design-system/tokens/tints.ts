@@ -15,8 +15,10 @@ export const TINTS = {
 
 export type Tint = keyof typeof TINTS;
 
+type Gradient = [top: string, bottom: string];
+
 /** Gradients behind art that stands in for a missing photo. */
-export const COVER_GRADIENTS = [
+export const COVER_GRADIENTS: [Gradient, ...Gradient[]] = [
   ['#FFE2B8', '#F8AC6C'],
   ['#D2EEDD', '#86C9AC'],
   ['#FFD9C8', '#F79A78'],
@@ -24,4 +26,4 @@ export const COVER_GRADIENTS = [
   ['#F9E9CE', '#E8C08A'],
   ['#E8DFF8', '#B8A6E4'],
   ['#FCDFE6', '#F0A2B6'],
-] as const;
+];

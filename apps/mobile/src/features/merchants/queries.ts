@@ -80,7 +80,7 @@ export function useMerchantMarkersQuery(
 export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']> {
   const api = useApiClient();
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<Schemas['Merchant']>({
     queryKey: ['merchants', 'detail', id],
     queryFn: ({ signal }) => readData(api.GET('/merchants/{id}', { params: { path: { id } }, signal })),
     placeholderData: () => buildPlaceholderMerchant(queryClient, id),
