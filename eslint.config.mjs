@@ -25,7 +25,10 @@ export default defineConfig([
   {
     settings: {
       'import/resolver': {
-        typescript: { project: ['apps/*/tsconfig.json', 'dev/preview/tsconfig.json'], noWarnOnMultipleProjects: true },
+        typescript: {
+          project: ['apps/*/tsconfig.json', 'dev/preview/tsconfig.json'],
+          noWarnOnMultipleProjects: true,
+        },
       },
       // TypeScript checks what packages export; parsing them again here takes minutes.
       'import/ignore': ['node_modules'],
@@ -41,7 +44,10 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(webp|ttf|woff2)$', '^nativewind/preset$'] }],
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(webp|ttf|woff2)$', '^nativewind/preset$'] },
+      ],
       'import/order': [
         'error',
         {
@@ -83,7 +89,8 @@ export default defineConfig([
           message: 'nativewind drops style functions on a phone. Use Touchable.',
         },
         {
-          selector: 'JSXAttribute[name.name="className"] Literal[value=/(^| )(grid|space-[xy]-|divide-|p[tb]-safe)/]',
+          selector:
+            'JSXAttribute[name.name="className"] Literal[value=/(^| )(grid|space-[xy]-|divide-|p[tb]-safe)/]',
           message: 'This class does nothing on a phone. Use flex, gap-* or useSafeAreaInsets.',
         },
         {

@@ -12,7 +12,9 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/e2e');
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)));
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+    );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
   return executablePath;
@@ -62,7 +64,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '**/*.spec.ts' },
-    { name: 'screenshots', testMatch: '**/*.scenes.ts', fullyParallel: true, use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'screenshots',
+      testMatch: '**/*.scenes.ts',
+      fullyParallel: true,
+      use: { deviceScaleFactor: 1.5 },
+    },
   ],
   webServer: USES_DEV_SERVERS
     ? []

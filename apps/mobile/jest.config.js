@@ -1,9 +1,19 @@
-const TRANSFORMED_PACKAGES = ['(jest-)?react-native', '@react-native', '@?expo', '@sentry', '@shopify', 'standard-navigation'];
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@sentry',
+  '@shopify',
+  'standard-navigation',
+];
 
 const sharedConfig = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/node_modules/@react-native/babel-preset/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
 };
 
 module.exports = {

@@ -10,7 +10,12 @@ const config: Config = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...Object.fromEntries(themeColors), white: '#FFFFFF', black: '#000000', transparent: 'transparent' },
+    colors: {
+      ...Object.fromEntries(themeColors),
+      white: '#FFFFFF',
+      black: '#000000',
+      transparent: 'transparent',
+    },
     extend: {
       borderRadius: { tag: '6px', image: '14px', input: '14px', card: '20px', sheet: '28px' },
     },

@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 
@@ -10,6 +11,10 @@ function findLanAddress(): string {
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
 }
 
+const { values: options, positionals: requestedNames } = parseArgs({
+  options: { reset: { type: 'boolean', default: false } },
+  allowPositionals: true,
+});
 const ports = loadDevPorts();
 const apiUrl = `http://localhost:${ports.api}`;
 const lanAddress = findLanAddress();
@@ -18,7 +23,7 @@ const processes = [
   {
     name: 'api',
     url: `${apiUrl} (sent SMS and mail: ${apiUrl}/dev/inbox)`,
-    command: 'npm run --silent generate:pictures && go -C server run ./dev',
+    command: `npm run --silent generate:pictures && go -C server run ./dev -reset=${options.reset}`,
     env: { HTTP_ADDRESS: `:${ports.api}`, PUBLIC_URL: apiUrl },
   },
   {
@@ -37,13 +42,16 @@ const processes = [
   },
 ];
 
-const requestedNames = process.argv.slice(2);
-const selectedProcesses = processes.filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name));
+const selectedProcesses = processes.filter(
+  ({ name }) => requestedNames.length === 0 || requestedNames.includes(name),
+);
 
 for (const { name, url } of selectedProcesses) {
   console.log(`${name.padEnd(8)} ${url}`);
 }
 
-concurrently(selectedProcesses, { killOthersOn: ['success', 'failure'], prefixColors: 'auto' }).result.catch(() => {
-  process.exitCode = 1;
-});
+concurrently(selectedProcesses, { killOthersOn: ['success', 'failure'], prefixColors: 'auto' }).result.catch(
+  () => {
+    process.exitCode = 1;
+  },
+);

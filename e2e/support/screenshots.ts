@@ -21,7 +21,9 @@ export async function captureScene(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
-    await page.screenshot({ path: path.join(ROOT_DIRECTORY, `.local/screenshots/${colorScheme}-${width}/${name}.png`) });
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, `.local/screenshots/${colorScheme}-${width}/${name}.png`),
+    });
   }
 
   const { violations } = await new AxeBuilder({ page }).analyze();

@@ -5,6 +5,7 @@ package main
 import (
 	"cmp"
 	"context"
+	"flag"
 	"fmt"
 	"log/slog"
 	"math"
@@ -37,19 +38,26 @@ type devSettings struct {
 }
 
 func main() {
-	if err := runServer(); err != nil {
+	shouldReset := flag.Bool("reset", false, "drop the database first, and seed it again")
+	flag.Parse()
+	if err := runServer(*shouldReset); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		os.Exit(1)
 	}
 }
 
-func runServer() error {
+func runServer(shouldReset bool) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
 	settings, err := loadSettings()
 	if err != nil {
 		return err
+	}
+	if shouldReset {
+		if err := devdatabase.Drop(ctx, settings.DatabaseURL); err != nil {
+			return err
+		}
 	}
 	db, err := devdatabase.Open(ctx, settings.DatabaseURL)
 	if err != nil {

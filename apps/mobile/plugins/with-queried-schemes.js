@@ -4,7 +4,9 @@ const { withAndroidManifest } = require('expo/config-plugins');
 module.exports = function withQueriedSchemes(config, schemes) {
   return withAndroidManifest(config, (manifestConfig) => {
     const [queries] = manifestConfig.modResults.manifest.queries;
-    const otherIntents = queries.intent.filter((intent) => !schemes.includes(intent.data?.[0].$['android:scheme']));
+    const otherIntents = queries.intent.filter(
+      (intent) => !schemes.includes(intent.data?.[0].$['android:scheme']),
+    );
     const schemeIntents = schemes.map((scheme) => ({
       action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
       data: [{ $: { 'android:scheme': scheme } }],

@@ -15,7 +15,13 @@ export const CATALOG: Schemas['Catalog'] = {
       khmerName: 'ភ្នំពេញ',
       center: { lat: 11.568, lng: 104.922 },
       areas: [
-        { id: 'boeng-keng-kang', name: '万景岗区', englishName: 'Boeng Keng Kang', khmerName: 'ខណ្ឌបឹងកេងកង', center: BKK1 },
+        {
+          id: 'boeng-keng-kang',
+          name: '万景岗区',
+          englishName: 'Boeng Keng Kang',
+          khmerName: 'ខណ្ឌបឹងកេងកង',
+          center: BKK1,
+        },
         { id: 'daun-penh', name: '隆边区', englishName: 'Daun Penh', center: { lat: 11.574, lng: 104.921 } },
       ],
     },
@@ -24,14 +30,22 @@ export const CATALOG: Schemas['Catalog'] = {
       name: '西港',
       englishName: 'Sihanoukville',
       center: { lat: 10.609, lng: 103.53 },
-      areas: [{ id: 'sangkat-4', name: '四分区', englishName: 'Sangkat 4', center: { lat: 10.61, lng: 103.53 } }],
+      areas: [
+        { id: 'sangkat-4', name: '四分区', englishName: 'Sangkat 4', center: { lat: 10.61, lng: 103.53 } },
+      ],
     },
   ],
   categories: [
     { id: 'food', name: '餐饮美食', icon: '1f35c', merchantCounts: { 'phnom-penh': 30, sihanoukville: 4 } },
     { id: 'hot-pot', parentId: 'food', name: '火锅', icon: '1f372', merchantCounts: { 'phnom-penh': 12 } },
     { id: 'shopping', name: '超市购物', icon: '1f6d2', merchantCounts: { 'phnom-penh': 8 } },
-    { id: 'supermarket', parentId: 'shopping', name: '超市便利', icon: '1f6d2', merchantCounts: { 'phnom-penh': 8 } },
+    {
+      id: 'supermarket',
+      parentId: 'shopping',
+      name: '超市便利',
+      icon: '1f6d2',
+      merchantCounts: { 'phnom-penh': 8 },
+    },
   ],
 };
 

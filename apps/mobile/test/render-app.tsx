@@ -24,7 +24,9 @@ export class TestApp {
   async launch(initialUrl = '/'): Promise<void> {
     renderRouter('./app', {
       initialUrl,
-      wrapper: ({ children }) => <IntegrationsContext value={this.integrations}>{children}</IntegrationsContext>,
+      wrapper: ({ children }) => (
+        <IntegrationsContext value={this.integrations}>{children}</IntegrationsContext>
+      ),
     });
     await advanceTime(0);
   }

@@ -1,4 +1,12 @@
-import { type PointerEvent, type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type PointerEvent,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapViewProps } from '@/integrations';
@@ -24,7 +32,10 @@ interface Size {
 export function FakeMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size>();
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
       {size && <SizedMap {...props} width={size.width} height={size.height} />}
     </View>
   );
@@ -46,11 +57,21 @@ function getCameraBounds({ x, y, scale }: Camera, { width, height }: Size): Boun
   return { south: southEast.lat, west: northWest.lng, north: northWest.lat, east: southEast.lng };
 }
 
-function SizedMap({ ref, width, height, padding, circle, onReady, onLoad, ...props }: MapViewProps & Size): ReactElement {
+function SizedMap({
+  ref,
+  width,
+  height,
+  padding,
+  circle,
+  onReady,
+  onLoad,
+  ...props
+}: MapViewProps & Size): ReactElement {
   const viewport = { width, height: height - padding.top - padding.bottom };
   const [camera, setCamera] = useState(() => fitCamera(props.initialBounds, viewport));
   const hasDraggedRef = useRef(false);
-  const pixelsPerKm = camera.scale / (EQUATOR_KM * Math.cos((projectToCoordinates(camera).lat * Math.PI) / 180));
+  const pixelsPerKm =
+    camera.scale / (EQUATOR_KM * Math.cos((projectToCoordinates(camera).lat * Math.PI) / 180));
 
   useImperativeHandle(ref, () => ({ fitBounds: (bounds) => setCamera(fitCamera(bounds, viewport)) }));
 
@@ -85,10 +106,21 @@ function SizedMap({ ref, width, height, padding, circle, onReady, onLoad, ...pro
       className="fake-map"
       onPointerDown={() => (hasDraggedRef.current = false)}
       onPointerMove={panCamera}
-      onWheel={({ deltaY }) => props.isInteractive && setCamera({ ...camera, scale: camera.scale * 2 ** (-deltaY / 400) })}
+      onWheel={({ deltaY }) =>
+        props.isInteractive && setCamera({ ...camera, scale: camera.scale * 2 ** (-deltaY / 400) })
+      }
     >
-      <svg aria-hidden width={width} height={height} onClick={() => !hasDraggedRef.current && props.onPress?.()}>
-        <SchematicMap colorScheme={props.colorScheme} pixelsPerKm={pixelsPerKm} projectToScreen={projectToScreen} />
+      <svg
+        aria-hidden
+        width={width}
+        height={height}
+        onClick={() => !hasDraggedRef.current && props.onPress?.()}
+      >
+        <SchematicMap
+          colorScheme={props.colorScheme}
+          pixelsPerKm={pixelsPerKm}
+          projectToScreen={projectToScreen}
+        />
         {circle && (
           <circle
             cx={projectToScreen(circle.center).x}

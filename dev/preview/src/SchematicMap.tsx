@@ -9,8 +9,22 @@ const COLORS = {
 
 /** The rivers of Phnom Penh, roughly, as [lat, lng] pairs. */
 const RIVERS: [number, number][][] = [
-  [[11.7, 104.85], [11.62, 104.915], [11.585, 104.922], [11.565, 104.937], [11.55, 104.945], [11.53, 104.934], [11.45, 104.96]],
-  [[11.7, 104.96], [11.6, 104.945], [11.56, 104.952], [11.53, 105.0], [11.5, 105.08]],
+  [
+    [11.7, 104.85],
+    [11.62, 104.915],
+    [11.585, 104.922],
+    [11.565, 104.937],
+    [11.55, 104.945],
+    [11.53, 104.934],
+    [11.45, 104.96],
+  ],
+  [
+    [11.7, 104.96],
+    [11.6, 104.945],
+    [11.56, 104.952],
+    [11.53, 105.0],
+    [11.5, 105.08],
+  ],
 ];
 const PATTERN_ORIGIN = { lat: 11.55, lng: 104.92 };
 
@@ -40,7 +54,12 @@ export function SchematicMap({ colorScheme, pixelsPerKm, projectToScreen }: Sche
         <rect width={420} height={420} fill={colors.land} />
         <rect x={216} y={96} width={48} height={108} rx={8} fill={colors.park} />
         {[30, 90, 150, 210, 270, 330, 390].map((offset, index) => (
-          <path key={offset} d={`M${offset} 0V420M0 ${offset}H420`} stroke={colors.street} strokeWidth={index % 3 ? 3 : 7} />
+          <path
+            key={offset}
+            d={`M${offset} 0V420M0 ${offset}H420`}
+            stroke={colors.street}
+            strokeWidth={index % 3 ? 3 : 7}
+          />
         ))}
         <path d="M0 270H420" stroke={colors.avenue} strokeWidth={8} />
       </pattern>

@@ -37,7 +37,9 @@ export function CoverAlbum({ images, fallback }: CoverAlbumProps): ReactElement 
             onPress={() => showImages(images, index)}
             style={{ width, height: '100%' }}
           >
-            {index <= activeIndex + 1 && <Photo image={image} size="display" fallback={fallback} className="flex-1" />}
+            {index <= activeIndex + 1 && (
+              <Photo image={image} size="display" fallback={fallback} className="flex-1" />
+            )}
           </Pressable>
         ))}
       </ScrollView>

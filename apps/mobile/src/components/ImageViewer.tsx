@@ -38,7 +38,14 @@ function ImageViewer({ images, initialIndex }: ImageViewerProps): ReactElement {
   const [activeIndex, setActiveIndex] = useState(initialIndex);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label="查看图片" onRequestClose={closeViewer}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label="查看图片"
+      onRequestClose={closeViewer}
+    >
       <StatusBar style="light" />
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black' }}>

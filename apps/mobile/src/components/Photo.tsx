@@ -16,7 +16,12 @@ interface PhotoProps {
   className: string;
 }
 
-export function Photo({ image, size = 'thumbnail', fallback = <MissingPhoto />, className }: PhotoProps): ReactElement {
+export function Photo({
+  image,
+  size = 'thumbnail',
+  fallback = <MissingPhoto />,
+  className,
+}: PhotoProps): ReactElement {
   const { apiUrl } = useIntegrations();
   // Holds the URL, not a flag, so that a recycled row does not inherit another image's failure.
   const [failedUrl, setFailedUrl] = useState<string>();

@@ -18,7 +18,12 @@ export function PhotoGrid({ images, label = '图片' }: PhotoGridProps): ReactEl
   return (
     <View className="-m-1 flex-row flex-wrap">
       {images.map((image, index) => (
-        <Touchable key={image.id} aria-label={`${label} ${index + 1}`} onPress={() => showImages(images, index)} className="w-1/3 p-1">
+        <Touchable
+          key={image.id}
+          aria-label={`${label} ${index + 1}`}
+          onPress={() => showImages(images, index)}
+          className="w-1/3 p-1"
+        >
           <Photo image={image} className="aspect-square rounded-image" />
         </Touchable>
       ))}

@@ -28,7 +28,12 @@ export function RatingSummary({ rating }: { rating: Schemas['Rating'] | undefine
       <Text variant="caption" font="numeric" color="warning">
         {rating.average.toFixed(1)}
       </Text>
-      <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">{`${rating.count}条`}</Text>
+      <Text
+        variant="caption"
+        color="foreground-muted"
+        numberOfLines={1}
+        className="shrink"
+      >{`${rating.count}条`}</Text>
     </View>
   );
 }

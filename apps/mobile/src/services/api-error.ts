@@ -22,5 +22,7 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 
 /** True for removed content, and for a link whose id is malformed. */
 export function isNotFound(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === 404 || error.details.some(({ field }) => field === 'id'));
+  return (
+    error instanceof ApiError && (error.status === 404 || error.details.some(({ field }) => field === 'id'))
+  );
 }

@@ -22,7 +22,9 @@ export interface Catalog {
   listSubcategories(parentId: string): Category[];
 }
 
-export function indexCatalog({ cities, categories }: Schemas['Catalog'] = { cities: [], categories: [] }): Catalog {
+export function indexCatalog(
+  { cities, categories }: Schemas['Catalog'] = { cities: [], categories: [] },
+): Catalog {
   const areas = cities.flatMap((city) => city.areas.map((area) => ({ ...area, city })));
   return {
     cities,

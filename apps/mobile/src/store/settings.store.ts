@@ -9,4 +9,7 @@ interface Settings {
   mapApp: MapAppId | null;
 }
 
-export const useSettingsStore = createPersistedStore<Settings>({ theme: 'auto', mapApp: null }, { name: 'settings' });
+export const useSettingsStore = createPersistedStore<Settings>(
+  { theme: 'auto', mapApp: null },
+  { name: 'settings' },
+);

@@ -31,7 +31,11 @@ export function useSavedLocation(): SavedLocation | null {
 }
 
 /** Saves `point`, rounded to 4 decimals (about 11 m). Without `cityId` the selected city stays. */
-export function saveLocation(point: Coordinates, source: SavedLocation['source'], cityId?: Schemas['CityID']): void {
+export function saveLocation(
+  point: Coordinates,
+  source: SavedLocation['source'],
+  cityId?: Schemas['CityID'],
+): void {
   const lat = Number(point.lat.toFixed(4));
   const lng = Number(point.lng.toFixed(4));
   useUserLocationStore.setState((state) => ({

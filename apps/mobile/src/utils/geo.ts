@@ -37,7 +37,8 @@ export function findNearest<Item extends { center?: Coordinates }>(
   items: Item[],
   point: Coordinates,
 ): Item | undefined {
-  const getItemDistance = ({ center }: Item): number => (center ? getDistance(point, center) : Number.MAX_VALUE);
+  const getItemDistance = ({ center }: Item): number =>
+    center ? getDistance(point, center) : Number.MAX_VALUE;
   return [...items].sort((first, second) => getItemDistance(first) - getItemDistance(second))[0];
 }
 
@@ -59,7 +60,12 @@ export function getBoundsCorners({ south, west, north, east }: Bounds): Coordina
 }
 
 function buildBounds({ lat, lng }: Coordinates, latSpan: number, lngSpan: number): Bounds {
-  return { south: lat - latSpan / 2, west: lng - lngSpan / 2, north: lat + latSpan / 2, east: lng + lngSpan / 2 };
+  return {
+    south: lat - latSpan / 2,
+    west: lng - lngSpan / 2,
+    north: lat + latSpan / 2,
+    east: lng + lngSpan / 2,
+  };
 }
 
 export function getBoundsAround(center: Coordinates, radiusKm: number): Bounds {
@@ -68,7 +74,10 @@ export function getBoundsAround(center: Coordinates, radiusKm: number): Bounds {
 }
 
 /** Returns bounds that show every point with a margin, at least `minSpanDegrees` wide; undefined for no points. */
-export function getFittedBounds(points: Coordinates[], minSpanDegrees = MIN_SPAN_DEGREES): Bounds | undefined {
+export function getFittedBounds(
+  points: Coordinates[],
+  minSpanDegrees = MIN_SPAN_DEGREES,
+): Bounds | undefined {
   if (points.length === 0) return undefined;
   const lats = points.map((point) => point.lat);
   const lngs = points.map((point) => point.lng);

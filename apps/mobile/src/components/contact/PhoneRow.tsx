@@ -12,7 +12,12 @@ export function PhoneRow({ phone }: { phone: string }): ReactElement {
   const label = formatPhone(phone);
   const actions = (
     <>
-      <IconButton variant="tinted" icon="copy-outline" label={`复制 ${label}`} onPress={() => copyText(phone, '号码已复制')} />
+      <IconButton
+        variant="tinted"
+        icon="copy-outline"
+        label={`复制 ${label}`}
+        onPress={() => copyText(phone, '号码已复制')}
+      />
       <IconButton variant="tinted" icon="call" label={`拨打 ${label}`} onPress={() => callPhone(phone)} />
     </>
   );

@@ -15,7 +15,9 @@ export function useSystemActions(): SystemActions {
   const { system } = useIntegrations();
   return {
     callPhone: (phone) =>
-      system.openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => showToast('没能拨出电话，可以复制号码后再拨打')),
+      system
+        .openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`)
+        .catch(() => showToast('没能拨出电话，可以复制号码后再拨打')),
     async copyText(text, confirmation = '已复制') {
       await system.copyText(text);
       system.playHaptic();

@@ -23,7 +23,9 @@ export function AreaChips({ areas, selectedIds, counts, onChange }: AreaChipsPro
             role="checkbox"
             label={counts ? `${name} ${counts[id] ?? 0}` : name}
             isSelected={isSelected}
-            onPress={() => onChange(isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id])}
+            onPress={() =>
+              onChange(isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id])
+            }
           />
         );
       })}

@@ -12,7 +12,11 @@ interface SelectFilterProps<Value> {
 }
 
 /** A chip that picks one option in a sheet. */
-export function SelectFilter<Value>({ label, variant, ...selection }: SelectFilterProps<Value>): ReactElement {
+export function SelectFilter<Value>({
+  label,
+  variant,
+  ...selection
+}: SelectFilterProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const activeOption = selection.options.slice(1).find((option) => option.value === selection.value);
   return (

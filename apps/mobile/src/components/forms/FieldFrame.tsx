@@ -19,9 +19,11 @@ export function FieldFrame({ fieldRef, error, rowLabel, children }: FieldFramePr
   const frameRef = useRef<View>(null);
   const scrollToField = use(ScrollToFieldContext);
 
-  useImperativeHandle(fieldRef, () => ({ focus: () => frameRef.current && scrollToField(frameRef.current) }), [
-    scrollToField,
-  ]);
+  useImperativeHandle(
+    fieldRef,
+    () => ({ focus: () => frameRef.current && scrollToField(frameRef.current) }),
+    [scrollToField],
+  );
 
   return (
     <View ref={frameRef} collapsable={false} className="flex-row">
@@ -33,7 +35,12 @@ export function FieldFrame({ fieldRef, error, rowLabel, children }: FieldFramePr
       <View className="flex-1">
         {children}
         {error ? (
-          <Text role="alert" variant="caption" color="danger" className={rowLabel ? '-mt-2 pb-2.5' : 'pb-2 pt-1'}>
+          <Text
+            role="alert"
+            variant="caption"
+            color="danger"
+            className={rowLabel ? '-mt-2 pb-2.5' : 'pb-2 pt-1'}
+          >
             {error}
           </Text>
         ) : null}

@@ -1,4 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -32,12 +39,23 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
 
   const scrollToField = useCallback((field: View) => {
     if (!contentRef.current) return;
-    field.measureLayout(contentRef.current, (_, top) => scrollRef.current?.scrollTo({ y: Math.max(0, top - 24) }));
+    field.measureLayout(contentRef.current, (_, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - 24) }),
+    );
   }, []);
 
   return (
-    <KeyboardAwareScrollView ref={scrollRef} bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
-      <View ref={contentRef} collapsable={false} className="gap-3 px-4 pt-1" style={{ paddingBottom: bottomInset + 16 }}>
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        className="gap-3 px-4 pt-1"
+        style={{ paddingBottom: bottomInset + 16 }}
+      >
         <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </View>
     </KeyboardAwareScrollView>

@@ -34,7 +34,14 @@ export function SelectField<Values extends FieldValues, Output>({
         </Text>
         <Icon name="chevron-forward" size={16} color="foreground-muted" />
       </Touchable>
-      <OptionSheet isOpen={isOpen} title={label} options={options} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+      <OptionSheet
+        isOpen={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </FieldFrame>
   );
 }

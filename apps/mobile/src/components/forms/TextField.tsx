@@ -14,7 +14,8 @@ export interface FieldProps<Values extends FieldValues, Output> {
   label: string;
 }
 
-interface TextFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output>, TextInputProps {
+interface TextFieldProps<Values extends FieldValues, Output>
+  extends FieldProps<Values, Output>, TextInputProps {
   /** `outlined` stands alone. `row`, which shows the label, and `plain` go in a `ListCard`. */
   variant?: 'outlined' | 'row' | 'plain';
   /** Shows a counter. The form's schema enforces the limit. */
@@ -41,7 +42,11 @@ export function TextField<Values extends FieldValues, Output>({
   const characterCount = countCharacters(value);
 
   return (
-    <FieldFrame fieldRef={fieldRef} error={fieldState.error?.message} rowLabel={variant === 'row' ? label : undefined}>
+    <FieldFrame
+      fieldRef={fieldRef}
+      error={fieldState.error?.message}
+      rowLabel={variant === 'row' ? label : undefined}
+    >
       <View
         className={cn(
           variant === 'outlined' && [
@@ -69,7 +74,11 @@ export function TextField<Values extends FieldValues, Output>({
           {trailing}
         </View>
         {maxCharacterCount !== undefined && (
-          <Text variant="micro" color={characterCount > maxCharacterCount ? 'danger' : 'foreground-muted'} className="pb-2.5 text-right">
+          <Text
+            variant="micro"
+            color={characterCount > maxCharacterCount ? 'danger' : 'foreground-muted'}
+            className="pb-2.5 text-right"
+          >
             {`${characterCount}/${maxCharacterCount}`}
           </Text>
         )}

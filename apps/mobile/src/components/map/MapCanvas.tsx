@@ -64,7 +64,9 @@ export function MapCanvas({
   const isUnavailable = !MapView || loadStatus === 'timedOut';
   if (isUnavailable && !isInteractive) return null;
 
-  const userMarkers = location ? [{ id: 'user', location, label: '我的位置', content: <UserLocationDot /> }] : [];
+  const userMarkers = location
+    ? [{ id: 'user', location, label: '我的位置', content: <UserLocationDot /> }]
+    : [];
   return (
     <View className={className}>
       {MapView && (
@@ -85,7 +87,9 @@ export function MapCanvas({
           <StateView
             art={mapArt}
             title="地图暂时打不开"
-            message={MapView ? '地图由谷歌提供，需要网络畅通，且手机装有谷歌服务' : '这个版本还没有开通地图服务'}
+            message={
+              MapView ? '地图由谷歌提供，需要网络畅通，且手机装有谷歌服务' : '这个版本还没有开通地图服务'
+            }
             action={fallbackAction}
           />
         </View>

@@ -27,7 +27,13 @@ export function MapPin({ art, label, isSelected }: MapPinProps): ReactElement {
       >
         {art !== undefined && <Art source={art} size={22} />}
         {label ? (
-          <Text variant="caption" font="bold" color={isSelected ? 'on-primary' : 'foreground'} numberOfLines={1} className="max-w-32">
+          <Text
+            variant="caption"
+            font="bold"
+            color={isSelected ? 'on-primary' : 'foreground'}
+            numberOfLines={1}
+            className="max-w-32"
+          >
             {label}
           </Text>
         ) : null}

@@ -16,7 +16,11 @@ interface MapPreviewProps {
 }
 
 /** A small still map of one destination. */
-export function MapPreview({ destination: { name, location }, className, onPress }: MapPreviewProps): ReactElement {
+export function MapPreview({
+  destination: { name, location },
+  className,
+  onPress,
+}: MapPreviewProps): ReactElement {
   return (
     <MapCanvas
       key={`${location.lat},${location.lng}`}

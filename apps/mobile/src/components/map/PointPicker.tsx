@@ -6,8 +6,10 @@ import { type Coordinates, getBoundsCenter } from '@/utils/geo';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 import { PointerPin } from './MapPins';
 
-interface PointPickerProps
-  extends Pick<MapCanvasProps, 'initialBounds' | 'focus' | 'fallbackAction' | 'className' | 'children'> {
+interface PointPickerProps extends Pick<
+  MapCanvasProps,
+  'initialBounds' | 'focus' | 'fallbackAction' | 'className' | 'children'
+> {
   onChange: (point: Coordinates) => void;
 }
 

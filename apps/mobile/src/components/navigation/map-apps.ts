@@ -22,7 +22,10 @@ export function listMapApps(): MapAppId[] {
 }
 
 /** Coordinates stay in WGS-84: the GCJ-02 offset of Chinese maps does not apply to Cambodia. */
-export function buildNavigationUrls(mapApp: MapAppId, destination: Destination): { appUrl: string; webUrl: string } {
+export function buildNavigationUrls(
+  mapApp: MapAppId,
+  destination: Destination,
+): { appUrl: string; webUrl: string } {
   const { lat, lng } = destination.location;
   const name = encodeURIComponent(destination.name);
   const isAndroid = Platform.OS === 'android';

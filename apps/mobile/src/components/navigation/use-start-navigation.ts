@@ -17,7 +17,9 @@ export function useStartNavigation(): (destination: Destination) => Promise<void
       system.openUrl(getUrls(mapApp).appUrl).catch(() => showToast(`没能打开${MAP_APP_NAMES[mapApp]}`));
 
     const mapApps = listMapApps();
-    const installedFlags = await Promise.all(mapApps.map((mapApp) => system.canOpenUrl(getUrls(mapApp).appUrl)));
+    const installedFlags = await Promise.all(
+      mapApps.map((mapApp) => system.canOpenUrl(getUrls(mapApp).appUrl)),
+    );
     const installedApps = mapApps.filter((_, index) => installedFlags[index]);
 
     if (defaultApp && installedApps.includes(defaultApp)) {

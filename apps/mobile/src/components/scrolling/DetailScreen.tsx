@@ -64,11 +64,20 @@ interface DetailScreenProps {
   children: ReactNode;
 }
 
-export function DetailScreen({ query, title, cover, headerActions = [], footer, children }: DetailScreenProps): ReactElement {
+export function DetailScreen({
+  query,
+  title,
+  cover,
+  headerActions = [],
+  footer,
+  children,
+}: DetailScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { refreshControl } = useRefreshableScroll(query.refetch);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
-  const solidStyle = useAnimatedStyle(() => ({ opacity: withTiming(isHeaderSolid ? 1 : 0, { duration: 160 }) }));
+  const solidStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isHeaderSolid ? 1 : 0, { duration: 160 }),
+  }));
   const buttonVariant = isHeaderSolid ? 'plain' : 'overlay';
 
   return (

@@ -59,7 +59,13 @@ export function PagedList<Item extends { id: string }>({
     return (
       <View className="px-1.5 pb-3">
         {startsSection && (
-          <Text role="heading" variant="caption" font="medium" color="foreground-muted" className="px-1 pb-2 pt-1">
+          <Text
+            role="heading"
+            variant="caption"
+            font="medium"
+            color="foreground-muted"
+            className="px-1 pb-2 pt-1"
+          >
             {title}
           </Text>
         )}
@@ -115,7 +121,14 @@ function ListEndRow({ query, endLabel }: { query: PagedQuery<unknown>; endLabel:
   const palette = usePalette();
   if (!query.isFetching && query.isError) {
     const retryRequest = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
-    return <TextButton icon="refresh" color="primary" label="没能加载更多，点击重试" onPress={() => retryRequest()} />;
+    return (
+      <TextButton
+        icon="refresh"
+        color="primary"
+        label="没能加载更多，点击重试"
+        onPress={() => retryRequest()}
+      />
+    );
   }
   if (!query.isFetching && query.hasNextPage) {
     return <TextButton color="primary" label="加载更多" onPress={() => query.fetchNextPage()} />;

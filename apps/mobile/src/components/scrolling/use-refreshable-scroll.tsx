@@ -1,7 +1,12 @@
 import { useNavigation } from 'expo-router';
 import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, RefreshControl, type RefreshControlProps } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  RefreshControl,
+  type RefreshControlProps,
+} from 'react-native';
 
 import { showToast, usePalette } from '@/design-system';
 import { getErrorMessage } from '@/services/error-messages';
@@ -15,7 +20,10 @@ interface RefreshableScrollProps {
 }
 
 /** Adds pull to refresh. In a tab, pressing the current tab scrolls to the top, or refreshes when already there. */
-export function useRefreshableScroll(onRefresh?: RefreshHandler, scrollToTop?: () => void): RefreshableScrollProps {
+export function useRefreshableScroll(
+  onRefresh?: RefreshHandler,
+  scrollToTop?: () => void,
+): RefreshableScrollProps {
   const navigation = useNavigation<BottomTabNavigationProp<Record<string, undefined>>>();
   const palette = usePalette();
   const isAtTopRef = useRef(true);

@@ -23,7 +23,10 @@ interface QueryFallbackProps<Data> {
 }
 
 /** What a query without visible data shows: its error, or its skeleton. */
-export function QueryFallback<Data>({ query, skeleton = <TextCardSkeletons /> }: QueryFallbackProps<Data>): ReactElement {
+export function QueryFallback<Data>({
+  query,
+  skeleton = <TextCardSkeletons />,
+}: QueryFallbackProps<Data>): ReactElement {
   if (query.error) return <ErrorView error={query.error} onRetry={query.refetch} />;
   return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

@@ -37,7 +37,9 @@ export function confirmAction({ confirmLabel, isDestructive, ...options }: Confi
   return new Promise((resolve) =>
     showDialog({
       ...options,
-      actions: [{ label: confirmLabel, variant: isDestructive ? 'danger' : 'primary', onPress: () => resolve(true) }],
+      actions: [
+        { label: confirmLabel, variant: isDestructive ? 'danger' : 'primary', onPress: () => resolve(true) },
+      ],
       onCancel: () => resolve(false),
     }),
   );
@@ -79,7 +81,12 @@ export function DialogHost(): ReactElement | null {
             ) : null}
             <View className={cn('mt-3 gap-2.5', isRow && 'flex-row-reverse')}>
               {actions.map(({ onPress, ...action }) => (
-                <Button key={action.label} {...action} className={buttonClassName} onPress={() => closeDialog(onPress)} />
+                <Button
+                  key={action.label}
+                  {...action}
+                  className={buttonClassName}
+                  onPress={() => closeDialog(onPress)}
+                />
               ))}
               <Button
                 variant="neutral"

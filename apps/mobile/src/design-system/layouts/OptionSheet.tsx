@@ -15,7 +15,12 @@ interface OptionSheetProps<Value> {
 }
 
 /** Picks one option and closes. */
-export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <DividedList>

@@ -80,7 +80,10 @@ function PresentedSheet({ title, footer, onClose, children }: Omit<SheetProps, '
             </Text>
             <IconButton icon="close" label="关闭" onPress={onClose} />
           </View>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingHorizontal: 20, paddingVertical: 6 }}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ paddingHorizontal: 20, paddingVertical: 6 }}
+          >
             {children}
           </ScrollView>
           {footer && <View className="flex-row gap-3 px-5 pt-2">{footer}</View>}

@@ -42,7 +42,13 @@ export function ArtCover({ source, variantKey }: { source: ArtSource; variantKey
         <Svg viewBox="0 0 100 14" style={{ position: 'absolute', top: '94%', width: '100%', height: '14%' }}>
           <Ellipse cx={50} cy={7} rx={38} ry={6} fill="black" opacity={0.1} />
         </Svg>
-        <Image alt="" source={source} recyclingKey={variantKey} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image
+          alt=""
+          source={source}
+          recyclingKey={variantKey}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </View>
   );

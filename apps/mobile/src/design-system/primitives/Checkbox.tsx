@@ -14,7 +14,13 @@ interface CheckboxProps {
   onChange: (isChecked: boolean) => void;
 }
 
-export function Checkbox({ label, isChecked, size = 'body', className, onChange }: CheckboxProps): ReactElement {
+export function Checkbox({
+  label,
+  isChecked,
+  size = 'body',
+  className,
+  onChange,
+}: CheckboxProps): ReactElement {
   return (
     <Touchable
       role="checkbox"

@@ -49,7 +49,13 @@ export function Chip({
       )}
       style={variant === 'floating' && { boxShadow: SHADOWS.floating }}
     >
-      <Text variant="caption" font={isSelected ? 'bold' : 'regular'} color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="caption"
+        font={isSelected ? 'bold' : 'regular'}
+        color={color}
+        numberOfLines={1}
+        className="shrink"
+      >
         {label}
       </Text>
       {hasCaret && <Icon name="caret-down" size={10} color={color} />}

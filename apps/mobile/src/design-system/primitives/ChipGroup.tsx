@@ -21,7 +21,12 @@ interface RadioChipsProps<Value> {
 }
 
 /** One chip per option, for use inside a `ChipGroup` or a `FilterBar`. */
-export function RadioChips<Value>({ options, value, variant, onChange }: RadioChipsProps<Value>): ReactElement[] {
+export function RadioChips<Value>({
+  options,
+  value,
+  variant,
+  onChange,
+}: RadioChipsProps<Value>): ReactElement[] {
   return options.map((option) => (
     <Chip
       key={option.label}

@@ -26,11 +26,22 @@ export interface IconButtonProps {
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, variant = 'plain', isLoading, onPress }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  isLoading,
+  onPress,
+}: IconButtonProps): ReactElement {
   const palette = usePalette();
   const { className, color, iconSize } = VARIANTS[variant];
   return (
-    <Touchable aria-label={label} disabled={isLoading} onPress={onPress} className="h-11 w-11 items-center justify-center">
+    <Touchable
+      aria-label={label}
+      disabled={isLoading}
+      onPress={onPress}
+      className="h-11 w-11 items-center justify-center"
+    >
       <View
         // nativewind cannot add a colour variable to a mounted view, so a new variant mounts a new view.
         key={variant}

@@ -1,5 +1,11 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withSpring, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { SPRING_CONFIG } from '../tokens/effects';
 import type { ColorName } from '../tokens/palette';

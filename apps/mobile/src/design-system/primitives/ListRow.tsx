@@ -44,7 +44,10 @@ export function ListRow({
         </View>
       )}
       <View className="flex-1">
-        <Text font={isSelected ? 'bold' : 'regular'} color={isSelected || isDestructive ? tone.color : 'foreground'}>
+        <Text
+          font={isSelected ? 'bold' : 'regular'}
+          color={isSelected || isDestructive ? tone.color : 'foreground'}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -59,13 +62,19 @@ export function ListRow({
         </Text>
       ) : null}
       {isSelected && <Icon name="checkmark" color="primary" />}
-      {trailing ?? (onPress && !isRadio && <Icon name="chevron-forward" size={16} color="foreground-muted" />)}
+      {trailing ??
+        (onPress && !isRadio && <Icon name="chevron-forward" size={16} color="foreground-muted" />)}
     </>
   );
 
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
   return (
-    <Touchable role={isRadio ? 'radio' : 'button'} aria-checked={isSelected} onPress={onPress} className={ROW_CLASS_NAME}>
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={ROW_CLASS_NAME}
+    >
       {content}
     </Touchable>
   );

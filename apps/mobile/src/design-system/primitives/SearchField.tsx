@@ -22,7 +22,12 @@ interface SearchFieldProps extends TextInputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ variant = 'filled', trailing, className, ...props }: SearchFieldProps): ReactElement {
+export function SearchField({
+  variant = 'filled',
+  trailing,
+  className,
+  ...props
+}: SearchFieldProps): ReactElement {
   return (
     <View
       className={cn('flex-row items-center rounded-full pl-3.5', VARIANTS[variant], className)}
@@ -39,7 +44,11 @@ export function SearchField({ variant = 'filled', trailing, className, ...props 
         {...props}
       />
       {props.value !== '' && (
-        <Touchable aria-label="清除输入" onPress={() => props.onChangeText('')} className="h-11 w-11 items-center justify-center">
+        <Touchable
+          aria-label="清除输入"
+          onPress={() => props.onChangeText('')}
+          className="h-11 w-11 items-center justify-center"
+        >
           <Icon name="close-circle" size={18} color="foreground-muted" />
         </Touchable>
       )}

@@ -29,7 +29,9 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactEleme
       <Text font="medium" className="shrink">
         {label}
       </Text>
-      <View className={cn('w-[50px] items-start rounded-full p-0.5', isOn ? 'bg-primary' : 'bg-foreground-muted')}>
+      <View
+        className={cn('w-[50px] items-start rounded-full p-0.5', isOn ? 'bg-primary' : 'bg-foreground-muted')}
+      >
         <Animated.View style={thumbStyle}>
           <View className="h-[26px] w-[26px] rounded-full bg-white" />
         </Animated.View>

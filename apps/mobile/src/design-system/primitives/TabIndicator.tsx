@@ -13,7 +13,9 @@ export function TabIndicator({ centerX, edge }: { centerX: number; edge: 'top' |
     transform: [{ translateX: withSpring(centerX - INDICATOR_WIDTH / 2, SPRING_CONFIG) }],
   }));
   return (
-    <Animated.View style={[{ position: 'absolute', left: 0, width: INDICATOR_WIDTH }, EDGE_STYLES[edge], slideStyle]}>
+    <Animated.View
+      style={[{ position: 'absolute', left: 0, width: INDICATOR_WIDTH }, EDGE_STYLES[edge], slideStyle]}
+    >
       <View className="h-[3px] rounded-full bg-accent" />
     </Animated.View>
   );

@@ -3,7 +3,13 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { usePalette } from '../theme';
 import type { ColorName } from '../tokens/palette';
-import { FONT_FAMILIES, type FontName, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../tokens/typography';
+import {
+  FONT_FAMILIES,
+  type FontName,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../tokens/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +19,13 @@ interface TextProps extends NativeTextProps {
 }
 
 /** A nested `Text` inherits nothing: repeat the variant. */
-export function Text({ variant = 'body', font, color = 'foreground', style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  font,
+  color = 'foreground',
+  style,
+  ...props
+}: TextProps): ReactElement {
   const palette = usePalette();
   const { fontSize, lineHeight, font: variantFont } = TEXT_VARIANTS[variant];
   const fontFamily = FONT_FAMILIES[font ?? variantFont];

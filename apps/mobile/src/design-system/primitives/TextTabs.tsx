@@ -13,7 +13,11 @@ interface TextTabsProps<Value extends string> {
 }
 
 /** Tabs within a screen. They scroll sideways when they do not fit, and have 10 points of padding at each end. */
-export function TextTabs<Value extends string>({ options, value, onChange }: TextTabsProps<Value>): ReactElement {
+export function TextTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: TextTabsProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
@@ -25,7 +29,12 @@ export function TextTabs<Value extends string>({ options, value, onChange }: Tex
 
   return (
     <View className="shrink">
-      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="tablist" className="flex-row">
           {options.map((option) => {
             const isSelected = option.value === value;

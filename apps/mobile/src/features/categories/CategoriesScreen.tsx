@@ -23,7 +23,13 @@ export function CategoriesScreen(): ReactElement {
         <CitySelect />
       </View>
       <View className="flex-1 flex-row">
-        {selectedCategory && <CategoryRail categories={topCategories} selectedId={selectedCategory.id} onSelect={setSelectedId} />}
+        {selectedCategory && (
+          <CategoryRail
+            categories={topCategories}
+            selectedId={selectedCategory.id}
+            onSelect={setSelectedId}
+          />
+        )}
         <View className="flex-1">
           <ScrollContent onRefresh={query.refetch} className={selectedCategory && 'pl-1'}>
             <QueryState query={query} skeleton={<CategoriesSkeleton />}>
@@ -57,8 +63,14 @@ function CategoryRail({ categories, selectedId, onSelect }: CategoryRailProps): 
                 onPress={() => onSelect(id)}
                 className="min-h-[52px] justify-center px-4"
               >
-                {isSelected && <View className="absolute left-0 h-[18px] w-[3px] rounded-r-full bg-primary" />}
-                <Text font={isSelected ? 'bold' : 'regular'} color={isSelected ? 'primary' : 'foreground-secondary'} style={{ fontSize: 14 }}>
+                {isSelected && (
+                  <View className="absolute left-0 h-[18px] w-[3px] rounded-r-full bg-primary" />
+                )}
+                <Text
+                  font={isSelected ? 'bold' : 'regular'}
+                  color={isSelected ? 'primary' : 'foreground-secondary'}
+                  style={{ fontSize: 14 }}
+                >
                   {name}
                 </Text>
               </Touchable>

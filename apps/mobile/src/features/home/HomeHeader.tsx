@@ -35,7 +35,13 @@ export function HomeHeader(): ReactElement {
           </Text>
         </Touchable>
         <View className="h-4 w-px bg-border" />
-        <TextButton icon="map" label="地图找店" color="primary" onPress={() => router.push('/merchants/map')} className="px-3.5" />
+        <TextButton
+          icon="map"
+          label="地图找店"
+          color="primary"
+          onPress={() => router.push('/merchants/map')}
+          className="px-3.5"
+        />
       </View>
     </View>
   );

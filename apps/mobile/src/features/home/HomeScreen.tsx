@@ -82,5 +82,13 @@ function DistanceOrderLabel(): ReactElement {
 
 function EnableLocationButton(): ReactElement {
   const { isLocating, requestLocation } = useLocationRequest();
-  return <TextButton icon="locate" label="开启定位" color="primary" disabled={isLocating} onPress={requestLocation} />;
+  return (
+    <TextButton
+      icon="locate"
+      label="开启定位"
+      color="primary"
+      disabled={isLocating}
+      onPress={requestLocation}
+    />
+  );
 }

@@ -34,5 +34,10 @@ export function HomeTiles(): ReactElement {
       onPress: () => router.push({ pathname: '/merchants', params: { categoryId: category.id } }),
     }));
 
-  return <TileGrid tiles={[...categoryTiles, ...FIXED_TILES]} pendingTileCount={isPending ? CATEGORY_TINTS.length : 0} />;
+  return (
+    <TileGrid
+      tiles={[...categoryTiles, ...FIXED_TILES]}
+      pendingTileCount={isPending ? CATEGORY_TINTS.length : 0}
+    />
+  );
 }

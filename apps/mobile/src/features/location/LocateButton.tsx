@@ -14,5 +14,13 @@ export function LocateButton({ onLocate }: { onLocate: (position: Coordinates) =
     if (position) onLocate(position);
   }
 
-  return <IconButton variant="floating" icon="locate" label="定位到我的位置" isLoading={isLocating} onPress={locateUser} />;
+  return (
+    <IconButton
+      variant="floating"
+      icon="locate"
+      label="定位到我的位置"
+      isLoading={isLocating}
+      onPress={locateUser}
+    />
+  );
 }

@@ -38,7 +38,9 @@ export function LocationPickerScreen(): ReactElement {
   return (
     <Screen
       title="选择位置"
-      headerRight={<TextButton label="选区域" icon="list" color="primary" onPress={() => setIsAreaSheetOpen(true)} />}
+      headerRight={
+        <TextButton label="选区域" icon="list" color="primary" onPress={() => setIsAreaSheetOpen(true)} />
+      }
       footer={
         <ActionBar>
           {location && <Button variant="neutral" label="取消定位" onPress={cancelLocation} />}

@@ -25,9 +25,18 @@ export function LocationSheet({ isOpen, onClose }: { isOpen: boolean; onClose: (
           title={location?.source === 'gps' ? '重新定位' : '开启定位'}
           onPress={() => closeAndRun(requestLocation)}
         />
-        <ListRow icon="map-outline" title="在地图上选点" onPress={() => closeAndRun(() => router.push('/location-picker'))} />
+        <ListRow
+          icon="map-outline"
+          title="在地图上选点"
+          onPress={() => closeAndRun(() => router.push('/location-picker'))}
+        />
         {location && (
-          <ListRow isDestructive icon="close-circle-outline" title="取消定位" onPress={() => closeAndRun(clearLocation)} />
+          <ListRow
+            isDestructive
+            icon="close-circle-outline"
+            title="取消定位"
+            onPress={() => closeAndRun(clearLocation)}
+          />
         )}
       </DividedList>
       <Text variant="micro" color="foreground-muted" className="pt-2">

@@ -33,7 +33,10 @@ export function useLocationRequest(): LocationRequest {
       showDialog({
         title: '没有获得定位权限',
         message: '不开定位也可以：手动选一个位置，同样能按距离排序。',
-        actions: [MANUAL_ACTION, { label: '去设置里开启', variant: 'secondary', onPress: system.openSettings }],
+        actions: [
+          MANUAL_ACTION,
+          { label: '去设置里开启', variant: 'secondary', onPress: system.openSettings },
+        ],
       });
       return null;
     }
@@ -43,7 +46,11 @@ export function useLocationRequest(): LocationRequest {
     useLocatingStore.setState({ isLocating: false });
 
     if (!position) {
-      showDialog({ title: '暂时定不到位', message: '信号可能不太好，可以手动选一个位置。', actions: [MANUAL_ACTION] });
+      showDialog({
+        title: '暂时定不到位',
+        message: '信号可能不太好，可以手动选一个位置。',
+        actions: [MANUAL_ACTION],
+      });
       return null;
     }
     if (!isNearCambodia(position)) {

@@ -11,7 +11,9 @@ import { useNowMs } from '@/store/clock.store';
 export function HoursRow({ hours }: { hours: Schemas['WeeklyHours'] }): ReactElement {
   const todayIndex = getWeekdayIndex(useNowMs());
   const [isExpanded, setIsExpanded] = useState(false);
-  const chevron = <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="foreground-muted" />;
+  const chevron = (
+    <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="foreground-muted" />
+  );
 
   return (
     <View>

@@ -25,9 +25,16 @@ export function MerchantActionBar({ merchant }: { merchant: Schemas['Merchant'] 
 
   return (
     <ActionBar>
-      {phones.length > 0 && <Button variant="secondary" icon="call" label="电话" onPress={callMerchant} className="flex-1 px-2" />}
+      {phones.length > 0 && (
+        <Button variant="secondary" icon="call" label="电话" onPress={callMerchant} className="flex-1 px-2" />
+      )}
       {location ? (
-        <Button icon="navigate" label="导航" onPress={() => startNavigation({ name, location })} className="flex-1 px-2" />
+        <Button
+          icon="navigate"
+          label="导航"
+          onPress={() => startNavigation({ name, location })}
+          className="flex-1 px-2"
+        />
       ) : (
         <Button
           label={address ? '复制地址' : '复制店名'}

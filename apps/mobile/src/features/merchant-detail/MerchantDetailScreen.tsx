@@ -3,7 +3,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CoverAlbum, DetailQueryState, DetailScreen, PhotoGrid, TextCardSkeletons, useSystemActions } from '@/components';
+import {
+  CoverAlbum,
+  DetailQueryState,
+  DetailScreen,
+  PhotoGrid,
+  TextCardSkeletons,
+  useSystemActions,
+} from '@/components';
 import { SectionCard, SkeletonGroup, Text } from '@/design-system';
 import { MerchantArtCover, useMerchantQuery } from '@/features/merchants';
 import { useCatalog } from '@/services/catalog';
@@ -20,11 +27,19 @@ export function MerchantDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useMerchantQuery(id);
   return (
-    <DetailQueryState query={query}>{(merchant) => <MerchantDetail merchant={merchant} query={query} />}</DetailQueryState>
+    <DetailQueryState query={query}>
+      {(merchant) => <MerchantDetail merchant={merchant} query={query} />}
+    </DetailQueryState>
   );
 }
 
-function MerchantDetail({ merchant, query }: { merchant: Merchant; query: UseQueryResult<Merchant> }): ReactElement {
+function MerchantDetail({
+  merchant,
+  query,
+}: {
+  merchant: Merchant;
+  query: UseQueryResult<Merchant>;
+}): ReactElement {
   const catalog = useCatalog();
   const { shareText } = useSystemActions();
   const { cover, ambienceImages, menuImages, intro } = merchant;
@@ -39,7 +54,9 @@ function MerchantDetail({ merchant, query }: { merchant: Merchant; query: UseQue
           fallback={<MerchantArtCover merchant={merchant} />}
         />
       }
-      headerActions={[{ icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(merchant, catalog)) }]}
+      headerActions={[
+        { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(merchant, catalog)) },
+      ]}
       footer={<MerchantActionBar merchant={merchant} />}
     >
       <MerchantSummaryCard merchant={merchant} />

@@ -12,7 +12,9 @@ const MAX_TAG_LENGTH = 12;
 
 export function MerchantSummaryCard({ merchant }: { merchant: Schemas['Merchant'] }): ReactElement {
   const catalog = useCatalog();
-  const otherNames = joinLabels(...[merchant.englishName, merchant.khmerName].filter((name) => name !== merchant.name));
+  const otherNames = joinLabels(
+    ...[merchant.englishName, merchant.khmerName].filter((name) => name !== merchant.name),
+  );
   return (
     <Card className="gap-1.5">
       <View className="flex-row items-center gap-2">
@@ -29,7 +31,10 @@ export function MerchantSummaryCard({ merchant }: { merchant: Schemas['Merchant'
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         <RatingSummary rating={merchant.rating} />
         <Text variant="caption" color="foreground-muted">
-          {joinLabels(catalog.findCategory(merchant.categoryId)?.name, catalog.findArea(merchant.areaId)?.name)}
+          {joinLabels(
+            catalog.findCategory(merchant.categoryId)?.name,
+            catalog.findArea(merchant.areaId)?.name,
+          )}
         </Text>
       </View>
       {merchant.scope ? <BusinessScope scope={merchant.scope} /> : null}

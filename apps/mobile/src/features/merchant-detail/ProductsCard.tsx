@@ -8,7 +8,11 @@ import { ProductTile } from '@/features/merchants';
 
 const PREVIEW_PRODUCT_COUNT = 3;
 
-export function ProductsCard({ merchant: { products, categoryId } }: { merchant: Schemas['Merchant'] }): ReactElement {
+export function ProductsCard({
+  merchant: { products, categoryId },
+}: {
+  merchant: Schemas['Merchant'];
+}): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const action = products.length > PREVIEW_PRODUCT_COUNT && (
     <TextButton hasChevron label={`全部 ${products.length} 件`} onPress={() => setIsSheetOpen(true)} />
@@ -26,7 +30,13 @@ export function ProductsCard({ merchant: { products, categoryId } }: { merchant:
   );
 }
 
-function ProductGrid({ products, categoryId }: { products: Schemas['Product'][]; categoryId: string }): ReactElement {
+function ProductGrid({
+  products,
+  categoryId,
+}: {
+  products: Schemas['Product'][];
+  categoryId: string;
+}): ReactElement {
   return (
     <View className="-mx-1 flex-row flex-wrap gap-y-3">
       {products.map((product) => {

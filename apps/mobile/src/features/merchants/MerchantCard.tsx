@@ -19,12 +19,20 @@ export function RecommendedBadge(): ReactElement {
   return <Tag tone="warning" icon="ribbon" label="推荐" />;
 }
 
-export function MerchantArtCover({ merchant }: { merchant: Pick<MerchantSummary, 'id' | 'categoryId'> }): ReactElement {
+export function MerchantArtCover({
+  merchant,
+}: {
+  merchant: Pick<MerchantSummary, 'id' | 'categoryId'>;
+}): ReactElement {
   const category = useCatalog().findCategory(merchant.categoryId);
   return <ArtCover source={getCategoryArt(category)} variantKey={merchant.id} />;
 }
 
-export const MerchantCard = memo(function MerchantCard({ merchant }: { merchant: MerchantSummary }): ReactElement {
+export const MerchantCard = memo(function MerchantCard({
+  merchant,
+}: {
+  merchant: MerchantSummary;
+}): ReactElement {
   const catalog = useCatalog();
   const cityId = useCityId();
   const distance = formatDistance(useSavedLocation(), merchant.location);
@@ -32,8 +40,16 @@ export const MerchantCard = memo(function MerchantCard({ merchant }: { merchant:
   const otherCityName = area?.city.id === cityId ? undefined : area?.city.name;
 
   return (
-    <Card testID="merchant-card" onPress={() => router.push(`/merchants/${merchant.id}`)} className="flex-row gap-3 p-3">
-      <Photo image={merchant.cover} fallback={<MerchantArtCover merchant={merchant} />} className="h-24 w-24 rounded-image" />
+    <Card
+      testID="merchant-card"
+      onPress={() => router.push(`/merchants/${merchant.id}`)}
+      className="flex-row gap-3 p-3"
+    >
+      <Photo
+        image={merchant.cover}
+        fallback={<MerchantArtCover merchant={merchant} />}
+        className="h-24 w-24 rounded-image"
+      />
       <View className="flex-1 justify-center gap-1">
         <View className="flex-row items-center gap-1.5">
           <Text variant="heading" numberOfLines={merchant.hours ? 1 : 2} className="shrink">

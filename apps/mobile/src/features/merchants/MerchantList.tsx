@@ -21,7 +21,13 @@ interface MerchantListProps {
 }
 
 /** The merchants that match `filters`, as the category list and the search results show them. */
-export function MerchantList({ query, filters, header, related, onFiltersChange }: MerchantListProps): ReactElement {
+export function MerchantList({
+  query,
+  filters,
+  header,
+  related,
+  onFiltersChange,
+}: MerchantListProps): ReactElement {
   const firstMerchants = query.data?.pages[0]?.items ?? [];
   const relatedIndex = Math.min(firstMerchants.length, MERCHANT_COUNT_BEFORE_RELATED) - 1;
   const listsUnlocatedLast = filters.sort === 'nearest' || filters.radiusKm !== undefined;

@@ -16,7 +16,13 @@ interface ProductTileProps {
   onPress?: () => void;
 }
 
-export function ProductTile({ product, categoryId, caption, className, onPress }: ProductTileProps): ReactElement {
+export function ProductTile({
+  product,
+  categoryId,
+  caption,
+  className,
+  onPress,
+}: ProductTileProps): ReactElement {
   const Container = onPress ? Touchable : View;
   return (
     <Container className={className} onPress={onPress}>

@@ -1,4 +1,9 @@
-export { buildFilterParams, DEFAULT_FILTERS, hasNarrowingFilter, type MerchantFilters } from './filters/merchant-filters';
+export {
+  buildFilterParams,
+  DEFAULT_FILTERS,
+  hasNarrowingFilter,
+  type MerchantFilters,
+} from './filters/merchant-filters';
 export { MerchantFilterBar } from './filters/MerchantFilterBar';
 export { NoMatchesView } from './filters/NoMatchesView';
 export { useMerchantFilters } from './filters/use-merchant-filters';

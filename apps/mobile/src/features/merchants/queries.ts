@@ -42,12 +42,16 @@ export function useMerchantListQuery(params: MerchantListParams): PagedQuery<Sch
   const { key, query, header } = useMerchantRequest(params);
   return usePagedQuery({
     queryKey: ['merchants', 'list', ...key],
-    fetchPage: (cursor, signal) => api.GET('/merchants', { params: { query: { ...query, cursor }, header }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.GET('/merchants', { params: { query: { ...query, cursor }, header }, signal }),
     ...(params.bounds && TRANSIENT_QUERY_OPTIONS),
   });
 }
 
-export function useMerchantCountsQuery(filters: MerchantFilters, enabled = true): UseQueryResult<Schemas['MerchantCounts']> {
+export function useMerchantCountsQuery(
+  filters: MerchantFilters,
+  enabled = true,
+): UseQueryResult<Schemas['MerchantCounts']> {
   const api = useApiClient();
   const { key, query, header } = useMerchantRequest({ ...filters, sort: undefined });
   return useQuery({
@@ -93,5 +97,14 @@ function buildPlaceholderMerchant(queryClient: QueryClient, id: string): Schemas
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.items)
     .find((merchant) => merchant.id === id);
-  return summary && { ...summary, phones: [], ambienceImages: [], menuImages: [], products: [], ownership: 'other' };
+  return (
+    summary && {
+      ...summary,
+      phones: [],
+      ambienceImages: [],
+      menuImages: [],
+      products: [],
+      ownership: 'other',
+    }
+  );
 }

@@ -4,7 +4,11 @@ import { listMapApps, MAP_APP_NAMES, ScrollContent } from '@/components';
 import { ListCard, ListRow, Screen, Section, Text } from '@/design-system';
 import { type ThemePreference, useSettingsStore } from '@/store/settings.store';
 
-export const THEME_LABELS: Record<ThemePreference, string> = { auto: '跟随系统', light: '浅色', dark: '深色' };
+export const THEME_LABELS: Record<ThemePreference, string> = {
+  auto: '跟随系统',
+  light: '浅色',
+  dark: '深色',
+};
 
 const THEME_OPTIONS = [
   { value: 'auto', icon: 'phone-portrait-outline' },

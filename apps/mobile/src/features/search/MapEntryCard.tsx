@@ -14,7 +14,11 @@ export function MapEntryCard(): ReactElement {
       <View aria-hidden className="absolute inset-y-0 right-0 w-[220px] overflow-hidden rounded-r-card">
         <Svg width={220} height={112}>
           <Rect width={220} height={112} fill={palette['surface-muted']} />
-          <Path d="M0 38L220 12M0 108L220 82M34 0L48 112M78 0L92 112M186 0L200 112" stroke={palette.surface} strokeWidth={4} />
+          <Path
+            d="M0 38L220 12M0 108L220 82M34 0L48 112M78 0L92 112M186 0L200 112"
+            stroke={palette.surface}
+            strokeWidth={4}
+          />
           <Path d="M0 74L220 48" stroke={palette.accent} strokeOpacity={0.35} strokeWidth={6} />
           <Path d="M108 0Q112 56 134 112H188Q164 56 160 0Z" fill={palette['info-subtle']} />
           <Path d="M108 0Q112 56 134 112H188Q164 56 160 0Z" fill={palette.info} fillOpacity={0.2} />

@@ -7,7 +7,10 @@ import { DividedList, Icon, SectionCard, Tag, Text, type Tone, Touchable } from 
 
 import { useContentMatchesQuery } from './queries';
 
-const CONTENT_TYPES: Record<Schemas['ContentType'], { label: string; tone: Tone; buildHref(id: string): Href }> = {
+const CONTENT_TYPES: Record<
+  Schemas['ContentType'],
+  { label: string; tone: Tone; buildHref(id: string): Href }
+> = {
   guide: { label: '指南', tone: 'primary', buildHref: (id) => `/guides/${id}` },
   attraction: { label: '景点', tone: 'warning', buildHref: (id) => `/attractions/${id}` },
   website: { label: '网站', tone: 'info', buildHref: (id) => ({ pathname: '/websites', params: { id } }) },
@@ -35,7 +38,11 @@ export function RelatedContent({ query, correctedQuery }: RelatedContentProps): 
           {matches.map(({ type, id, title }) => {
             const { label, tone, buildHref } = CONTENT_TYPES[type];
             return (
-              <Touchable key={id} onPress={() => router.push(buildHref(id))} className="min-h-12 flex-row items-center gap-2">
+              <Touchable
+                key={id}
+                onPress={() => router.push(buildHref(id))}
+                className="min-h-12 flex-row items-center gap-2"
+              >
                 <Tag label={label} tone={tone} />
                 <Text numberOfLines={1} className="flex-1">
                   {title}

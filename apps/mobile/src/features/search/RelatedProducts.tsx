@@ -9,7 +9,13 @@ import { useProductMatchesQuery } from './queries';
 
 const PREVIEW_PRODUCT_COUNT = 3;
 
-export function RelatedProducts({ query, allCities }: { query: string; allCities: boolean }): ReactElement | null {
+export function RelatedProducts({
+  query,
+  allCities,
+}: {
+  query: string;
+  allCities: boolean;
+}): ReactElement | null {
   const firstPage = useProductMatchesQuery(query, allCities).data?.pages[0];
   if (!firstPage || firstPage.items.length === 0) return null;
 

@@ -18,7 +18,10 @@ export function SearchLanding({ onSearch }: { onSearch: (term: string) => void }
   return (
     <ScrollContent onRefresh={trendingQuery.refetch} className="pt-2.5">
       {recentSearches.length > 0 && (
-        <Section title="最近搜索" action={<TextButton icon="trash-outline" label="清空" onPress={clearRecentSearches} />}>
+        <Section
+          title="最近搜索"
+          action={<TextButton icon="trash-outline" label="清空" onPress={clearRecentSearches} />}
+        >
           <View role="group" aria-label="最近搜索" className="pb-2">
             <ChipGroup>
               {recentSearches.map((term) => (
@@ -36,7 +39,13 @@ export function SearchLanding({ onSearch }: { onSearch: (term: string) => void }
   );
 }
 
-function TrendingCard({ terms, onSearch }: { terms: string[]; onSearch: (term: string) => void }): ReactElement {
+function TrendingCard({
+  terms,
+  onSearch,
+}: {
+  terms: string[];
+  onSearch: (term: string) => void;
+}): ReactElement {
   return (
     <Card className="pb-2">
       <View className="flex-row items-center gap-1.5 pb-1">
@@ -47,8 +56,17 @@ function TrendingCard({ terms, onSearch }: { terms: string[]; onSearch: (term: s
       </View>
       <View className="flex-row flex-wrap">
         {terms.map((term, index) => (
-          <Touchable key={term} aria-label={term} onPress={() => onSearch(term)} className="min-h-11 w-1/2 flex-row items-center pr-2">
-            <Text font="numeric" color={index < HIGHLIGHTED_RANK_COUNT ? 'price' : 'foreground-muted'} className="min-w-6">
+          <Touchable
+            key={term}
+            aria-label={term}
+            onPress={() => onSearch(term)}
+            className="min-h-11 w-1/2 flex-row items-center pr-2"
+          >
+            <Text
+              font="numeric"
+              color={index < HIGHLIGHTED_RANK_COUNT ? 'price' : 'foreground-muted'}
+              className="min-w-6"
+            >
               {index + 1}
             </Text>
             <Text numberOfLines={1} className="flex-1">

@@ -27,7 +27,8 @@ export function SearchResults({ query, filters, onFiltersChange }: SearchResults
   const correctedQuery = firstPage?.correctedQuery;
 
   // A keyword that matches nothing in the selected city, such as 西港火锅 in 金边, is searched in every city.
-  const hasNoMatchInCity = firstPage?.items.length === 0 && !filters.allCities && !hasNarrowingFilter(filters);
+  const hasNoMatchInCity =
+    firstPage?.items.length === 0 && !filters.allCities && !hasNarrowingFilter(filters);
   const searchAllCities = useEffectEvent(() => onFiltersChange({ allCities: true }));
   useEffect(() => {
     if (hasNoMatchInCity) searchAllCities();
@@ -35,9 +36,14 @@ export function SearchResults({ query, filters, onFiltersChange }: SearchResults
 
   const notices = (
     <>
-      {correctedQuery ? <Notice className="mb-3">{`没有找到“${query}”，已为你搜索“${correctedQuery}”`}</Notice> : null}
+      {correctedQuery ? (
+        <Notice className="mb-3">{`没有找到“${query}”，已为你搜索“${correctedQuery}”`}</Notice>
+      ) : null}
       {filters.allCities && firstPage?.items[0] && (
-        <Notice icon="location" className="mb-3">{`已把范围从${city?.name ?? '当前城市'}扩大到所有城市`}</Notice>
+        <Notice
+          icon="location"
+          className="mb-3"
+        >{`已把范围从${city?.name ?? '当前城市'}扩大到所有城市`}</Notice>
       )}
     </>
   );
@@ -51,7 +57,13 @@ export function SearchResults({ query, filters, onFiltersChange }: SearchResults
   return (
     <>
       <MerchantFilterBar filters={filters} onChange={onFiltersChange} />
-      <MerchantList query={merchantsQuery} filters={filters} header={notices} related={related} onFiltersChange={onFiltersChange} />
+      <MerchantList
+        query={merchantsQuery}
+        filters={filters}
+        header={notices}
+        related={related}
+        onFiltersChange={onFiltersChange}
+      />
     </>
   );
 }

@@ -18,7 +18,11 @@ export function SearchSuggestions({ query, onSearch }: SearchSuggestionsProps): 
     <ScrollContent>
       <DividedList>
         {[...new Set([query, ...suggestions])].map((term) => (
-          <Touchable key={term} onPress={() => onSearch(term)} className="min-h-12 flex-row items-center gap-2.5 px-3.5">
+          <Touchable
+            key={term}
+            onPress={() => onSearch(term)}
+            className="min-h-12 flex-row items-center gap-2.5 px-3.5"
+          >
             <Icon name="search-outline" size={16} color={term === query ? 'primary' : 'foreground-muted'} />
             <Text color={term === query ? 'primary' : 'foreground'} numberOfLines={1} className="flex-1">
               {term === query ? `搜索“${term}”` : term}

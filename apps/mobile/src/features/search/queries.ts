@@ -1,5 +1,11 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { keepPreviousData, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
 import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
@@ -28,19 +34,24 @@ export function useSuggestionsQuery(query: string): UseQueryResult<Schemas['Sear
   const city = useCityId();
   return useQuery({
     queryKey: ['search', 'suggestions', query, city],
-    queryFn: ({ signal }) => readData(api.GET('/search/suggestions', { params: { query: { query, city } }, signal })),
+    queryFn: ({ signal }) =>
+      readData(api.GET('/search/suggestions', { params: { query: { query, city } }, signal })),
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY_OPTIONS,
   });
 }
 
-export function useProductMatchesQuery(query: string, allCities: boolean): PagedQuery<Schemas['ProductMatchPage']> {
+export function useProductMatchesQuery(
+  query: string,
+  allCities: boolean,
+): PagedQuery<Schemas['ProductMatchPage']> {
   const api = useApiClient();
   const cityId = useCityId();
   const city = allCities ? undefined : cityId;
   return usePagedQuery({
     queryKey: ['search', 'products', query, city],
-    fetchPage: (cursor, signal) => api.GET('/search/products', { params: { query: { query, city, cursor } }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.GET('/search/products', { params: { query: { query, city, cursor } }, signal }),
   });
 }
 

@@ -32,7 +32,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   }
 
   return (
-    <View role="tablist" className="flex-row border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {TABS.map(({ name, label, icon }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'foreground-muted';

@@ -28,8 +28,7 @@ export function GoogleMapView({
   const isReady = isCreated && hasLayout;
 
   useImperativeHandle(ref, () => ({
-    fitBounds: (bounds) =>
-      mapRef.current?.animateToRegion(convertToRegion(bounds), CAMERA_ANIMATION_MS),
+    fitBounds: (bounds) => mapRef.current?.animateToRegion(convertToRegion(bounds), CAMERA_ANIMATION_MS),
   }));
 
   useEffect(() => {

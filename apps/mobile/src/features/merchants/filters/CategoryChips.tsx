@@ -39,7 +39,10 @@ export function CategoryChips({ categoryId, startsCollapsed, onChange }: Categor
         <View className="rounded-input bg-canvas p-2.5">
           <ChipGroup>
             <RadioChips
-              options={[{ value: topCategoryId, label: '不限' }, ...buildOptions(catalog.listSubcategories(topCategoryId))]}
+              options={[
+                { value: topCategoryId, label: '不限' },
+                ...buildOptions(catalog.listSubcategories(topCategoryId)),
+              ]}
               value={categoryId}
               onChange={onChange}
             />

@@ -22,7 +22,9 @@ export function MerchantFilterBar({ filters, onChange }: MerchantFilterBarProps)
 
   return (
     <>
-      <FilterBar trailing={<IconButton icon="options-outline" label="筛选" onPress={() => setSheetScope('all')} />}>
+      <FilterBar
+        trailing={<IconButton icon="options-outline" label="筛选" onPress={() => setSheetScope('all')} />}
+      >
         <Chip
           hasCaret
           label={catalog.findCategory(categoryId)?.name ?? '行业'}
@@ -35,17 +37,29 @@ export function MerchantFilterBar({ filters, onChange }: MerchantFilterBarProps)
           isSelected={areaIds.length > 0}
           onPress={() => setSheetScope('area')}
         />
-        {radiusKm && <Chip hasCaret isSelected label={`${radiusKm}km 内`} onPress={() => setSheetScope('area')} />}
+        {radiusKm && (
+          <Chip hasCaret isSelected label={`${radiusKm}km 内`} onPress={() => setSheetScope('area')} />
+        )}
         <Chip
           role="checkbox"
           label={isLocating ? '正在定位…' : '离我最近'}
           isSelected={isNearest}
           onPress={() => onChange({ sort: isNearest ? 'default' : 'nearest' })}
         />
-        <Chip role="checkbox" label="营业中" isSelected={openNow} onPress={() => onChange({ openNow: !openNow })} />
+        <Chip
+          role="checkbox"
+          label="营业中"
+          isSelected={openNow}
+          onPress={() => onChange({ openNow: !openNow })}
+        />
       </FilterBar>
       {sheetScope && (
-        <MerchantFilterSheet scope={sheetScope} filters={filters} onApply={onChange} onClose={() => setSheetScope(undefined)} />
+        <MerchantFilterSheet
+          scope={sheetScope}
+          filters={filters}
+          onApply={onChange}
+          onClose={() => setSheetScope(undefined)}
+        />
       )}
     </>
   );

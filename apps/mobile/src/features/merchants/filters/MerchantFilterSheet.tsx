@@ -29,7 +29,12 @@ interface MerchantFilterSheetProps {
 }
 
 /** Edits a draft of the filters, with live counts. It is open while it is mounted. */
-export function MerchantFilterSheet({ scope, filters, onApply, onClose }: MerchantFilterSheetProps): ReactElement {
+export function MerchantFilterSheet({
+  scope,
+  filters,
+  onApply,
+  onClose,
+}: MerchantFilterSheetProps): ReactElement {
   const { directoryCities } = useCatalog();
   const cityId = useCityId();
   const hasLocation = useSavedLocation() !== null;
@@ -90,7 +95,11 @@ export function MerchantFilterSheet({ scope, filters, onApply, onClose }: Mercha
           </FilterGroup>
           <FilterGroup title="距离">
             <ChipGroup>
-              <RadioChips options={RADIUS_OPTIONS} value={draft.radiusKm} onChange={(radiusKm) => updateDraft({ radiusKm })} />
+              <RadioChips
+                options={RADIUS_OPTIONS}
+                value={draft.radiusKm}
+                onChange={(radiusKm) => updateDraft({ radiusKm })}
+              />
             </ChipGroup>
           </FilterGroup>
         </>
@@ -99,10 +108,18 @@ export function MerchantFilterSheet({ scope, filters, onApply, onClose }: Mercha
         <>
           <FilterGroup title="排序">
             <ChipGroup>
-              <RadioChips options={SORT_OPTIONS} value={draft.sort} onChange={(sort) => updateDraft({ sort })} />
+              <RadioChips
+                options={SORT_OPTIONS}
+                value={draft.sort}
+                onChange={(sort) => updateDraft({ sort })}
+              />
             </ChipGroup>
           </FilterGroup>
-          <SwitchRow label="只看营业中" isOn={draft.openNow} onChange={(openNow) => updateDraft({ openNow })} />
+          <SwitchRow
+            label="只看营业中"
+            isOn={draft.openNow}
+            onChange={(openNow) => updateDraft({ openNow })}
+          />
         </>
       )}
     </Sheet>

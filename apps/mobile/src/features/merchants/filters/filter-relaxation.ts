@@ -25,7 +25,11 @@ export function suggestRelaxation(filters: MerchantFilters): FilterRelaxation | 
     return { title: '所选区域没有符合条件的商家', actionLabel: '不限区域', changes: { areaIds: [] } };
   }
   if (categoryId) {
-    return { title: '这个行业没有符合条件的商家', actionLabel: '不限行业', changes: { categoryId: undefined } };
+    return {
+      title: '这个行业没有符合条件的商家',
+      actionLabel: '不限行业',
+      changes: { categoryId: undefined },
+    };
   }
   if (!allCities) {
     return { title: '这个城市没有相关商家', actionLabel: '看看其他城市', changes: { allCities: true } };

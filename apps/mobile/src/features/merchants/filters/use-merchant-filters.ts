@@ -3,7 +3,12 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useLocationRequest } from '@/features/location';
 import { useSavedLocation } from '@/store/user-location.store';
 
-import { buildFilterParams, type FilterParams, type MerchantFilters, parseFilterParams } from './merchant-filters';
+import {
+  buildFilterParams,
+  type FilterParams,
+  type MerchantFilters,
+  parseFilterParams,
+} from './merchant-filters';
 
 interface MerchantFilterState {
   filters: MerchantFilters;

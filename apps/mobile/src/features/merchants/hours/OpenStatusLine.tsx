@@ -23,7 +23,12 @@ export function OpenStatusLine({ hours, size = 'caption' }: OpenStatusLineProps)
   return (
     <View className="flex-row items-center gap-1.5">
       <Tag {...TAGS_BY_STATE[state]} />
-      <Text variant={size} color={size === 'body' ? 'foreground' : 'foreground-secondary'} numberOfLines={1} className="shrink">
+      <Text
+        variant={size}
+        color={size === 'body' ? 'foreground' : 'foreground-secondary'}
+        numberOfLines={1}
+        className="shrink"
+      >
         {detail}
       </Text>
     </View>

@@ -42,7 +42,9 @@ function parseClockTime(time: string): number {
 }
 
 function formatClockTime(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
 }
 
 /** Lists the open ranges of last week, this week and next week in order, with touching ranges joined. */

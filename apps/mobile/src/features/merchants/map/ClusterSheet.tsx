@@ -18,17 +18,29 @@ interface ClusterSheetProps {
 
 /** Lists the merchants of a cluster that zooming cannot separate, such as the shops of one mall. */
 export function ClusterSheet({ cluster, filters, onClose }: ClusterSheetProps): ReactElement {
-  const query = useMerchantListQuery({ ...filters, allCities: true, sort: 'default', bounds: formatBounds(cluster.bounds) });
+  const query = useMerchantListQuery({
+    ...filters,
+    allCities: true,
+    sort: 'default',
+    bounds: formatBounds(cluster.bounds),
+  });
   return (
     <Sheet isOpen title={`这里有 ${cluster.count} 家商家`} onClose={onClose}>
       <View className="-mx-3 gap-1">
         <QueryState query={query} skeleton={<ThumbnailCardSkeletons count={2} />}>
           {({ pages }) =>
-            pages.flatMap((page) => page.items).map((merchant) => <MerchantCard key={merchant.id} merchant={merchant} />)
+            pages
+              .flatMap((page) => page.items)
+              .map((merchant) => <MerchantCard key={merchant.id} merchant={merchant} />)
           }
         </QueryState>
         {query.hasNextPage && (
-          <Button variant="text" label="加载更多" isLoading={query.isFetching} onPress={() => query.fetchNextPage()} />
+          <Button
+            variant="text"
+            label="加载更多"
+            isLoading={query.isFetching}
+            onPress={() => query.fetchNextPage()}
+          />
         )}
       </View>
     </Sheet>

@@ -34,7 +34,10 @@ export function MerchantMapScreen(): ReactElement {
   }
 
   function openList(): void {
-    router.dismissTo({ pathname: filters.query ? '/search' : '/merchants', params: buildFilterParams(filters) });
+    router.dismissTo({
+      pathname: filters.query ? '/search' : '/merchants',
+      params: buildFilterParams(filters),
+    });
   }
 
   function buildMerchantMarkers(merchant: Schemas['MerchantSummary']): MapMarker[] {
@@ -42,7 +45,9 @@ export function MerchantMapScreen(): ReactElement {
     const isSelected = id === selectedMerchant?.id;
     const art = getCategoryArt(catalog.findCategory(merchant.categoryId));
     const content = <MapPin art={art} label={isSelected ? name : undefined} isSelected={isSelected} />;
-    return location ? [{ id, location, label: name, isSelected, content, onPress: () => setSelectedMerchant(merchant) }] : [];
+    return location
+      ? [{ id, location, label: name, isSelected, content, onPress: () => setSelectedMerchant(merchant) }]
+      : [];
   }
 
   function buildClusterMarker(cluster: Schemas['Cluster']): MapMarker {
@@ -59,13 +64,15 @@ export function MerchantMapScreen(): ReactElement {
 
   function renderCard(): ReactElement | null {
     if (selectedMerchant) return <MerchantCard merchant={selectedMerchant} />;
-    if (map.error) return <MapMessage text={getErrorMessage(map.error)} action={{ label: '重试', onPress: map.retry }} />;
+    if (map.error)
+      return <MapMessage text={getErrorMessage(map.error)} action={{ label: '重试', onPress: map.retry }} />;
     const relaxation = suggestRelaxation(filters);
     if (map.hasNoMatches && relaxation) {
       const action = { label: relaxation.actionLabel, onPress: () => changeFilters(relaxation.changes) };
       return <MapMessage text={relaxation.title} action={action} />;
     }
-    if (map.hasNoMatches) return <MapMessage text="地图上没有相关商家" action={{ label: '查看列表', onPress: openList }} />;
+    if (map.hasNoMatches)
+      return <MapMessage text="地图上没有相关商家" action={{ label: '查看列表', onPress: openList }} />;
     return map.hasNoneInView ? <MapMessage text="这一带没有符合条件的商家，移动或缩小地图看看" /> : null;
   }
 
@@ -77,13 +84,17 @@ export function MerchantMapScreen(): ReactElement {
         radiusKm={filters.radiusKm}
         markers={[...map.clusters.map(buildClusterMarker), ...map.merchants.flatMap(buildMerchantMarkers)]}
         toolbar={<MerchantMapToolbar filters={filters} onChange={changeFilters} onOpenList={openList} />}
-        control={<LocateButton onLocate={(position) => map.setFocus(getBoundsAround(position, NEARBY_RADIUS_KM))} />}
+        control={
+          <LocateButton onLocate={(position) => map.setFocus(getBoundsAround(position, NEARBY_RADIUS_KM))} />
+        }
         card={renderCard()}
         fallbackAction={{ label: '查看商家列表', onPress: openList }}
         onBoundsChange={map.setViewport}
         onPress={() => setSelectedMerchant(undefined)}
       />
-      {listedCluster && <ClusterSheet cluster={listedCluster} filters={filters} onClose={() => setListedCluster(undefined)} />}
+      {listedCluster && (
+        <ClusterSheet cluster={listedCluster} filters={filters} onClose={() => setListedCluster(undefined)} />
+      )}
     </>
   );
 }

@@ -35,7 +35,9 @@ export function MerchantMapToolbar({ filters, onChange, onOpenList }: MerchantMa
           value={text}
           onChangeText={changeText}
           onSubmitEditing={() => onChange({ query: normalizeQuery(text) })}
-          trailing={<TextButton icon="list" label="列表" color="primary" onPress={onOpenList} className="pr-3.5" />}
+          trailing={
+            <TextButton icon="list" label="列表" color="primary" onPress={onOpenList} className="pr-3.5" />
+          }
           className="flex-1"
         />
       </View>
@@ -66,7 +68,12 @@ export function MerchantMapToolbar({ filters, onChange, onOpenList }: MerchantMa
         />
       </FilterBar>
       {isSheetOpen && (
-        <MerchantFilterSheet scope="all" filters={filters} onApply={onChange} onClose={() => setIsSheetOpen(false)} />
+        <MerchantFilterSheet
+          scope="all"
+          filters={filters}
+          onApply={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -51,7 +51,8 @@ export function useMerchantMap(filters: MerchantFilters): MerchantMap {
     clusters: viewportQuery.data?.clusters ?? [],
     focus,
     hasNoMatches: matchesQuery.data !== undefined && !getMarkersBounds(matchesQuery.data),
-    hasNoneInView: viewportQuery.data !== undefined && !viewportQuery.isFetching && !getMarkersBounds(viewportQuery.data),
+    hasNoneInView:
+      viewportQuery.data !== undefined && !viewportQuery.isFetching && !getMarkersBounds(viewportQuery.data),
     error: failedQuery?.error ?? null,
     retry: () => void failedQuery?.refetch(),
     setFocus,
