@@ -49,8 +49,9 @@ func SaveProfiles(ctx context.Context, tx *gorm.DB, merchants ...*Merchant) erro
 		return nil
 	}
 	tx = tx.WithContext(ctx)
-	taxonomy, err := loadTaxonomy(ctx, tx)
-	if err != nil {
+	taxonomy, taxonomyErr := loadTaxonomy(ctx, tx)
+	synonyms, synonymsErr := loadSynonyms()
+	if err := errors.Join(taxonomyErr, synonymsErr); err != nil {
 		return err
 	}
 	if err := loadMissingProducts(tx, merchants); err != nil {
@@ -62,7 +63,7 @@ func SaveProfiles(ctx context.Context, tx *gorm.DB, merchants ...*Merchant) erro
 		if err := validateProfile(merchant, taxonomy); err != nil {
 			return err
 		}
-		document := buildDocument(merchant, taxonomy)
+		document := buildDocument(merchant, taxonomy, synonyms)
 		merchant.ID = cmp.Or(merchant.ID, uuid.New())
 		merchant.Status = cmp.Or(merchant.Status, StatusActive)
 		merchant.JoinedAt = cmp.Or(merchant.JoinedAt, tx.NowFunc())
@@ -88,18 +89,6 @@ func validateProfile(merchant *Merchant, taxonomy taxonomy) error {
 		return apierror.InvalidRequest(err.Error(), []apierror.Violation{{Field: "hours", Rule: "format"}})
 	}
 	return taxonomy.validateClassification(merchant)
-}
-
-func buildDocument(merchant *Merchant, taxonomy taxonomy) searchtext.Document {
-	document := searchtext.Document{
-		Names:    []string{merchant.Name, merchant.EnglishName, merchant.KhmerName},
-		Keywords: []string{merchant.Scope},
-		LabelIDs: taxonomy.listLabelIDs(merchant),
-	}
-	for _, product := range merchant.Products {
-		document.Keywords = append(document.Keywords, product.Name)
-	}
-	return document
 }
 
 func loadMerchant(query *gorm.DB, id uuid.UUID) (*Merchant, error) {

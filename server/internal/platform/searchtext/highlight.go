@@ -21,8 +21,9 @@ func (q Query) FindHighlights(text string) []Range {
 	for _, run := range splitRuns(text) {
 		spellings := [][]string{run.listTexts()}
 		if run.script == scriptHan && q.hasWords() {
-			syllables := listSyllables(spellings[0])
-			spellings = append(spellings, syllables, replaceUmlauts(syllables), listInitials(syllables))
+			for _, syllables := range listReadings(spellings[0]) {
+				spellings = append(spellings, syllables, listInitials(syllables))
+			}
 		}
 		for _, fragment := range fragments {
 			for _, spelling := range spellings {

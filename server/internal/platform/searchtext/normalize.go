@@ -46,6 +46,10 @@ func appendNormalized(normalized []rune, character rune) []rune {
 	if character < utf8.RuneSelf {
 		return append(normalized, unicode.ToLower(character))
 	}
+	if character == '™' {
+		// Its compatibility form would add "tm" to the word before it.
+		return append(normalized, ' ')
+	}
 	for _, compatible := range norm.NFKC.String(string(character)) {
 		if !isIgnorable(compatible) {
 			normalized = append(normalized, foldCharacter(compatible))

@@ -132,10 +132,10 @@ func (s lexemeSet) addName(name string) {
 			s.addLexemes(listNgrams(texts, 2)...)
 		}
 		if run.script == scriptHan {
-			syllables := listSyllables(texts)
-			s.addSpelling(syllables, 2)
-			s.addSpelling(replaceUmlauts(syllables), 2)
-			s.addSpelling(listInitials(syllables), minInitialCount)
+			for _, syllables := range listReadings(texts) {
+				s.addSpelling(syllables, 2)
+				s.addSpelling(listInitials(syllables), minInitialCount)
+			}
 		}
 	}
 }
