@@ -38,7 +38,7 @@ func TestHighlightsCoverTheMatchedText(t *testing.T) {
 		{"火锅", "👍重慶火鍋", []string{"火鍋"}},
 		{"chongq", "重庆小面", []string{"重庆"}},
 		{"cqxm", "正宗重庆小面", []string{"重庆小面"}},
-		{"sunrise", "Sun Rise Mart", []string{"Sun", "Rise"}},
+		{"sunrise", "Sun Rise Mart", []string{"Sun Rise"}},
 		{"star", "Starling", []string{"Star"}},
 		{"marys", "Mary's Bakery", []string{"Mary's"}},
 		{"កាហ្វេ", "ហាងកាហ្វេភ្នំពេញ", []string{"កាហ្វេ"}},
