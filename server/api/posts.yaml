@@ -129,8 +129,9 @@ components:
         nickname: { type: string }
     MyPost:
       type: object
-      required: [state, title, subtitle, excerpt]
+      required: [id, state, title, subtitle, excerpt]
       properties:
+        id: { type: string, format: uuid }
         state: { $ref: '#/components/schemas/PostState' }
         title: { type: string }
         subtitle: { type: string, description: 'A price, a star rating or a section name; may be empty.' }

@@ -15,13 +15,14 @@ function createMemoryStorage(): KeyValueStorage {
   };
 }
 
-/** A phone with nothing stored, no map app installed, and a GPS fix in BKK1. */
+/** A phone with nothing stored, no map app installed, one JPEG photo, and a GPS fix in BKK1. */
 export function createFakeIntegrations(api: FakeApi): jest.MockedObjectDeep<Integrations> {
   return jest.mocked<Integrations>({
     apiUrl: 'https://api.test',
     appVersion: '1.0.0',
     deviceName: '测试手机',
     fetch: api.fetch,
+    openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     subscribeToNetwork: jest.fn(() => jest.fn()),
     reportError: jest.fn(),
     storage: createMemoryStorage(),
@@ -29,6 +30,11 @@ export function createFakeIntegrations(api: FakeApi): jest.MockedObjectDeep<Inte
     location: {
       requestPermission: jest.fn().mockResolvedValue(true),
       getPosition: jest.fn().mockResolvedValue(BKK1),
+    },
+    photoLibrary: {
+      pickPhotos: jest.fn().mockResolvedValue(['file:///photo.jpg']),
+      openFile: jest.fn(async () => new Blob([Uint8Array.of(0xff, 0xd8, 0xff)])),
+      reencodePhoto: jest.fn(async (uri) => `${uri}.reencoded`),
     },
     system: {
       canOpenUrl: jest.fn().mockResolvedValue(false),

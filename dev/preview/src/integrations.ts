@@ -1,5 +1,7 @@
 import type { Integrations, LocationService, SystemService } from '@/integrations';
+import { openSocket } from '@/integrations/socket';
 
+import { fakePhotoLibrary } from './fake-photo-library';
 import { FakeMapView } from './FakeMapView';
 import { showHandOff } from './HandOffBanner';
 
@@ -48,6 +50,7 @@ export const previewIntegrations: Integrations = {
   appVersion: '1.0.0',
   deviceName: '浏览器预览',
   fetch: (request, init) => fetch(request, init),
+  openSocket,
   subscribeToNetwork(listener) {
     const controller = new AbortController();
     window.addEventListener('online', () => listener(true), controller);
@@ -58,6 +61,7 @@ export const previewIntegrations: Integrations = {
   storage: localStorage,
   secureStorage: localStorage,
   location,
+  photoLibrary: fakePhotoLibrary,
   system,
   MapView: FakeMapView,
 };

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Coordinates } from '@/utils/geo';
 
 import type { MapViewProps } from './map-view';
+import type { PhotoLibrary } from './photo-library';
+import type { Socket, SocketListeners } from './socket';
 
 export interface KeyValueStorage {
   getItem(key: string): string | null;
@@ -41,12 +43,14 @@ export interface Integrations {
   appVersion: string;
   deviceName: string;
   fetch(request: Request, init: { signal: AbortSignal }): Promise<Response>;
+  openSocket(url: string, listeners: SocketListeners): Socket;
   /** Reports the system's view of the connection. Returns the function that unsubscribes. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
   reportError(error: Error): void;
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   location: LocationService;
+  photoLibrary: PhotoLibrary;
   system: SystemService;
   /** Null when the build has no Google Maps key. */
   MapView: ComponentType<MapViewProps> | null;

@@ -50,6 +50,6 @@ export function restoreSession(
 }
 
 /** Public responses vary by viewer too: unmasked phones, own pending posts, blocked authors. */
-function dependsOnViewer(query: Query): boolean {
+export function dependsOnViewer(query: Query): boolean {
   return !query.meta?.isReferenceData;
 }

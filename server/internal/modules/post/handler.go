@@ -40,6 +40,7 @@ func (h *Handler) DeleteMyPost(ctx context.Context, request api.DeleteMyPostRequ
 
 func (h *Handler) mapOwnPost(post Post) api.MyPost {
 	item := api.MyPost{
+		ID:       post.ID,
 		State:    h.service.MapState(post),
 		Title:    post.Title,
 		Subtitle: post.Subtitle,

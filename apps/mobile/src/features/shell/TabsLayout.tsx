@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { HasBottomBarContext, Icon, TabIndicator, Text, Touchable } from '@/design-system';
+import { UnreadBadge, useUnreadCountSocket } from '@/features/notifications';
 
 const TABS = [
   { name: 'index', label: '首页', icon: 'home' },
@@ -12,6 +13,8 @@ const TABS = [
 ] as const;
 
 export function TabsLayout(): ReactElement {
+  // The tabs are the anchor of every route, so they stay mounted for as long as the app runs.
+  useUnreadCountSocket();
   return (
     <HasBottomBarContext value>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -49,7 +52,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             onPress={() => selectTab(name, index)}
             className="min-h-[52px] flex-1 items-center justify-center gap-px pt-1"
           >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+            <View>
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+              {name === 'profile' && <UnreadBadge className="-right-2.5 -top-0.5" />}
+            </View>
             <Text variant="micro" font={isSelected ? 'bold' : 'regular'} color={color}>
               {label}
             </Text>

@@ -3,11 +3,13 @@ import * as Device from 'expo-device';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
+import { openSocket } from '../socket';
 import type { Integrations } from '../types';
 import { startCrashReporter } from './crash-reporter';
 import { GoogleMapView } from './GoogleMapView';
 import { locationService } from './location-service';
 import { subscribeToNetwork } from './network';
+import { photoLibrary } from './photo-library';
 import { createDeviceStorage, secureStorage } from './storage';
 import { systemService } from './system-service';
 
@@ -28,10 +30,12 @@ export function createNativeIntegrations(): Integrations {
     appVersion: version,
     deviceName: Device.modelName ?? '手机',
     fetch: (request, init) => fetch(request, init),
+    openSocket,
     subscribeToNetwork,
     storage: createDeviceStorage(),
     secureStorage,
     location: locationService,
+    photoLibrary,
     system: systemService,
     MapView: extra.hasMapsKey[Platform.OS] ? GoogleMapView : null,
   };

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useIntegrations } from '@/integrations';
+import { deleteDraft, getDraft, saveDraft, useHasDraft } from '@/store/drafts.store';
+import { useSessionStore } from '@/store/session.store';
+
+export interface DraftForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The id for a post that does not exist yet. */
+  newPostId: string;
+  hasDraft: boolean;
+  /** The draft is from an earlier visit. */
+  isRestored: boolean;
+  /** Deletes the draft and returns the form to `defaultValues`. */
+  discardDraft(): void;
+  /** Deletes the draft and stops saving, leaving the form as it is. */
+  finishDraft(): void;
+}
+
+/** A form whose values are saved on the phone under `draftKey` whenever they differ from `defaultValues`. */
+export function useDraftForm<Values extends FieldValues, Output>(
+  draftKey: string,
+  schema: z.ZodType<Output, Values>,
+  defaultValues: Values,
+): DraftForm<Values, Output> {
+  const { system } = useIntegrations();
+  const [initialDraft] = useState(() => getDraft(draftKey));
+  const [restoredValues] = useState(() => initialDraft && { ...defaultValues, ...initialDraft.values });
+  const [newPostId, setNewPostId] = useState(() => initialDraft?.postId ?? system.generateUuid());
+  const isFinished = useRef(false);
+  const hasDraft = useHasDraft(draftKey);
+
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Values>,
+    values: restoredValues,
+    resetOptions: { keepDefaultValues: true },
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          if (isFinished.current || !useSessionStore.getState().token) return;
+          if (JSON.stringify(values) === JSON.stringify(form.formState.defaultValues)) {
+            deleteDraft(draftKey);
+          } else {
+            saveDraft(draftKey, { postId: newPostId, values });
+          }
+        },
+      }),
+    [form, draftKey, newPostId],
+  );
+
+  return {
+    form,
+    newPostId,
+    hasDraft,
+    isRestored: hasDraft && initialDraft?.postId === newPostId,
+    discardDraft() {
+      form.reset(defaultValues, { keepDefaultValues: false });
+      deleteDraft(draftKey);
+      // The discarded draft may have reached the server unconfirmed; its id must not overwrite that post.
+      setNewPostId(system.generateUuid());
+    },
+    finishDraft() {
+      isFinished.current = true;
+      deleteDraft(draftKey);
+    },
+  };
+}

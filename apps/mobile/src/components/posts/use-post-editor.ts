@@ -1,0 +1,88 @@
+import type { Schemas } from '@jianlin/api-schema';
+import { useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { closeScreen, confirmAction, showToast } from '@/design-system';
+import { dependsOnViewer } from '@/services/session';
+
+import { type FieldNames, showServerError } from '../forms/server-errors';
+import { type DraftForm, useDraftForm } from './use-draft-form';
+
+interface PostEditorOptions<Values extends FieldValues, Output> {
+  /** Names the draft of a new post, such as `classified` or `review:<target id>`. */
+  draftKey: string;
+  /** The post being edited. Mount the editor once it has loaded. */
+  post?: Schemas['PostState'];
+  schema: z.ZodType<Output, Values>;
+  defaultValues: NoInfer<Values>;
+  /** Sends the request. `postId` is the same on every retry. */
+  submit: (postId: string, values: Output) => Promise<unknown>;
+  /** `imageIds` maps to `images` unless it is listed. */
+  fieldNames?: FieldNames<NoInfer<Values>>;
+  /** Replaces closing the screen. */
+  onSubmitted?: (postId: string) => void;
+}
+
+export interface PostEditor<Values extends FieldValues, Output> extends DraftForm<Values, Output> {
+  post?: Schemas['PostState'];
+  isSubmitting: boolean;
+  submitForm(): void;
+}
+
+/** The behaviour that every editor of moderated content shares. Render it with `PostEditorScreen`. */
+export function usePostEditor<Values extends FieldValues, Output>({
+  draftKey,
+  post,
+  schema,
+  defaultValues,
+  submit,
+  fieldNames,
+  onSubmitted = closeScreen,
+}: PostEditorOptions<Values, Output>): PostEditor<Values, Output> {
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const draft = useDraftForm(post?.id ?? draftKey, schema, defaultValues);
+  const postId = post?.id ?? draft.newPostId;
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  // A second tap can arrive before the render that disables the button.
+  const isLocked = useRef(false);
+
+  // The editor may open on a cached revision. The current one replaces it unless the user has started editing.
+  const openedRevision = useRef(post?.revision);
+  const showCurrentRevision = useEffectEvent(() => !draft.hasDraft && draft.discardDraft());
+  useEffect(() => {
+    if (post?.revision !== openedRevision.current) showCurrentRevision();
+  }, [post?.revision]);
+
+  async function submitValues(values: Output): Promise<void> {
+    if (post?.status === 'published' && !(await confirmWithdrawal())) return;
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsSubmitting(true);
+    try {
+      await submit(postId, values);
+    } catch (error) {
+      showServerError(draft.form, error, fieldNames);
+      isLocked.current = false;
+      setIsSubmitting(false);
+      return;
+    }
+    draft.finishDraft();
+    void queryClient.invalidateQueries({ predicate: dependsOnViewer });
+    showToast('已提交，审核结果会在通知里告诉你');
+    if (navigation.isFocused()) onSubmitted(postId);
+  }
+
+  return { ...draft, post, isSubmitting, submitForm: () => void draft.form.handleSubmit(submitValues)() };
+}
+
+function confirmWithdrawal(): Promise<boolean> {
+  return confirmAction({
+    title: '提交修改？',
+    message: '这条内容会先撤下，重新审核通过后才会再次公开。',
+    confirmLabel: '提交修改',
+  });
+}

@@ -1,0 +1,3 @@
+export { useUnreadCount } from './queries';
+export { UnreadBadge } from './UnreadBadge';
+export { useUnreadCountSocket } from './use-unread-count-socket';

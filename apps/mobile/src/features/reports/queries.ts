@@ -1,0 +1,26 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { ReportTarget } from '@/components';
+import { hasErrorCode } from '@/services/api-error';
+import { useApiClient, useSession } from '@/services/services-context';
+
+import type { ReportFormValues } from './report-form';
+
+export function useReportMutation({
+  targetType,
+  targetId,
+}: ReportTarget): UseMutationResult<{ isDuplicate: boolean }, Error, ReportFormValues> {
+  const api = useApiClient();
+  const { installationId } = useSession();
+  return useMutation({
+    async mutationFn(values) {
+      try {
+        await api.POST('/reports', { body: { installationId, targetType, targetId, ...values } });
+        return { isDuplicate: false };
+      } catch (error) {
+        if (hasErrorCode(error, 'already_reported')) return { isDuplicate: true };
+        throw error;
+      }
+    },
+  });
+}

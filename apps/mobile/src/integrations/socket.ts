@@ -1,0 +1,20 @@
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface SocketListeners {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also follows a failure to connect. */
+  onClose(code: number): void;
+}
+
+/** Uses the standard WebSocket, which React Native and browsers both provide. */
+export function openSocket(url: string, { onOpen, onMessage, onClose }: SocketListeners): Socket {
+  const socket = new WebSocket(url);
+  socket.onopen = onOpen;
+  socket.onmessage = (event) => onMessage(event.data);
+  socket.onclose = (event) => onClose(event.code);
+  return socket;
+}
