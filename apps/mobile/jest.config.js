@@ -2,6 +2,7 @@ const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
+  '@lobehub',
   '@sentry',
   '@shopify',
   'standard-navigation',
