@@ -7,6 +7,7 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/integrations/partnerfeed"
+	"jianlin/server/internal/platform/geo"
 )
 
 // rowProblem says why a row is skipped, for the partner's engineers.
@@ -65,8 +66,8 @@ func validateRange[Number int | float64](field string, value Number, minimum, ma
 
 // validatePosition accepts a position in Cambodia, and 0,0, which stands for an unknown one.
 func validatePosition(lat, lng float64) *rowProblem {
-	if lat == 0 && lng == 0 {
+	if point := (geo.Point{Lat: lat, Lng: lng}); point == (geo.Point{}) || point.IsInCambodia() {
 		return nil
 	}
-	return cmp.Or(validateRange("lat", lat, 9, 15), validateRange("lng", lng, 102, 108))
+	return newProblem("lat", "and lng must lie in Cambodia, received %v,%v", lat, lng)
 }
