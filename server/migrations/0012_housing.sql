@@ -36,9 +36,10 @@ CREATE INDEX agency_listings_price_index ON agency_listings (deal, price_usd, id
 CREATE INDEX agency_listings_position_index ON agency_listings USING gist (position) WHERE position IS NOT NULL;
 CREATE INDEX agency_listings_unlocated_index ON agency_listings (id) WHERE position IS NULL;
 CREATE INDEX agency_listings_text_index ON agency_listings USING gin (text_tokens);
--- Area counts, map clusters and the rent reference read this index without visiting the table.
+-- Area counts, map clusters and the rent reference read these two without visiting the table.
 CREATE INDEX agency_listings_area_index ON agency_listings (deal, city_id, area_id, bedrooms, price_usd)
-    INCLUDE (property_type, lat, lng, id);
+    INCLUDE (property_type, id);
+CREATE INDEX agency_listings_map_index ON agency_listings (lat, lng) INCLUDE (deal, city_id, id);
 
 -- No foreign key: a listing stays hidden if the partner withdraws it and sends it again.
 CREATE TABLE hidden_listings (
