@@ -10,9 +10,13 @@ import (
 	"path/filepath"
 	"time"
 
+	"github.com/google/uuid"
+
+	"jianlin/server/api"
 	"jianlin/server/content"
 	"jianlin/server/dev/fakes"
 	"jianlin/server/internal/integrations/partnerfeed"
+	"jianlin/server/internal/modules/post"
 )
 
 const maxListingAgeHours = 21 * 24
@@ -47,4 +51,26 @@ func LoadPartnerFeed(repositoryDirectory string, now time.Time) (*fakes.FakePart
 
 func seedAgencyListings(ctx context.Context, environment environment) error {
 	return environment.services.ListingSync.SyncIfDue(ctx)
+}
+
+type demoUserListing struct {
+	demoPost
+	Listing api.UserListingInput
+}
+
+func seedUserListings(ctx context.Context, environment environment) error {
+	rows, err := readData[[]demoUserListing](environment, "user-listings.json")
+	if err != nil {
+		return err
+	}
+	for _, row := range rows {
+		err := seedPost(ctx, environment, row.demoPost, func(ctx context.Context, imageIDs []uuid.UUID) (post.Post, error) {
+			row.Listing.ImageIds = imageIDs
+			return environment.services.Housing.SubmitUserListing(ctx, uuid.New(), row.Listing)
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -37,8 +37,9 @@ type environment struct {
 // listSteps returns each step after those whose rows it refers to.
 func listSteps() []step {
 	return []step{
-		{name: "agency-listings", run: seedAgencyListings},
 		{name: "accounts", run: seedAccounts},
+		{name: "agency-listings", run: seedAgencyListings},
+		{name: "user-listings", run: seedUserListings},
 		{name: "merchants", run: seedMerchants},
 		{name: "shops", run: seedShops},
 		{name: "classifieds", run: seedClassifieds},
