@@ -80,3 +80,16 @@ export function buildMerchant(overrides: Partial<Schemas['Merchant']> = {}): Sch
     ...overrides,
   };
 }
+
+export function buildAccount(overrides: Partial<Schemas['Account']> = {}): Schemas['Account'] {
+  return {
+    id: randomUUID(),
+    nickname: '小满',
+    phone: '+85512000118',
+    role: 'member',
+    suspended: false,
+    policyAccepted: true,
+    createdAt: '2026-01-01T00:00:00Z',
+    ...overrides,
+  };
+}

@@ -1,10 +1,11 @@
+import type { Schemas } from '@jianlin/api-schema';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { type Integrations, IntegrationsContext } from '@/integrations';
 import type { Coordinates } from '@/utils/geo';
 
-import { BKK1 } from './builders';
+import { BKK1, buildAccount } from './builders';
 import { FakeApi } from './fake-api';
 import { createFakeIntegrations } from './fake-integrations';
 
@@ -39,7 +40,14 @@ export class TestApp {
     await this.launch(initialUrl);
   }
 
-  /** Makes the next launch start signed in. */
+  /** Makes the next launch start signed in, and returns the account that the API then serves. */
+  signIn(overrides: Partial<Schemas['Account']> = {}): Schemas['Account'] {
+    const account = buildAccount(overrides);
+    this.storeSessionToken();
+    this.api.on('GET /me/account', account);
+    return account;
+  }
+
   storeSessionToken(token = 'session-token'): void {
     this.integrations.storage.setItem('installation-id', this.integrations.system.generateUuid());
     this.integrations.secureStorage.setItem('session-token', token);

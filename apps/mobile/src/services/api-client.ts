@@ -3,6 +3,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { Integrations } from '@/integrations';
 import { useConnectivityStore } from '@/store/connectivity.store';
+import { recordPolicyRefusal } from '@/store/policy-refusal.store';
 import { useSessionStore } from '@/store/session.store';
 
 import { ApiError } from './api-error';
@@ -23,8 +24,11 @@ export function createApiClient(integrations: Integrations, onSessionInvalid: ()
 
       // A late 401 for a previous session's token must not end the current session.
       if (response.status === 401 && token && token === useSessionStore.getState().token) onSessionInvalid();
-      if (!response.ok) throw new ApiError(response.status, (await response.json()) as Schemas['Error']);
-      return response;
+      if (response.ok) return response;
+
+      const error = new ApiError(response.status, (await response.json()) as Schemas['Error']);
+      if (error.code === 'policy_acceptance_required') recordPolicyRefusal();
+      throw error;
     },
   });
 }

@@ -11,6 +11,23 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   not_found: '内容已下架或不存在',
 
   // Accounts
+  favorite_limit: '收藏已满，请先取消一些',
+  invalid_credentials: '邮箱或密码不正确',
+  invalid_email: '邮箱格式不正确',
+  invalid_mobile_number: '请填写能收短信的手机号',
+  invalid_password_length: '密码需要 8 到 72 位，一个汉字算 3 位',
+  invalid_sms_code: '验证码不正确或已过期',
+  mail_unavailable: '邮件暂时发不出去，请稍后再试',
+  password_locked: '密码错误次数太多，请 15 分钟后再试',
+  phone_taken: '这个手机号已绑定其他账号',
+  policy_acceptance_required: '请先确认更新后的用户协议和隐私政策',
+  reauthentication_required: '身份验证已过期，请返回重新验证',
+  sms_code_locked: '验证码错误次数太多，请 1 小时后再试',
+  sms_daily_limit: '今天不能再发验证码了，请改用邮箱或明天再试',
+  sms_region_unsupported: '暂不支持这个地区的手机号，请改用邮箱',
+  sms_resend_too_soon: '验证码刚刚发送过，请 1 分钟后再试',
+  sms_unavailable: '短信暂时发不出去，请稍后再试或改用邮箱',
+  stale_policy_version: '协议刚刚又有更新，请重新阅读后确认',
 
   // Posts, images, reports and blocks
   account_suspended: '你的账号已被限制发布，如有疑问请联系客服',

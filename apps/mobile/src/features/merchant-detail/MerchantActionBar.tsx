@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useStartNavigation, useSystemActions } from '@/components';
 import { ActionBar, Button, showActionSheet } from '@/design-system';
+import { FavoriteButton } from '@/features/favorites';
 import { formatPhone } from '@/utils/phone';
 
 export function MerchantActionBar({ merchant }: { merchant: Schemas['Merchant'] }): ReactElement {
@@ -25,6 +26,7 @@ export function MerchantActionBar({ merchant }: { merchant: Schemas['Merchant'] 
 
   return (
     <ActionBar>
+      <FavoriteButton target={{ merchant }} />
       {phones.length > 0 && (
         <Button variant="secondary" icon="call" label="电话" onPress={callMerchant} className="flex-1 px-2" />
       )}

@@ -14,6 +14,8 @@ import {
 import { SectionCard, SkeletonGroup, Text } from '@/design-system';
 import { MerchantArtCover, useMerchantQuery } from '@/features/merchants';
 import { useCatalog } from '@/services/catalog';
+import { useRecordVisit } from '@/store/history.store';
+import { joinLabels } from '@/utils/text';
 
 import { MerchantActionBar } from './MerchantActionBar';
 import { MerchantContactCard } from './MerchantContactCard';
@@ -43,6 +45,11 @@ function MerchantDetail({
   const catalog = useCatalog();
   const { shareText } = useSystemActions();
   const { cover, ambienceImages, menuImages, intro } = merchant;
+  const subtitle = joinLabels(
+    catalog.findCategory(merchant.categoryId)?.name,
+    catalog.findArea(merchant.areaId)?.name,
+  );
+  useRecordVisit({ type: 'merchant', id: merchant.id, title: merchant.name, subtitle, image: cover });
 
   return (
     <DetailScreen

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Schemas } from '@jianlin/api-schema';
+import type { APIRequestContext, Page } from '@playwright/test';
+
+import demoAccounts from '../../dev/data/accounts.json';
+import { seedStorage } from './app';
+import { API_URL } from './environment';
+
+export interface TestMember {
+  id: string;
+  nickname: string;
+  email: string;
+  password: string;
+  token: string;
+  /** Authorizes an API request as this member. */
+  headers: Record<string, string>;
+}
+
+interface InboxMessage {
+  code: string;
+  link: string;
+}
+
+const STRICT = { failOnStatusCode: true };
+
+export function buildUniqueEmail(): string {
+  return `member-${randomUUID().slice(0, 8)}@jianlin.test`;
+}
+
+/** Returns the last SMS or mail that the dev server sent to `recipient`. */
+export async function readLatestMessage(
+  request: APIRequestContext,
+  recipient: string,
+): Promise<InboxMessage> {
+  const response = await request.get(`${API_URL}/dev/inbox`, { params: { format: 'json', to: recipient } });
+  const [message] = (await response.json()) as InboxMessage[];
+  if (!message) throw new Error(`the dev inbox has no message to ${recipient}`);
+  return message;
+}
+
+/** Signs up and verifies a new member through the API. */
+export async function createMember(request: APIRequestContext): Promise<TestMember> {
+  const credentials = { email: buildUniqueEmail(), password: randomUUID() };
+  const consent = { ageConfirmed: true, policyAccepted: true };
+  await request.post(`${API_URL}/api/v1/auth/sign-ups`, { ...STRICT, data: { ...credentials, consent } });
+  const { link } = await readLatestMessage(request, credentials.email);
+  await request.post(link, { ...STRICT, form: { password: credentials.password } });
+  return signInDevice(request, credentials);
+}
+
+/** Signs in one of the logins of dev/data/accounts.json. */
+export function signInWithLogin(
+  request: APIRequestContext,
+  login: keyof typeof demoAccounts.logins,
+): Promise<TestMember> {
+  return signInDevice(request, demoAccounts.logins[login]);
+}
+
+/** Starts a session on a new device. */
+export async function signInDevice(
+  request: APIRequestContext,
+  { email, password }: Pick<TestMember, 'email' | 'password'>,
+  deviceOverrides: Partial<Schemas['DeviceRegistration']> = {},
+): Promise<TestMember> {
+  const device = { installationId: randomUUID(), name: 'iPhone 16', platform: 'ios', ...deviceOverrides };
+  const response = await request.post(`${API_URL}/api/v1/auth/email-sessions`, {
+    ...STRICT,
+    data: { email, password, device },
+  });
+  const { token, account } = (await response.json()) as Schemas['Session'];
+  return {
+    id: account.id,
+    nickname: account.nickname,
+    email,
+    password,
+    token,
+    headers: { Authorization: `Bearer ${token}` },
+  };
+}
+
+/** Makes the app start signed in. */
+export async function seedSession(page: Page, token: string): Promise<void> {
+  await seedStorage(page, 'installation-id', randomUUID());
+  await seedStorage(page, 'session-token', token);
+}
