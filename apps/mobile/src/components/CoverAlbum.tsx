@@ -1,14 +1,14 @@
-import type { Schemas } from '@jianlin/api-schema';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text } from '@/design-system';
+import type { DisplayImage } from '@/utils/image';
 
 import { showImages } from './ImageViewer';
 import { Photo } from './Photo';
 
 interface CoverAlbumProps {
-  images: Schemas['Image'][];
+  images: DisplayImage[];
   /** Shown when there is no image, or one fails to load. */
   fallback: ReactNode;
 }
@@ -31,7 +31,7 @@ export function CoverAlbum({ images, fallback }: CoverAlbumProps): ReactElement 
       >
         {images.map((image, index) => (
           <Pressable
-            key={`${index}:${image.id}`}
+            key={`${index}:${image.id ?? image.url}`}
             role="button"
             aria-label={`查看第 ${index + 1} 张照片`}
             onPress={() => showImages(images, index)}

@@ -1,4 +1,3 @@
-import type { Schemas } from '@jianlin/api-schema';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
@@ -8,18 +7,19 @@ import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { create } from 'zustand';
 
 import { IconButton, Text, ThemeVariables } from '@/design-system';
+import type { DisplayImage } from '@/utils/image';
 
 import { Photo } from './Photo';
 
 interface ImageViewerProps {
-  images: Schemas['Image'][];
+  images: DisplayImage[];
   initialIndex: number;
 }
 
 const useImageViewerStore = create<{ viewer: ImageViewerProps | null }>(() => ({ viewer: null }));
 
 /** Opens `images` full screen, with swipe and zoom. */
-export function showImages(images: Schemas['Image'][], initialIndex = 0): void {
+export function showImages(images: DisplayImage[], initialIndex = 0): void {
   useImageViewerStore.setState({ viewer: { images, initialIndex } });
 }
 
@@ -57,8 +57,10 @@ function ImageViewer({ images, initialIndex }: ImageViewerProps): ReactElement {
             onIndexChange={setActiveIndex}
             onTap={closeViewer}
             renderItem={(image) => (
-              <View style={fitContainer(image.width / image.height, { width, height })}>
-                <Photo image={image} size="display" className="flex-1" />
+              <View
+                style={fitContainer((image.width ?? width) / (image.height ?? height), { width, height })}
+              >
+                <Photo image={image} size="display" contentFit="contain" className="flex-1" />
               </View>
             )}
           />

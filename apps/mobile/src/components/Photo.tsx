@@ -1,4 +1,3 @@
-import type { Schemas } from '@jianlin/api-schema';
 import { Image } from 'expo-image';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/design-system';
 import { useIntegrations } from '@/integrations';
 import { cn } from '@/utils/cn';
+import { type DisplayImage, resolveImageUrl } from '@/utils/image';
 
 interface PhotoProps {
-  image: Schemas['Image'] | undefined;
+  image: DisplayImage | undefined;
   size?: 'thumbnail' | 'display';
+  contentFit?: 'cover' | 'contain';
   /** Shown when there is no image or it fails to load, such as an `ArtCover`. */
   fallback?: ReactNode;
   /** Gives the size and corners. */
@@ -19,6 +20,7 @@ interface PhotoProps {
 export function Photo({
   image,
   size = 'thumbnail',
+  contentFit = 'cover',
   fallback = <MissingPhoto />,
   className,
 }: PhotoProps): ReactElement {
@@ -31,15 +33,16 @@ export function Photo({
 
   return (
     <View className={cn('overflow-hidden', className)}>
-      {image && url !== failedUrl ? (
+      {url && url !== failedUrl ? (
         <Image
           testID="photo"
           alt=""
-          source={{ uri: `${apiUrl}${url}` }}
-          recyclingKey={image.id}
+          source={{ uri: resolveImageUrl(url, apiUrl) }}
+          recyclingKey={image?.id ?? url}
+          contentFit={contentFit}
           cachePolicy={cachePolicy}
           transition={180}
-          style={[StyleSheet.absoluteFill, { backgroundColor: image.placeholderColor }]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: image?.placeholderColor }]}
           onError={() => setFailedUrl(url)}
         />
       ) : (

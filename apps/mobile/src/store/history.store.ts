@@ -1,5 +1,6 @@
-import type { Schemas } from '@jianlin/api-schema';
 import { useEffect, useEffectEvent } from 'react';
+
+import type { DisplayImage } from '@/utils/image';
 
 import { createPersistedStore } from './persisted-store';
 
@@ -10,7 +11,7 @@ export interface VisitTarget {
   id: string;
   title: string;
   subtitle?: string;
-  image?: Schemas['Image'];
+  image?: DisplayImage;
   /** The member who posted it, so that blocking them can remove it. */
   authorId?: string;
 }

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { Icon, type Option, OptionSheet, Text, Touchable } from '@/design-system';
+import { type Option, OptionSheet } from '@/design-system';
 
 import { FieldFrame } from './FieldFrame';
+import { PickerRow } from './PickerRow';
 import type { FieldProps } from './TextField';
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -24,16 +25,7 @@ export function SelectField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame fieldRef={fieldRef} error={fieldState.error?.message} rowLabel={label}>
-      <Touchable
-        aria-label={`${label}：${selectedLabel ?? '请选择'}`}
-        onPress={() => setIsOpen(true)}
-        className="min-h-[52px] flex-row items-center gap-2"
-      >
-        <Text color={selectedLabel ? 'foreground' : 'foreground-muted'} numberOfLines={1} className="flex-1">
-          {selectedLabel ?? '请选择'}
-        </Text>
-        <Icon name="chevron-forward" size={16} color="foreground-muted" />
-      </Touchable>
+      <PickerRow label={label} valueLabel={selectedLabel} onPress={() => setIsOpen(true)} />
       <OptionSheet
         isOpen={isOpen}
         title={label}

@@ -82,7 +82,7 @@ export function MerchantMapScreen(): ReactElement {
         initialBounds={getBoundsAround(mapCenter, NEARBY_RADIUS_KM)}
         focus={map.focus}
         radiusKm={filters.radiusKm}
-        markers={[...map.clusters.map(buildClusterMarker), ...map.merchants.flatMap(buildMerchantMarkers)]}
+        markers={[...map.clusters.map(buildClusterMarker), ...map.items.flatMap(buildMerchantMarkers)]}
         toolbar={<MerchantMapToolbar filters={filters} onChange={changeFilters} onOpenList={openList} />}
         control={
           <LocateButton onLocate={(position) => map.setFocus(getBoundsAround(position, NEARBY_RADIUS_KM))} />
