@@ -1,1 +1,1 @@
-export { PreferencesScreen as default } from '@/features/preferences';
+export { ProfileScreen as default } from '@/features/profile';

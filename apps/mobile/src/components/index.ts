@@ -40,6 +40,7 @@ export * from './navigation/use-start-navigation';
 export * from './posts/PostEditorScreen';
 export * from './posts/PostStatus';
 export * from './posts/post-kinds';
+export * from './posts/use-draft-form';
 export * from './posts/use-post-editor';
 export * from './posts/use-post-menu';
 export * from './scrolling/DetailScreen';

@@ -15,6 +15,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_credentials: '邮箱或密码不正确',
   invalid_email: '邮箱格式不正确',
   invalid_mobile_number: '请填写能收短信的手机号',
+  invalid_password: '密码不正确',
   invalid_password_length: '密码需要 8 到 72 位，一个汉字算 3 位',
   invalid_sms_code: '验证码不正确或已过期',
   mail_unavailable: '邮件暂时发不出去，请稍后再试',

@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 	"unicode/utf8"
@@ -20,6 +21,8 @@ const (
 	maxPasswordBytes = 72
 )
 
+var errWrongPassword = apierror.BadRequest("invalid_password", "password is wrong")
+
 var passwordAttemptLimit = ratelimit.Rule{Name: "password_attempt", Limit: 10, Window: 15 * time.Minute, ErrorCode: "password_locked"}
 
 // AuthenticateEmail returns the account with the address and password. An unknown address gets the same refusal as
@@ -33,7 +36,9 @@ func (s *Service) AuthenticateEmail(ctx context.Context, emailInput, password st
 	if err := s.db.WithContext(ctx).Find(&user, "email = ?", email).Error; err != nil {
 		return User{}, err
 	}
-	if err := s.verifyPassword(ctx, email, user.PasswordHash, password); err != nil {
+	if err := s.verifyPassword(ctx, email, user.PasswordHash, password); errors.Is(err, errWrongPassword) {
+		return User{}, newInvalidCredentialsError()
+	} else if err != nil {
 		return User{}, err
 	}
 	return user, nil
@@ -90,7 +95,7 @@ func (s *Service) verifyPassword(ctx context.Context, email string, passwordHash
 		return err
 	}
 	if !matchesPassword(passwordHash, password) {
-		return newInvalidCredentialsError()
+		return errWrongPassword
 	}
 	return s.limiter.Reset(ctx, passwordAttemptLimit, email)
 }

@@ -37,7 +37,7 @@ func NewService(db *gorm.DB, limiter *ratelimit.Limiter) *Service {
 	return &Service{db: db, limiter: limiter}
 }
 
-// SubmitFeedback stores the feedback of a member or a visitor. Repeating an id changes nothing.
+// SubmitFeedback stores the feedback of a member or a visitor. Repeating a request stores nothing new.
 func (s *Service) SubmitFeedback(ctx context.Context, id uuid.UUID, submission api.FeedbackSubmission) error {
 	text, err := textlimit.Trim("text", submission.Text, minFeedbackLength, maxFeedbackLength)
 	if err != nil {
@@ -50,7 +50,9 @@ func (s *Service) SubmitFeedback(ctx context.Context, id uuid.UUID, submission a
 	if err := s.limiter.Consume(ctx, feedbackLimit, ratelimit.GetAddressSubject(ctx)); err != nil {
 		return err
 	}
-	feedback := Feedback{ID: id, Category: submission.Category, Text: text, Contact: contact}
+	// The content is part of the row's id, so a retry after an edit is not mistaken for a repeat.
+	rowID := uuid.NewSHA1(id, []byte(text+"\x00"+contact))
+	feedback := Feedback{ID: rowID, Category: submission.Category, Text: text, Contact: contact}
 	if user, isSignedIn := identity.GetUser(ctx); isSignedIn {
 		feedback.UserID = &user.ID
 	}

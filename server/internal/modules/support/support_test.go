@@ -56,6 +56,18 @@ func TestRetriedFeedbackIsStoredOnce(t *testing.T) {
 	assert.Len(t, listOpenFeedback(t, server), 1)
 }
 
+func TestRetryAfterEditKeepsEditedText(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	id := uuid.New()
+	submitFeedback(t, server.Client, id, "地图打不开").RequireSuccess(t)
+	server.Clock.Advance(time.Minute)
+
+	submitFeedback(t, server.Client, id, "地图打不开，一直是空白").RequireSuccess(t)
+
+	assert.Equal(t, "地图打不开，一直是空白", listOpenFeedback(t, server)[0].Text)
+}
+
 func TestBlankFeedbackIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -68,8 +80,8 @@ func TestBlankFeedbackIsRefused(t *testing.T) {
 func TestHandledFeedbackLeavesOpenList(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	id := uuid.New()
-	submitFeedback(t, server.Client, id, "地图打不开").RequireSuccess(t)
+	submitFeedback(t, server.Client, uuid.New(), "地图打不开").RequireSuccess(t)
+	id := listOpenFeedback(t, server)[0].ID
 
 	server.SignInModerator(t).Put(t, "/admin/feedback/"+id.String()+"/status", api.FeedbackStatus{Handled: true}).RequireSuccess(t)
 

@@ -33,6 +33,7 @@ var refusalMessages = map[string]string{
 	"invalid_credentials":     "邮箱或密码不正确",
 	"invalid_email":           "邮箱格式不正确",
 	"invalid_mobile_number":   "手机号不正确，请带上国家区号",
+	"invalid_password":        "密码不正确",
 	"invalid_password_length": "密码需要 8 到 72 位",
 	"invalid_sms_code":        "验证码不正确或已过期",
 	"not_found":               "没有找到对应的柬邻账号",

@@ -30,6 +30,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
   const [initialDraft] = useState(() => getDraft(draftKey));
   const [restoredValues] = useState(() => initialDraft && { ...defaultValues, ...initialDraft.values });
   const [newPostId, setNewPostId] = useState(() => initialDraft?.postId ?? system.generateUuid());
+  const [isOpenedByMember] = useState(() => useSessionStore.getState().token !== null);
   const isFinished = useRef(false);
   const hasDraft = useHasDraft(draftKey);
 
@@ -45,7 +46,8 @@ export function useDraftForm<Values extends FieldValues, Output>(
       form.subscribe({
         formState: { values: true },
         callback({ values }) {
-          if (isFinished.current || !useSessionStore.getState().token) return;
+          const hasSessionEnded = isOpenedByMember && !useSessionStore.getState().token;
+          if (isFinished.current || hasSessionEnded) return;
           if (JSON.stringify(values) === JSON.stringify(form.formState.defaultValues)) {
             deleteDraft(draftKey);
           } else {
@@ -53,7 +55,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
           }
         },
       }),
-    [form, draftKey, newPostId],
+    [form, draftKey, newPostId, isOpenedByMember],
   );
 
   return {

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useVisitorFavoritesMerge } from '@/features/favorites';
+import { usePolicyPrompt } from '@/features/policies';
 
 /**
  * Screens draw their own headers. A modal screen takes `animation: 'slide_from_bottom'`, not
@@ -9,9 +10,11 @@ import { useVisitorFavoritesMerge } from '@/features/favorites';
  */
 export function RootStack(): ReactElement {
   useVisitorFavoritesMerge();
+  usePolicyPrompt();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="policies/update" options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );

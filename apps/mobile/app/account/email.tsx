@@ -1,0 +1,1 @@
+export { EmailBindingScreen as default } from '@/features/account';

@@ -1,0 +1,1 @@
+export { PhoneBindingScreen as default } from '@/features/account';

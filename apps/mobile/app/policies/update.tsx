@@ -1,0 +1,1 @@
+export { PolicyUpdateScreen as default } from '@/features/policies';

@@ -1,0 +1,9 @@
+export { AccountScreen } from './AccountScreen';
+export { EmailBindingScreen } from './credentials/EmailBindingScreen';
+export { PasswordScreen } from './credentials/PasswordScreen';
+export { PhoneBindingScreen } from './credentials/PhoneBindingScreen';
+export { DeletionScreen } from './DeletionScreen';
+export { DevicesScreen } from './DevicesScreen';
+export { maskIdentifier } from './masking';
+export { NicknameScreen } from './NicknameScreen';
+export { useDevicesQuery } from './queries';

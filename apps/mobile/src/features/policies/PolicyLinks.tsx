@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListCard, ListRow } from '@/design-system';
+
+import { MinorSafetyRow } from './MinorSafetyRow';
+
+export function PolicyLinks(): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        icon="document-text-outline"
+        title="用户协议"
+        onPress={() => router.push('/policies/agreement')}
+      />
+      <ListRow icon="lock-closed-outline" title="隐私政策" onPress={() => router.push('/policies/privacy')} />
+      <MinorSafetyRow />
+    </ListCard>
+  );
+}

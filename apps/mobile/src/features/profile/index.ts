@@ -1,0 +1,2 @@
+export { FavoritesScreen } from './FavoritesScreen';
+export { ProfileScreen } from './ProfileScreen';

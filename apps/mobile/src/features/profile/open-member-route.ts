@@ -1,0 +1,8 @@
+import { type Href, router } from 'expo-router';
+
+import { requireSignIn } from '@/components';
+
+/** Opens a screen that needs an account, after a sign-in if necessary. */
+export function openMemberRoute(href: Href): void {
+  requireSignIn(() => router.push(href));
+}

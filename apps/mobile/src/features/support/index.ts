@@ -1,0 +1,3 @@
+export { AboutScreen } from './AboutScreen';
+export { FeedbackScreen } from './FeedbackScreen';
+export { SupportScreen } from './SupportScreen';
