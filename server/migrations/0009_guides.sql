@@ -2,7 +2,7 @@
 -- A comment is a post whose parent is a guide; it has no detail table.
 CREATE TABLE guides (
     post_id        uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
-    first_saved_at timestamptz NOT NULL,
+    saved_at       timestamptz NOT NULL,
     useful_count   integer NOT NULL DEFAULT 0,
     score_bonus    integer NOT NULL DEFAULT 0,
     score          integer NOT NULL GENERATED ALWAYS AS (useful_count + score_bonus) STORED,
@@ -16,7 +16,11 @@ CREATE TABLE guides (
     links          jsonb NOT NULL DEFAULT '[]'
 );
 
-CREATE INDEX guides_score_index ON guides (score, first_saved_at, post_id);
+CREATE INDEX guides_recommended_index ON guides (score, saved_at, post_id);
+CREATE INDEX guides_newest_index ON guides (saved_at, post_id);
+CREATE INDEX guides_section_recommended_index ON guides (section, score, saved_at, post_id);
+CREATE INDEX guides_section_newest_index ON guides (section, saved_at, post_id);
+CREATE INDEX guides_name_tokens_index ON guides USING gin (name_tokens);
 CREATE INDEX guides_text_tokens_index ON guides USING gin (text_tokens);
 
 CREATE TABLE useful_votes (

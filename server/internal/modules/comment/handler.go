@@ -31,6 +31,6 @@ func (h *Handler) GetMyComment(ctx context.Context, request api.GetMyCommentRequ
 
 // SubmitComment implements PUT /me/comments/{id}.
 func (h *Handler) SubmitComment(ctx context.Context, request api.SubmitCommentRequestObject) (api.SubmitCommentResponseObject, error) {
-	state, err := h.service.Submit(ctx, request.ID, *request.Body)
-	return api.SubmitComment200JSONResponse(state), err
+	submitted, err := h.service.Submit(ctx, request.ID, *request.Body)
+	return api.SubmitComment200JSONResponse(h.service.posts.MapState(submitted)), err
 }

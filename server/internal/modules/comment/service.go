@@ -32,17 +32,16 @@ func NewService(db *gorm.DB, posts *post.Service, guides *guide.Service) *Servic
 }
 
 // Submit creates or edits the member's comment on a visible guide and leaves it pending.
-func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.CommentInput) (api.PostState, error) {
+func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.CommentInput) (post.Post, error) {
 	text, err := textlimit.Trim("text", input.Text, 1, maxTextLength)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 	guideTitle, err := s.guides.GetTitle(ctx, input.GuideID)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
-	submitted, err := s.posts.Submit(ctx, post.Submission{ID: id, Kind: post.KindComment, ParentID: &input.GuideID, Title: guideTitle, Body: text})
-	return s.posts.MapState(submitted), err
+	return s.posts.Submit(ctx, post.Submission{ID: id, Kind: post.KindComment, ParentID: &input.GuideID, Title: guideTitle, Body: text})
 }
 
 // ListPage returns one page of a visible guide's comments: the viewer's unpublished ones, then the visible ones.

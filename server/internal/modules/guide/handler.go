@@ -32,8 +32,8 @@ func (h *Handler) GetGuide(ctx context.Context, request api.GetGuideRequestObjec
 
 // SubmitGuide implements PUT /me/guides/{id}.
 func (h *Handler) SubmitGuide(ctx context.Context, request api.SubmitGuideRequestObject) (api.SubmitGuideResponseObject, error) {
-	state, err := h.service.Submit(ctx, request.ID, *request.Body)
-	return api.SubmitGuide200JSONResponse(state), err
+	submitted, err := h.service.Submit(ctx, request.ID, *request.Body)
+	return api.SubmitGuide200JSONResponse(h.service.posts.MapState(submitted)), err
 }
 
 // SetUsefulVote implements PUT /me/useful-votes/{id}.

@@ -17,15 +17,12 @@ import (
 )
 
 var (
-	recommendedKeys = []cursor.Key[guideRow]{
-		cursor.NewKey("guides.score", func(row guideRow) int { return row.Score }),
-		cursor.NewKey("guides.first_saved_at", func(row guideRow) time.Time { return row.FirstSavedAt }),
-		cursor.NewKey("guides.post_id", func(row guideRow) uuid.UUID { return row.ID }),
-	}
-	newestKeys = []cursor.Key[guideRow]{
-		cursor.NewKey("posts.approved_at", func(row guideRow) time.Time { return *row.ApprovedAt }),
-		cursor.NewKey("posts.id", func(row guideRow) uuid.UUID { return row.ID }),
-	}
+	scoreKey   = cursor.NewKey("guides.score", func(row guideRow) int { return row.Score })
+	savedAtKey = cursor.NewKey("guides.saved_at", func(row guideRow) time.Time { return row.SavedAt })
+	idKey      = cursor.NewKey("guides.post_id", func(row guideRow) uuid.UUID { return row.ID })
+
+	recommendedKeys = []cursor.Key[guideRow]{scoreKey, savedAtKey, idKey}
+	newestKeys      = []cursor.Key[guideRow]{savedAtKey, idKey}
 )
 
 // ListPage returns one page of the visible guides that match params. In a search, title matches come first.
@@ -74,9 +71,7 @@ func buildSegments(guides *gorm.DB, query searchtext.Query, keys []cursor.Key[gu
 }
 
 func (s *Service) queryVisible(ctx context.Context) *gorm.DB {
-	// The join already implies the kind; stating it lets the newest sort use posts_published_index.
-	return s.db.WithContext(ctx).Scopes(post.WithDetail(tableName, summaryColumns...), s.posts.VisibleIgnoringParent(ctx)).
-		Where("posts.kind = ?", post.KindGuide)
+	return s.db.WithContext(ctx).Scopes(post.WithDetail(tableName, summaryColumns...), s.posts.VisibleIgnoringParent(ctx))
 }
 
 func (s *Service) queryVisibleComments(ctx context.Context) *gorm.DB {
@@ -135,7 +130,7 @@ func toAPISummary(row guideRow, commentCount int, query searchtext.Query) api.Gu
 		Excerpt:      textlimit.BuildExcerpt(row.Body, excerptLength),
 		UsefulCount:  row.UsefulCount,
 		CommentCount: commentCount,
-		UpdatedAt:    *row.ApprovedAt,
+		UpdatedAt:    row.SavedAt,
 	}
 	if len(row.Images) > 0 {
 		summary.Cover = new(row.Images[0].ToAPI())

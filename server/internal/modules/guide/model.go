@@ -21,10 +21,10 @@ const (
 // Guide is the detail row of a guide post.
 type Guide struct {
 	PostID uuid.UUID `gorm:"primaryKey"`
-	// FirstSavedAt breaks ties in Score. An edit does not change it.
-	FirstSavedAt time.Time `gorm:"autoCreateTime"`
-	UsefulCount  int       `gorm:"->"`
-	ScoreBonus   int
+	// SavedAt is the time of the last edit. It is stored here so that one index covers a filter and its sort.
+	SavedAt     time.Time `gorm:"autoUpdateTime"`
+	UsefulCount int       `gorm:"->"`
+	ScoreBonus  int
 	// Score is UsefulCount + ScoreBonus, the key of the recommended sort.
 	Score   int `gorm:"->"`
 	Type    api.GuideType
@@ -45,8 +45,8 @@ type guideRow struct {
 
 // The token columns are large, and no response needs them.
 var (
-	summaryColumns = []string{"first_saved_at", "useful_count", "score", "type", "section", "city_id"}
-	detailColumns  = []string{"useful_count", "type", "section", "city_id", "blocks", "links"}
+	summaryColumns = []string{"saved_at", "useful_count", "score", "type", "section", "city_id"}
+	detailColumns  = []string{"saved_at", "useful_count", "type", "section", "city_id", "blocks", "links"}
 )
 
 type usefulVote struct {

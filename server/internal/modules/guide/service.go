@@ -32,21 +32,21 @@ func NewService(db *gorm.DB, posts *post.Service) *Service {
 }
 
 // Submit creates or edits the member's experience or question and leaves it pending.
-func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.GuideInput) (api.PostState, error) {
+func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.GuideInput) (post.Post, error) {
 	title, err := textlimit.Trim("title", input.Title, minTitleLength, maxTitleLength)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 	body, err := textlimit.Trim("body", input.Body, minBodyLength, maxBodyLength)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 	cityName, err := s.loadCityName(ctx, input.City)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 
-	submitted, err := s.posts.Submit(ctx, post.Submission{
+	return s.posts.Submit(ctx, post.Submission{
 		ID:       id,
 		Kind:     post.KindGuide,
 		Title:    title,
@@ -68,7 +68,6 @@ func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.GuideInput
 			Tokens:  buildTokens(input.Section, title, body),
 		},
 	})
-	return s.posts.MapState(submitted), err
 }
 
 // GetDetail returns a visible guide, or one of the viewer's in any status.

@@ -33,6 +33,6 @@ func (h *Handler) GetReviewSummary(ctx context.Context, request api.GetReviewSum
 
 // SubmitReview implements PUT /me/reviews/{id}.
 func (h *Handler) SubmitReview(ctx context.Context, request api.SubmitReviewRequestObject) (api.SubmitReviewResponseObject, error) {
-	state, err := h.service.Submit(ctx, request.ID, *request.Body)
-	return api.SubmitReview200JSONResponse(state), err
+	submitted, err := h.service.Submit(ctx, request.ID, *request.Body)
+	return api.SubmitReview200JSONResponse(h.service.posts.MapState(submitted)), err
 }

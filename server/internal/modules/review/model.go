@@ -15,8 +15,9 @@ const (
 
 // Review is the detail row of a review post.
 type Review struct {
-	PostID uuid.UUID `gorm:"primaryKey"`
-	Stars  int
+	PostID   uuid.UUID `gorm:"primaryKey"`
+	TargetID uuid.UUID
+	Stars    int
 }
 
 // reviewRow is a review with its post.

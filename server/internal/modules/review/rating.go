@@ -51,9 +51,10 @@ func (s *Service) countReviews(ctx context.Context, targetID uuid.UUID) (api.Rev
 	return summary, nil
 }
 
+// queryVisibleStars filters both tables by target, so that each is one index range instead of a lookup per review.
 func (s *Service) queryVisibleStars(ctx context.Context, targetIDs []uuid.UUID) *gorm.DB {
 	return s.db.WithContext(ctx).Table("posts").Joins("JOIN reviews ON reviews.post_id = posts.id").
-		Scopes(s.posts.VisibleIgnoringParent(ctx)).Where("posts.parent_id IN ?", targetIDs)
+		Scopes(s.posts.VisibleIgnoringParent(ctx)).Where("posts.parent_id IN ? AND reviews.target_id IN ?", targetIDs, targetIDs)
 }
 
 // computeRating rounds the average to one decimal. It returns nil when reviewCount is 0.

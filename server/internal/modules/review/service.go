@@ -38,23 +38,23 @@ func NewService(db *gorm.DB, posts *post.Service) *Service {
 }
 
 // Submit leaves the member's review of the target pending. newID is used only if the member has no review of it yet.
-func (s *Service) Submit(ctx context.Context, newID uuid.UUID, input api.ReviewInput) (api.PostState, error) {
+func (s *Service) Submit(ctx context.Context, newID uuid.UUID, input api.ReviewInput) (post.Post, error) {
 	text, err := textlimit.Trim("text", input.Text, minTextLength, maxTextLength)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 	target := Target{Type: input.TargetType, ID: input.TargetID}
 	reviewed, err := s.loadTarget(ctx, target)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 	authorID := identity.MustGetUser(ctx).ID
 	if reviewed.isOwnedBy(authorID) {
-		return api.PostState{}, apierror.Forbidden("own_shop_review", "the owner of a merchant cannot review it")
+		return post.Post{}, apierror.Forbidden("own_shop_review", "the owner of a merchant cannot review it")
 	}
 	previous, err := s.findByAuthor(ctx, authorID, target)
 	if err != nil {
-		return api.PostState{}, err
+		return post.Post{}, err
 	}
 	id := newID
 	if previous != nil {
@@ -62,7 +62,7 @@ func (s *Service) Submit(ctx context.Context, newID uuid.UUID, input api.ReviewI
 	}
 
 	starSymbols := strings.Repeat("★", input.Stars) + strings.Repeat("☆", maxStars-input.Stars)
-	submitted, err := s.posts.Submit(ctx, post.Submission{
+	return s.posts.Submit(ctx, post.Submission{
 		ID:       id,
 		Kind:     targetSources[target.Type].postKind,
 		ParentID: &target.ID,
@@ -71,9 +71,8 @@ func (s *Service) Submit(ctx context.Context, newID uuid.UUID, input api.ReviewI
 		Body:     text,
 		ImageIDs: api.GetValue(input.ImageIds),
 		Fields:   []post.Field{{Label: "评分", Value: starSymbols}},
-		Detail:   &Review{PostID: id, Stars: input.Stars},
+		Detail:   &Review{PostID: id, TargetID: target.ID, Stars: input.Stars},
 	})
-	return s.posts.MapState(submitted), err
 }
 
 // ListPage returns one page of the target's visible reviews, newest first.
