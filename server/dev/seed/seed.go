@@ -43,6 +43,8 @@ func listSteps() []step {
 		{name: "merchants", run: seedMerchants},
 		{name: "shops", run: seedShops},
 		{name: "classifieds", run: seedClassifieds},
+		{name: "reviews", run: seedReviews},
+		{name: "guides", run: seedGuides},
 	}
 }
 
