@@ -55,6 +55,7 @@ func runServer(ctx context.Context) error {
 		PublicURL:          settings.PublicURL,
 		JWTSecret:          []byte(settings.JWTSecret),
 		MediaDirectory:     settings.MediaDirectory,
+		MetricsAddress:     settings.MetricsAddress,
 		RateLimitPerMinute: settings.RateLimitPerMinute,
 		TrustedProxies:     settings.TrustedProxies,
 	}

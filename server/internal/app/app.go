@@ -12,6 +12,7 @@ import (
 	"github.com/gofiber/fiber/v2/middleware/cors"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/metrics"
 	"jianlin/server/internal/middleware"
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/webpage"
@@ -36,11 +37,17 @@ type App struct {
 	dependencies    Dependencies
 	server          *fiber.App
 	notificationHub *notification.Hub
+	metrics         *metrics.Recorder
 }
 
 // New builds the services and registers every route.
 func New(dependencies Dependencies) (*App, error) {
+	pool, err := dependencies.DB.DB()
+	if err != nil {
+		return nil, err
+	}
 	app := &App{Services: NewServices(dependencies), dependencies: dependencies, server: newServer(dependencies)}
+	app.metrics = metrics.NewRecorder(pool)
 	app.registerProbes()
 	app.registerMiddleware()
 	app.registerNotificationSocket()
@@ -97,6 +104,7 @@ func (a *App) registerProbes() {
 }
 
 func (a *App) registerMiddleware() {
+	a.server.Use(middleware.MeasureRequests(a.metrics))
 	a.server.Use(middleware.LogRequests(a.dependencies.Logger))
 	a.server.Use(middleware.RecoverPanics(a.dependencies.Logger))
 	a.server.Use(middleware.SetDefaultHeaders)

@@ -30,6 +30,9 @@ type Dependencies struct {
 	// PartnerFeed is nil when there is no partner agency.
 	PartnerFeed partnerfeed.Feed
 
+	// MetricsAddress is where Run serves Prometheus metrics. Empty serves none.
+	MetricsAddress string
+
 	RateLimitPerMinute int
 	// TrustedProxies are the addresses and ranges whose X-Real-IP header names the caller.
 	TrustedProxies []string

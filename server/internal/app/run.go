@@ -8,6 +8,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"jianlin/server/api"
 	"jianlin/server/internal/jobs"
 )
 
@@ -24,7 +25,12 @@ func (a *App) Run(ctx context.Context, address string) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Serve(ctx, listener) })
-	group.Go(func() error { return jobs.RunScheduler(ctx, a.dependencies.DB, a.dependencies.Logger, a.listJobs()) })
+	group.Go(func() error {
+		return jobs.RunScheduler(ctx, a.dependencies.DB, a.dependencies.Logger, api.MapItems(a.listJobs(), a.metrics.CountRuns))
+	})
+	if a.dependencies.MetricsAddress != "" {
+		group.Go(func() error { return a.metrics.Serve(ctx, a.dependencies.MetricsAddress) })
+	}
 	return group.Wait()
 }
 

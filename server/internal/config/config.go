@@ -33,6 +33,7 @@ type Server struct {
 	JWTSecret          string   `env:"JWT_SECRET,notEmpty"`
 	MediaDirectory     string   `env:"MEDIA_DIRECTORY,notEmpty"`
 	HTTPAddress        string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress     string   `env:"METRICS_ADDRESS"`
 	RateLimitPerMinute int      `env:"RATE_LIMIT_PER_MINUTE" envDefault:"6000"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 

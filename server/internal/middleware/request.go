@@ -13,12 +13,23 @@ import (
 	fiberrecover "github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/google/uuid"
 
+	"jianlin/server/internal/metrics"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/identity"
 )
 
 // DefaultTimeout is under the app's 15 s, so that the user sees the server's answer and not the offline banner.
 const DefaultTimeout = 12 * time.Second
+
+// MeasureRequests records each request under its route pattern. It precedes LogRequests, which settles the status.
+func MeasureRequests(recorder *metrics.Recorder) fiber.Handler {
+	return func(c *fiber.Ctx) error {
+		startedAt := time.Now()
+		err := c.Next()
+		recorder.ObserveRequest(c.Method(), c.Route().Path, c.Response().StatusCode(), time.Since(startedAt))
+		return err
+	}
+}
 
 // LogRequests gives each request an id and logs its outcome. It logs the path only, because query strings and
 // headers can reveal the user's position.
