@@ -20,8 +20,9 @@ type Client struct {
 	httpClient *http.Client
 }
 
-func newClient(t testing.TB, origin string) *Client {
-	httpClient := &http.Client{Transport: &http.Transport{}}
+// NewClient returns a visitor of the server at origin.
+func NewClient(t testing.TB, origin string, transport *http.Transport) *Client {
+	httpClient := &http.Client{Transport: transport}
 	t.Cleanup(httpClient.CloseIdleConnections)
 	return &Client{origin: origin, header: http.Header{}, httpClient: httpClient}
 }

@@ -32,14 +32,20 @@ func BuildJPEG(t testing.TB) []byte {
 // UploadFile sends content as an image upload.
 func (c *Client) UploadFile(t testing.TB, content []byte) Response {
 	t.Helper()
+	return c.PostFile(t, "/me/images", "menu.jpg", content)
+}
+
+// PostFile sends content as the multipart field "file".
+func (c *Client) PostFile(t testing.TB, path, fileName string, content []byte) Response {
+	t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "menu.jpg")
+	part, err := form.CreateFormFile("file", fileName)
 	require.NoError(t, err)
 	_, err = part.Write(content)
 	require.NoError(t, err)
 	require.NoError(t, form.Close())
-	return c.SendBytes(t, http.MethodPost, "/me/images", form.FormDataContentType(), body.Bytes())
+	return c.SendBytes(t, http.MethodPost, path, form.FormDataContentType(), body.Bytes())
 }
 
 // UploadImage uploads a small JPEG and returns it with signed URLs.

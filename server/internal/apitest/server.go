@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"math"
 	"net"
+	"net/http"
 	"testing"
 	"time"
 
@@ -59,7 +60,7 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	require.NoError(t, err)
 	serveUntilCleanup(t, application, listener)
 	server.Services = application.Services
-	server.Client = newClient(t, server.URL)
+	server.Client = NewClient(t, server.URL, &http.Transport{})
 	return server
 }
 

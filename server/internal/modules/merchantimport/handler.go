@@ -1,7 +1,9 @@
 package merchantimport
 
 import (
+	"bytes"
 	"context"
+	"io"
 
 	"jianlin/server/api"
 	"jianlin/server/internal/platform/apierror"
@@ -23,7 +25,11 @@ func (h *Handler) ImportMerchants(ctx context.Context, request api.ImportMerchan
 	if err != nil {
 		return nil, apierror.InvalidField("file", "required")
 	}
-	report, err := h.service.ImportMerchants(ctx, Request{Content: part, FileName: part.FileName(), IsDryRun: request.Params.DryRun})
+	content, err := io.ReadAll(part)
+	if err != nil {
+		return nil, apierror.InvalidField("file", "truncated")
+	}
+	report, err := h.service.ImportMerchants(ctx, Request{Content: bytes.NewReader(content), FileName: part.FileName(), IsDryRun: request.Params.DryRun})
 	return api.ImportMerchants200JSONResponse(report), err
 }
 

@@ -1,9 +1,7 @@
 package merchantimport_test
 
 import (
-	"bytes"
 	"fmt"
-	"mime/multipart"
 	"net/http"
 	"strings"
 	"sync"
@@ -19,15 +17,8 @@ import (
 
 func uploadSampleFile(t *testing.T, caller *apitest.Member, isDryRun bool) apitest.Response {
 	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "商家.csv")
-	require.NoError(t, err)
-	_, err = part.Write([]byte(readSampleFile(t)))
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
 	path := fmt.Sprintf("/admin/merchant-imports?dryRun=%t", isDryRun)
-	return caller.SendBytes(t, http.MethodPost, path, form.FormDataContentType(), body.Bytes())
+	return caller.PostFile(t, path, "商家.csv", []byte(readSampleFile(t)))
 }
 
 func TestDryRunReportsWithoutWriting(t *testing.T) {
