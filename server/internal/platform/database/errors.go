@@ -3,6 +3,8 @@ package database
 import (
 	"database/sql/driver"
 	"errors"
+	"io"
+	"net"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -18,7 +20,9 @@ func IsUnavailable(err error) bool {
 		class := serverError.Code[:2]
 		return class == "08" || class == "53" || class == "57"
 	}
-	return errors.Is(err, driver.ErrBadConn)
+	// pgx returns the socket's own error when the server dies under an open connection.
+	_, isSocketError := errors.AsType[*net.OpError](err)
+	return isSocketError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, driver.ErrBadConn)
 }
 
 // RedactError returns the text of err for a log, without PostgreSQL's message, which can quote bound values.
