@@ -4,7 +4,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../dev/scripts/environment';
-import { API_URL, PORTS, PREVIEW_URL, USES_DEV_SERVERS } from './support/environment';
+import { API_URL, DATABASE_URL, PORTS, PREVIEW_URL, USES_DEV_SERVERS } from './support/environment';
 
 const BUILD_TIMEOUT_MS = 15 * 60_000;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/e2e');
@@ -20,18 +20,12 @@ function findChromium(): string {
   return executablePath;
 }
 
-function buildDatabaseUrl(): string {
-  const url = new URL(process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres?sslmode=disable');
-  url.pathname = '/jianlin_e2e';
-  return url.href;
-}
-
 const webServers = [
   {
     url: `${API_URL}/readyz`,
     command: 'npm run --silent generate:pictures && go -C server run ./dev -reset',
     env: {
-      DATABASE_URL: buildDatabaseUrl(),
+      DATABASE_URL,
       HTTP_ADDRESS: `localhost:${PORTS.api}`,
       PUBLIC_URL: API_URL,
       MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, 'media'),
