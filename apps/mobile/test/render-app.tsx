@@ -72,3 +72,8 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
