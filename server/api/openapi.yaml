@@ -135,6 +135,11 @@ paths:
   /admin/websites/{id}: { $ref: 'websites.yaml#/paths/adminWebsite' }
 
   # Directory administration
+  /admin/merchants: { $ref: 'merchant-admin.yaml#/paths/merchants' }
+  /admin/merchants/{id}: { $ref: 'merchant-admin.yaml#/paths/merchant' }
+  /admin/merchants/{id}/visibility: { $ref: 'merchant-admin.yaml#/paths/visibility' }
+  /admin/merchants/{id}/recommendation: { $ref: 'merchant-admin.yaml#/paths/recommendation' }
+  /admin/merchants/{id}/owner: { $ref: 'merchant-admin.yaml#/paths/owner' }
   /admin/merchant-imports: { $ref: 'merchant-import.yaml#/paths/imports' }
   /admin/merchant-imports/template: { $ref: 'merchant-import.yaml#/paths/template' }
 

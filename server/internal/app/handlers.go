@@ -15,6 +15,7 @@ import (
 	"jianlin/server/internal/modules/housing"
 	"jianlin/server/internal/modules/listingsync"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/modules/merchantadmin"
 	"jianlin/server/internal/modules/merchantimport"
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
@@ -45,6 +46,7 @@ type (
 	shopHandler       = shop.Handler
 
 	merchantImportHandler = merchantimport.Handler
+	merchantAdminHandler  = merchantadmin.Handler
 
 	housingHandler     = housing.Handler
 	listingSyncHandler = listingsync.Handler
@@ -80,6 +82,7 @@ type handlers struct {
 	*listingSyncHandler
 	*moderationHandler
 	*merchantImportHandler
+	*merchantAdminHandler
 	*nicknameHandler
 	*notificationHandler
 	*postHandler
@@ -106,6 +109,7 @@ func newHandlers(services *Services) api.StrictServerInterface {
 	all.uploadHandler = upload.NewHandler(services.Upload, services.ImageSigner)
 	all.nicknameHandler = nickname.NewHandler(services.Nickname)
 	all.merchantImportHandler = merchantimport.NewHandler(services.MerchantImport)
+	all.merchantAdminHandler = merchantadmin.NewHandler(services.MerchantAdmin)
 	all.blockHandler = block.NewHandler(services.Block)
 	all.reportHandler = report.NewHandler(services.Report)
 	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)

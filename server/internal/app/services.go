@@ -17,6 +17,7 @@ import (
 	"jianlin/server/internal/modules/listingsync"
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/modules/merchantadmin"
 	"jianlin/server/internal/modules/merchantimport"
 	"jianlin/server/internal/modules/moderation"
 	"jianlin/server/internal/modules/nickname"
@@ -50,6 +51,7 @@ type Services struct {
 	Moderation   *moderation.Service
 
 	MerchantImport *merchantimport.Service
+	MerchantAdmin  *merchantadmin.Service
 
 	Housing     *housing.Service
 	ListingSync *listingsync.Service
@@ -116,5 +118,6 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Deletion = deletion.NewService(db, services.ImageStore)
 	services.Favorite = favorite.NewService(db, services.Merchant, services.Guide, dependencies.Now)
 	services.MerchantImport = merchantimport.NewService(db, services.Catalog)
+	services.MerchantAdmin = merchantadmin.NewService(db)
 	return services
 }

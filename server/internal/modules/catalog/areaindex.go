@@ -38,21 +38,22 @@ func NewAreaIndex(cities []City) AreaIndex {
 
 // FindCity returns the city with the name.
 func (i AreaIndex) FindCity(name string) (City, bool) {
-	city, exists := i.cities[foldName(name)]
+	city, exists := i.cities[FoldName(name)]
 	return city, exists
 }
 
 // FindArea returns the area of cityID with the name.
 func (i AreaIndex) FindArea(cityID, name string) (Area, bool) {
-	area, exists := i.areas[areaKey{cityID, foldName(name)}]
+	area, exists := i.areas[areaKey{cityID, FoldName(name)}]
 	return area, exists
 }
 
 func foldNames(aliases []string, names ...string) []string {
-	folded := api.MapItems(slices.Concat(aliases, names), foldName)
+	folded := api.MapItems(slices.Concat(aliases, names), FoldName)
 	return slices.DeleteFunc(folded, func(name string) bool { return name == "" })
 }
 
-func foldName(name string) string {
+// FoldName makes a name independent of case, width, spacing, punctuation and Chinese script.
+func FoldName(name string) string {
 	return strings.ReplaceAll(searchtext.Normalize(name), " ", "")
 }

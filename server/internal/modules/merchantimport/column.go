@@ -7,8 +7,8 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
-	"jianlin/server/internal/platform/searchtext"
 	"jianlin/server/internal/platform/spreadsheet"
 )
 
@@ -70,13 +70,8 @@ var columnDefinitions = []columnDefinition{
 
 var headerNoteRemover = strings.NewReplacer("必填", "", "选填", "")
 
-// foldLabel makes a header or a catalog name independent of case, width, script variant, spaces and punctuation.
-func foldLabel(text string) string {
-	return strings.ReplaceAll(searchtext.Normalize(text), " ", "")
-}
-
 func findColumn(header string) (column, bool) {
-	folded := headerNoteRemover.Replace(foldLabel(header))
+	folded := headerNoteRemover.Replace(catalog.FoldName(header))
 	for _, definition := range columnDefinitions {
 		if folded == string(definition.column) || slices.Contains(definition.aliases, folded) {
 			return definition.column, true

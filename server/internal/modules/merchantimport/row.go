@@ -138,12 +138,12 @@ func (p *rowParser) parseCategoryID() string {
 	if p.cells[columnCategory] == "" {
 		return ""
 	}
-	category, exists := p.catalog.subcategories[foldLabel(p.cells[columnCategory])]
+	category, exists := p.catalog.findSubcategory(p.cells[columnCategory])
 	if !exists {
 		p.report.addError(p.buildIssue(columnCategory, api.ImportCodeUnknownCategory))
 		return ""
 	}
-	if industry := p.cells[columnIndustry]; industry != "" && p.catalog.industryIDs[foldLabel(industry)] != *category.ParentID {
+	if industry := p.cells[columnIndustry]; industry != "" && !p.catalog.isIndustryOf(category, industry) {
 		p.report.addWarning(p.buildIssue(columnIndustry, api.ImportCodeIndustryMismatch))
 	}
 	return category.ID
@@ -153,16 +153,16 @@ func (p *rowParser) parseAreaID() string {
 	if p.cells[columnCity] == "" || p.cells[columnArea] == "" {
 		return ""
 	}
-	cityID, exists := p.catalog.cityIDs[foldLabel(p.cells[columnCity])]
+	city, exists := p.catalog.FindCity(p.cells[columnCity])
 	if !exists {
 		p.report.addError(p.buildIssue(columnCity, api.ImportCodeUnknownCity))
 		return ""
 	}
-	areaID, exists := p.catalog.areaIDsByCity[cityID][foldLabel(p.cells[columnArea])]
+	area, exists := p.catalog.FindArea(city.ID, p.cells[columnArea])
 	if !exists {
 		p.report.addError(p.buildIssue(columnArea, api.ImportCodeUnknownArea))
 	}
-	return areaID
+	return area.ID
 }
 
 func (p *rowParser) parseLocation() *api.Coordinates {

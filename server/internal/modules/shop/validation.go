@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/geo"
 	"jianlin/server/internal/platform/phone"
@@ -33,13 +34,13 @@ func normalizeProfile(profile api.ShopProfile, names catalogNames) (api.ShopProf
 	var phonesErr error
 	profile.Phones, phonesErr = normalizePhones(profile.Phones)
 	err := cmp.Or(
-		trimField("name", &profile.Name, 1, 200),
-		trimField("englishName", &profile.EnglishName, 0, 200),
-		trimField("khmerName", &profile.KhmerName, 0, 200),
-		trimField("address", &profile.Address, 0, 300),
-		trimField("englishAddress", &profile.EnglishAddress, 0, 300),
-		trimField("intro", &profile.Intro, 0, 2000),
-		trimField("scope", &profile.Scope, 0, 500),
+		trimField("name", &profile.Name, 1, merchant.MaxNameLength),
+		trimField("englishName", &profile.EnglishName, 0, merchant.MaxNameLength),
+		trimField("khmerName", &profile.KhmerName, 0, merchant.MaxNameLength),
+		trimField("address", &profile.Address, 0, merchant.MaxAddressLength),
+		trimField("englishAddress", &profile.EnglishAddress, 0, merchant.MaxAddressLength),
+		trimField("intro", &profile.Intro, 0, merchant.MaxIntroLength),
+		trimField("scope", &profile.Scope, 0, merchant.MaxScopeLength),
 		trimProducts(profile.Products),
 		validatePlacement(profile, names),
 		phonesErr,

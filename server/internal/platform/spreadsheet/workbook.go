@@ -6,7 +6,9 @@ import (
 	"errors"
 	"fmt"
 	"path"
+	"regexp"
 	"slices"
+	"strconv"
 	"strings"
 
 	"github.com/xuri/excelize/v2"
@@ -19,6 +21,10 @@ const (
 	// A sheet with fewer filled cells in every row is a cover or a page of notes.
 	minDataRowWidth = 4
 )
+
+// Google Sheets and Java programs store the number 12345678, exactly, as 1.2345678E7. The rounded
+// text that a spreadsheet displays differs by its plus sign: 1.23457E+07.
+var storedExponentPattern = regexp.MustCompile(`^\d\.\d+E\d{1,2}$`)
 
 func readWorkbook(content []byte, isHeader HeaderPredicate) (file File, err error) {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
@@ -105,13 +111,24 @@ func (r *workbookReader) readRows(sheetName string) (rows []Row, err error) {
 			return nil, err
 		}
 		if countFilledCells(cells) > 0 {
-			rows = append(rows, Row{Number: rowNumber, Cells: cells})
+			rows = append(rows, Row{Number: rowNumber, Cells: expandExponents(cells)})
 		}
 	}
 	if err := iterator.Error(); err != nil {
 		return nil, wrapCorrupt(err)
 	}
 	return rows, nil
+}
+
+func expandExponents(cells []string) []string {
+	for index, cell := range cells {
+		if storedExponentPattern.MatchString(cell) {
+			// The pattern admits only valid numbers.
+			number, _ := strconv.ParseFloat(cell, 64)
+			cells[index] = strconv.FormatFloat(number, 'f', -1, 64)
+		}
+	}
+	return cells
 }
 
 // fillMergedCells copies the value of a cell that spans several rows to each of them.

@@ -84,6 +84,16 @@ func TestNumberFormatDoesNotRoundACell(t *testing.T) {
 	assert.Equal(t, "11.55147", rows[0].GetCell(1))
 }
 
+func TestNumberStoredWithAnExponentIsWrittenOut(t *testing.T) {
+	workbook := excelize.NewFile()
+	addSheet(t, workbook, "商家", []any{"名称", "电话"})
+	require.NoError(t, workbook.SetCellDefault("商家", "B2", "1.2345678E7"))
+
+	rows := readRows(t, saveWorkbook(t, workbook))
+
+	assert.Equal(t, "12345678", rows[0].GetCell(1))
+}
+
 func TestUnreadableWorkbookIsRefusedWithItsCause(t *testing.T) {
 	for expected, content := range map[error]string{
 		spreadsheet.ErrEncrypted:      saveWorkbook(t, excelize.NewFile(), excelize.Options{Password: "secret"}),
