@@ -41,6 +41,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   image_resolution_too_high: '图片尺寸太大，请换一张',
 
   // Reviews and guides
+  own_shop_review: '不能评价自己的店铺',
 
   // Housing
 

@@ -60,6 +60,8 @@ interface DetailScreenProps {
   headerActions?: Omit<IconButtonProps, 'variant'>[];
   /** An `ActionBar`. */
   footer?: ReactNode;
+  /** Runs on pull to refresh, for a card that has its own query. */
+  onRefresh?: () => void;
   /** Cards; the first overlaps the cover. */
   children: ReactNode;
 }
@@ -70,10 +72,14 @@ export function DetailScreen({
   cover,
   headerActions = [],
   footer,
+  onRefresh,
   children,
 }: DetailScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { refreshControl } = useRefreshableScroll(query.refetch);
+  const { refreshControl } = useRefreshableScroll(() => {
+    onRefresh?.();
+    return query.refetch();
+  });
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   const solidStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isHeaderSolid ? 1 : 0, { duration: 160 }),

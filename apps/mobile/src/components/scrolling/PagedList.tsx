@@ -28,6 +28,8 @@ export interface PagedListProps<Item> {
   columnCount?: number;
   getColumnSpan?: (item: Item, index: number) => number;
   hasFloatingButton?: boolean;
+  /** False when `header` shows its own. */
+  hasOfflineBanner?: boolean;
   /** Replaces the default, which refetches `query`. */
   onRefresh?: RefreshHandler;
 }
@@ -44,6 +46,7 @@ export function PagedList<Item extends { id: string }>({
   columnCount = 1,
   getColumnSpan,
   hasFloatingButton,
+  hasOfflineBanner = true,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -95,7 +98,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         <View className="px-1.5 pt-1">
           {header}
-          {pages && <OfflineBanner updatedAtMs={query.dataUpdatedAt} className="mb-3" />}
+          {pages && hasOfflineBanner && <OfflineBanner updatedAtMs={query.dataUpdatedAt} className="mb-3" />}
         </View>
       }
       ListFooterComponent={

@@ -16,12 +16,20 @@ import { Touchable } from './Touchable';
 interface LabeledIconButtonProps {
   icon: IconName;
   label: string;
+  /** Replaces `label` for screen readers, when only the icon shows the state. */
+  spokenLabel?: string;
   color?: ColorName;
   onPress: () => void;
 }
 
 /** An icon above its label, as in an action bar. The icon pops when it changes. */
-export function LabeledIconButton({ icon, label, color, onPress }: LabeledIconButtonProps): ReactElement {
+export function LabeledIconButton({
+  icon,
+  label,
+  spokenLabel = label,
+  color,
+  onPress,
+}: LabeledIconButtonProps): ReactElement {
   const scale = useSharedValue(1);
   const iconStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const previousIconRef = useRef(icon);
@@ -33,7 +41,11 @@ export function LabeledIconButton({ icon, label, color, onPress }: LabeledIconBu
   }, [icon, scale]);
 
   return (
-    <Touchable aria-label={label} onPress={onPress} className="min-h-11 min-w-11 items-center justify-center">
+    <Touchable
+      aria-label={spokenLabel}
+      onPress={onPress}
+      className="min-h-11 min-w-11 items-center justify-center"
+    >
       <Animated.View style={iconStyle}>
         <Icon name={icon} size={22} color={color} />
       </Animated.View>

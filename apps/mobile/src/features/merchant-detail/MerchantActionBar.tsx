@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useStartNavigation, useSystemActions } from '@/components';
 import { ActionBar, Button, showActionSheet } from '@/design-system';
 import { FavoriteButton } from '@/features/favorites';
+import { WriteReviewButton } from '@/features/reviews';
 import { formatPhone } from '@/utils/phone';
 
 export function MerchantActionBar({ merchant }: { merchant: Schemas['Merchant'] }): ReactElement {
@@ -27,6 +28,7 @@ export function MerchantActionBar({ merchant }: { merchant: Schemas['Merchant'] 
   return (
     <ActionBar>
       <FavoriteButton target={{ merchant }} />
+      <WriteReviewButton targetType="merchant" targetId={merchant.id} />
       {phones.length > 0 && (
         <Button variant="secondary" icon="call" label="电话" onPress={callMerchant} className="flex-1 px-2" />
       )}

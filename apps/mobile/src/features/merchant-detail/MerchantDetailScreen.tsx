@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import { SectionCard, SkeletonGroup, Text } from '@/design-system';
 import { MerchantArtCover, useMerchantQuery } from '@/features/merchants';
+import { ReviewSection, useRefreshReviews } from '@/features/reviews';
 import { useCatalog } from '@/services/catalog';
 import { useRecordVisit } from '@/store/history.store';
 import { joinLabels } from '@/utils/text';
@@ -43,6 +44,7 @@ function MerchantDetail({
   query: UseQueryResult<Merchant>;
 }): ReactElement {
   const catalog = useCatalog();
+  const refreshReviews = useRefreshReviews(merchant.id);
   const { shareText } = useSystemActions();
   const { cover, ambienceImages, menuImages, intro } = merchant;
   const subtitle = joinLabels(
@@ -65,6 +67,7 @@ function MerchantDetail({
         { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(merchant, catalog)) },
       ]}
       footer={<MerchantActionBar merchant={merchant} />}
+      onRefresh={refreshReviews}
     >
       <MerchantSummaryCard merchant={merchant} />
       {query.isPlaceholderData ? (
@@ -92,6 +95,7 @@ function MerchantDetail({
           <PhotoGrid images={menuImages} label="菜单" />
         </SectionCard>
       )}
+      <ReviewSection targetType="merchant" targetId={merchant.id} />
     </DetailScreen>
   );
 }

@@ -1,9 +1,9 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { router } from 'expo-router';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Photo, RatingSummary } from '@/components';
+import { HighlightedHeading, Photo, RatingSummary } from '@/components';
 import { ArtCover, Card, Tag, Text } from '@/design-system';
 import { getCategoryArt } from '@/constants/category-art';
 import { useCatalog } from '@/services/catalog';
@@ -52,9 +52,11 @@ export const MerchantCard = memo(function MerchantCard({
       />
       <View className="flex-1 justify-center gap-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="heading" numberOfLines={merchant.hours ? 1 : 2} className="shrink">
-            {highlightName(merchant)}
-          </Text>
+          <HighlightedHeading
+            text={merchant.name}
+            highlights={merchant.nameHighlights}
+            numberOfLines={merchant.hours ? 1 : 2}
+          />
           {merchant.recommended && <RecommendedBadge />}
         </View>
         <RatingSummary rating={merchant.rating} />
@@ -73,19 +75,3 @@ export const MerchantCard = memo(function MerchantCard({
     </Card>
   );
 });
-
-function highlightName({ name, nameHighlights = [] }: MerchantSummary): ReactNode[] {
-  const codePoints = [...name];
-  const parts: ReactNode[] = [];
-  let offset = 0;
-  for (const { start, end } of nameHighlights) {
-    parts.push(
-      codePoints.slice(offset, start).join(''),
-      <Text key={start} variant="heading" color="primary">
-        {codePoints.slice(start, end).join('')}
-      </Text>,
-    );
-    offset = end;
-  }
-  return [...parts, codePoints.slice(offset).join('')];
-}

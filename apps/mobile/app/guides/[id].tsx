@@ -1,0 +1,1 @@
+export { GuideDetailScreen as default } from '@/features/guides';

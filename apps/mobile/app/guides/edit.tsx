@@ -1,0 +1,1 @@
+export { GuideEditorScreen as default } from '@/features/guides';

@@ -1,0 +1,1 @@
+export { GuideSearchScreen as default } from '@/features/guides';

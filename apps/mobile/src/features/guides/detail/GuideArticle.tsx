@@ -1,0 +1,56 @@
+import type { Schemas } from '@jianlin/api-schema';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppLogo, Avatar, PhotoGrid, PostStatusNotice } from '@/components';
+import { Tag, Text } from '@/design-system';
+import { useCatalog } from '@/services/catalog';
+import { useNowMs } from '@/store/clock.store';
+import { joinLabels } from '@/utils/text';
+import { formatDate } from '@/utils/time';
+
+import { GUIDE_SECTIONS } from '../guide-sections';
+import { EDITORIAL_BYLINE, GUIDE_TYPES } from '../guide-types';
+import { GuideBlock, Paragraph } from './GuideBlock';
+import { GuideLinks } from './GuideLinks';
+
+const PARAGRAPH_BREAK = /\n\s*\n/;
+
+export function GuideArticle({ guide }: { guide: Schemas['Guide'] }): ReactElement {
+  return (
+    <View className="gap-3">
+      <PostStatusNotice state={guide.state} />
+      <Text selectable role="heading" font="bold" style={{ fontSize: 24, lineHeight: 34 }}>
+        {guide.title}
+      </Text>
+      <ArticleByline guide={guide} />
+      {guide.author
+        ? guide.body.split(PARAGRAPH_BREAK).map((text, index) => <Paragraph key={index} text={text} />)
+        : guide.blocks.map((block, index) => <GuideBlock key={index} guideId={guide.id} block={block} />)}
+      {guide.images.length > 0 && <PhotoGrid images={guide.images} />}
+      {guide.links.length > 0 && <GuideLinks links={guide.links} />}
+    </View>
+  );
+}
+
+function ArticleByline({ guide }: { guide: Schemas['Guide'] }): ReactElement {
+  const cityName = useCatalog().findCity(guide.city)?.name;
+  const updateDate = formatDate(guide.state.submittedAt, useNowMs());
+  const { author } = guide;
+  const { label, tone } = GUIDE_TYPES[guide.type];
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {author ? <Avatar nickname={author.nickname} /> : <AppLogo size={36} />}
+      <View className="flex-1 pl-1">
+        <Text font="medium" numberOfLines={1}>
+          {author?.nickname ?? EDITORIAL_BYLINE}
+        </Text>
+        <Text variant="micro" color="foreground-muted">
+          {joinLabels(`${updateDate}更新`, cityName, !author && '以官方最新规定为准')}
+        </Text>
+      </View>
+      {author && <Tag label={label} tone={tone} />}
+      <Tag label={GUIDE_SECTIONS[guide.section].label} />
+    </View>
+  );
+}

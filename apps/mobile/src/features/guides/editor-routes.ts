@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { requireSignIn } from '@/components';
+
+import type { GuideSection } from './guide-sections';
+import type { GuideType } from './guide-types';
+
+/** What a new guide starts with. */
+export type GuidePresets = { type?: GuideType; section?: GuideSection };
+
+export function openGuideEditor(presets: GuidePresets): void {
+  requireSignIn(() => router.push({ pathname: '/guides/edit', params: presets }));
+}
+
+export function openCommentEditor(guideId: string): void {
+  requireSignIn(() => router.push({ pathname: '/guides/comment', params: { guideId } }));
+}

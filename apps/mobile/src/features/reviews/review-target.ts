@@ -1,0 +1,20 @@
+import type { Schemas } from '@jianlin/api-schema';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { requireSignIn } from '@/components';
+
+/** A member has one review per target, so the target also identifies the review to edit. */
+export type ReviewTarget = { targetType: Schemas['ReviewTargetType']; targetId: string };
+
+export function useRouteTarget(): ReviewTarget {
+  const { targetType, targetId } = useLocalSearchParams<ReviewTarget>();
+  return { targetType, targetId };
+}
+
+export function openReviewList(target: ReviewTarget): void {
+  router.push({ pathname: '/reviews', params: target });
+}
+
+export function openReviewEditor(target: ReviewTarget): void {
+  requireSignIn(() => router.push({ pathname: '/reviews/edit', params: target }));
+}
