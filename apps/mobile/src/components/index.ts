@@ -37,6 +37,7 @@ export * from './map/MapPreview';
 export * from './map/MapScreen';
 export * from './map/PointPicker';
 export * from './map/use-marker-map';
+export * from './navigation/DriverCardButton';
 export * from './navigation/map-apps';
 export * from './navigation/use-start-navigation';
 export * from './posts/PostByline';

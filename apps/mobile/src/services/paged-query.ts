@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type QueryMeta,
   useInfiniteQuery,
@@ -35,4 +36,17 @@ export function usePagedQuery<ListPage extends Page<unknown>>({
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
+}
+
+/** Finds a row in the cached lists under `queryKey`, so that its detail can open before it has loaded. */
+export function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
 }

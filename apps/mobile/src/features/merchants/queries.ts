@@ -1,6 +1,5 @@
 import type { operations, Schemas } from '@jianlin/api-schema';
 import {
-  type InfiniteData,
   keepPreviousData,
   type QueryClient,
   useQuery,
@@ -10,7 +9,7 @@ import {
 
 import { readData } from '@/services/api-client';
 import { buildLocationHeader, buildLocationKey } from '@/services/location-request';
-import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
+import { findListedItem, type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient } from '@/services/services-context';
 import { useCityId, useSavedLocation } from '@/store/user-location.store';
@@ -92,11 +91,7 @@ export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']
 }
 
 function buildPlaceholderMerchant(queryClient: QueryClient, id: string): Schemas['Merchant'] | undefined {
-  const summary = queryClient
-    .getQueriesData<InfiniteData<Schemas['MerchantPage']>>({ queryKey: ['merchants', 'list'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((merchant) => merchant.id === id);
+  const summary = findListedItem<Schemas['MerchantSummary']>(queryClient, ['merchants', 'list'], id);
   return (
     summary && {
       ...summary,
