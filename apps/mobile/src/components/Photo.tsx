@@ -36,7 +36,7 @@ export function Photo({
       {url && url !== failedUrl ? (
         <Image
           testID="photo"
-          alt=""
+          accessibilityLabel=""
           source={{ uri: resolveImageUrl(url, apiUrl) }}
           recyclingKey={image?.id ?? url}
           contentFit={contentFit}

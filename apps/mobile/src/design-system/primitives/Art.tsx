@@ -12,7 +12,7 @@ import { COVER_GRADIENTS, type Tint, TINTS } from '../tokens/tints';
 export type ArtSource = number;
 
 export function Art({ source, size }: { source: ArtSource; size: number }): ReactElement {
-  return <Image alt="" source={source} style={{ width: size, height: size }} />;
+  return <Image accessibilityLabel="" source={source} style={{ width: size, height: size }} />;
 }
 
 interface ArtCircleProps {
@@ -43,7 +43,7 @@ export function ArtCover({ source, variantKey }: { source: ArtSource; variantKey
           <Ellipse cx={50} cy={7} rx={38} ry={6} fill="black" opacity={0.1} />
         </Svg>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={source}
           recyclingKey={variantKey}
           contentFit="contain"
