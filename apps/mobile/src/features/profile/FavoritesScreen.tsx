@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { Button, Card, ListRow, Screen, TextTabs, useBottomInset } from '@/design-system';
 import { useFavoritesQuery, useVisitorFavorites } from '@/features/favorites';
+import { GuideCard } from '@/features/guides';
 import { MerchantCard } from '@/features/merchants';
 import { useIsSignedIn } from '@/store/session.store';
 
@@ -50,8 +51,11 @@ export function FavoritesScreen(): ReactElement {
         key={targetType}
         data={listFavorites(targetType)}
         keyExtractor={(favorite) => favorite.targetId}
-        renderItem={({ item: { merchant } }) => (
-          <View className="px-4 pb-3">{merchant && <MerchantCard merchant={merchant} />}</View>
+        renderItem={({ item: { merchant, guide } }) => (
+          <View className="px-4 pb-3">
+            {merchant && <MerchantCard merchant={merchant} />}
+            {guide && <GuideCard guide={guide} />}
+          </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
