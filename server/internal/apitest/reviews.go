@@ -23,3 +23,8 @@ func (s *Server) PublishReview(t testing.TB, author *Member, input api.ReviewInp
 	t.Helper()
 	return s.publishSubmitted(t, author.SubmitReview(t, input))
 }
+
+// BuildMerchantReview returns a valid review of the merchant.
+func BuildMerchantReview(merchantID uuid.UUID, stars int) api.ReviewInput {
+	return api.ReviewInput{TargetType: api.ReviewTargetTypeMerchant, TargetID: merchantID, Stars: stars, Text: "味道不错"}
+}

@@ -34,7 +34,7 @@ func NewService(db *gorm.DB, posts *post.Service) *Service {
 
 // ListPage returns one page of the visible classifieds that match filter, last approved first.
 func (s *Service) ListPage(ctx context.Context, filter Filter, request cursor.Request) (cursor.Page[Classified], error) {
-	query := s.selectClassifieds(ctx).Scopes(s.posts.Visible(ctx), filter.Query.Match(tableName))
+	query := s.selectClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), filter.Query.Match(tableName))
 	if filter.Category != "" {
 		query = query.Where("classifieds.category = ?", filter.Category)
 	}
@@ -57,7 +57,7 @@ func (s *Service) GetClassified(ctx context.Context, id uuid.UUID) (Classified, 
 // SearchContent returns the visible classifieds that best match query, for the main search.
 func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error) {
 	var rows []Classified
-	matches := s.selectClassifieds(ctx).Scopes(s.posts.Visible(ctx), query.Match(tableName), query.OrderByRelevance(tableName))
+	matches := s.selectClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), query.Match(tableName), query.OrderByRelevance(tableName))
 	if err := matches.Limit(limit).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("search classifieds: %w", err)
 	}
