@@ -215,8 +215,9 @@ components:
             images: { $ref: '#/components/schemas/ShopFormImages' }
     ShopApplication:
       type: object
-      required: [state, shopName, changeSummary]
+      required: [id, state, shopName, changeSummary]
       properties:
+        id: { type: string, format: uuid }
         state: { $ref: 'posts.yaml#/components/schemas/PostState' }
         shopName: { type: string }
         changeSummary: { type: string, description: The Chinese labels of the fields that an edit changes. }

@@ -46,6 +46,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   // Housing
 
   // Classifieds and shops
+  shop_already_claimed: '这家店已被认领，如有疑问请联系客服',
+  shop_not_owned: '你不是这家店的店主，不能修改它的资料',
+  shop_unchanged: '资料和现在展示的一样，不需要提交',
 };
 
 /** Returns the Chinese sentence that tells the user what went wrong. */

@@ -52,7 +52,7 @@ func (h *Handler) ListShopApplications(ctx context.Context, request api.ListShop
 		return nil, err
 	}
 	items := api.MapItems(page.Rows, func(row post.Post) api.ShopApplication {
-		return api.ShopApplication{State: h.service.posts.MapState(row), ShopName: row.Title, ChangeSummary: row.Subtitle}
+		return api.ShopApplication{ID: row.ID, State: h.service.posts.MapState(row), ShopName: row.Title, ChangeSummary: row.Subtitle}
 	})
 	return api.ListShopApplications200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }

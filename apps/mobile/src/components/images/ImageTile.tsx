@@ -63,6 +63,29 @@ export function ImageTile({ image, label, isCover, onPress, onRemove }: ImageTil
   );
 }
 
+interface AddImageTileProps {
+  label: string;
+  isFull?: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function AddImageTile({ label, isFull, isDisabled, onPress }: AddImageTileProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={`添加${label}`}
+      disabled={isDisabled}
+      onPress={onPress}
+      className="aspect-square items-center justify-center gap-0.5 rounded-image border border-dashed border-foreground-muted"
+    >
+      <Icon name="camera-outline" size={24} color="foreground-muted" />
+      <Text variant="micro" color="foreground-muted">
+        {isFull ? '已满' : '添加'}
+      </Text>
+    </Touchable>
+  );
+}
+
 function describeStatus({ uploaded, failureMessage }: FormImage, isCover: boolean): string {
   if (failureMessage) return '上传失败，点击重试';
   if (!uploaded) return '上传中';

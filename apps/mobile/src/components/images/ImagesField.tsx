@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { type FieldValues, get, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Icon, Section, SectionCard, showActionSheet, Text, Touchable } from '@/design-system';
+import { Section, SectionCard, showActionSheet, Text } from '@/design-system';
 
 import { FieldFrame } from '../forms/FieldFrame';
 import type { FieldProps } from '../forms/TextField';
 import { showImages } from '../ImageViewer';
 import type { FormImage } from './form-images';
-import { ImageTile } from './ImageTile';
+import { AddImageTile, ImageTile } from './ImageTile';
 import { useImageList } from './use-image-list';
 
 interface ImagesFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -69,17 +69,12 @@ export function ImagesField<Values extends FieldValues, Output>({
             </View>
           ))}
           <View className="w-1/4 p-1">
-            <Touchable
-              aria-label={`添加${label}`}
-              disabled={list.isPicking}
+            <AddImageTile
+              label={label}
+              isFull={images.length >= maxCount}
+              isDisabled={list.isPicking}
               onPress={list.pickImages}
-              className="aspect-square items-center justify-center gap-0.5 rounded-image border border-dashed border-foreground-muted"
-            >
-              <Icon name="camera-outline" size={24} color="foreground-muted" />
-              <Text variant="micro" color="foreground-muted">
-                {images.length < maxCount ? '添加' : '已满'}
-              </Text>
-            </Touchable>
+            />
           </View>
         </View>
         {hint ? (

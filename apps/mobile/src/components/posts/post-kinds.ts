@@ -21,9 +21,9 @@ export const POST_KINDS: Record<Schemas['PostKind'], { label: string; art: ArtSo
   merchant_review: { label: '商家评价', art: shopArt },
   attraction_review: { label: '景点评价', art: islandArt },
   comment: { label: '评论', art: speechArt },
-  shop_claim: { label: '店铺认领', art: shopArt },
-  shop_onboarding: { label: '店铺入驻', art: shopArt },
-  shop_edit: { label: '店铺资料', art: shopArt },
+  shop_claim: { label: '认领申请', art: shopArt },
+  shop_onboarding: { label: '入驻申请', art: shopArt },
+  shop_edit: { label: '资料修改申请', art: shopArt },
   nickname: { label: '昵称', art: smileArt },
 };
 
@@ -48,9 +48,11 @@ export function getPostRoutes({ id, kind, parentId }: PostState): { view: Href; 
       return { view: { pathname: '/reviews', params }, edit: { pathname: '/reviews/edit', params } };
     }
     case 'shop_claim':
+      return { view: '/shops', edit: `/shops/claim?merchantId=${parentId}` };
     case 'shop_onboarding':
+      return { view: '/shops', edit: `/shops/onboard?id=${id}` };
     case 'shop_edit':
-      return { view: '/shops', edit: '/shops' };
+      return { view: '/shops', edit: `/shops/edit?merchantId=${parentId}` };
     case 'nickname':
       return { view: '/account', edit: '/account/nickname' };
   }

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { QueryState, ScrollContent } from '@/components';
 import { Screen, Skeleton, Text, Touchable } from '@/design-system';
+import { ClassifiedTiles } from '@/features/classifieds';
 import { CitySelect } from '@/features/location';
 import { type Category, useCatalog, useCatalogQuery } from '@/services/catalog';
 
@@ -35,6 +36,7 @@ export function CategoriesScreen(): ReactElement {
             <QueryState query={query} skeleton={<CategoriesSkeleton />}>
               {() => selectedCategory && <CategoryPanel category={selectedCategory} />}
             </QueryState>
+            {selectedCategory && <ClassifiedTiles />}
           </ScrollContent>
         </View>
       </View>

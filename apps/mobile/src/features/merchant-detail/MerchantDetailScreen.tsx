@@ -14,6 +14,7 @@ import {
 import { SectionCard, SkeletonGroup, Text } from '@/design-system';
 import { MerchantArtCover, useMerchantQuery } from '@/features/merchants';
 import { ReviewSection, useRefreshReviews } from '@/features/reviews';
+import { OwnershipCard } from '@/features/shops';
 import { useCatalog } from '@/services/catalog';
 import { useRecordVisit } from '@/store/history.store';
 import { joinLabels } from '@/utils/text';
@@ -96,6 +97,7 @@ function MerchantDetail({
         </SectionCard>
       )}
       <ReviewSection targetType="merchant" targetId={merchant.id} />
+      {!query.isPlaceholderData && <OwnershipCard merchant={merchant} />}
     </DetailScreen>
   );
 }

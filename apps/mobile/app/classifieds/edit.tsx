@@ -1,0 +1,1 @@
+export { ClassifiedEditorScreen as default } from '@/features/classifieds';

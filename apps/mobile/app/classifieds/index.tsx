@@ -1,0 +1,1 @@
+export { ClassifiedListScreen as default } from '@/features/classifieds';

@@ -1,0 +1,1 @@
+export { ClaimShopScreen as default } from '@/features/shops';

@@ -1,0 +1,1 @@
+export { EditShopScreen as default } from '@/features/shops';

@@ -1,0 +1,1 @@
+export { MyShopsScreen as default } from '@/features/shops';

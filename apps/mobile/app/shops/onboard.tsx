@@ -1,0 +1,1 @@
+export { OnboardShopScreen as default } from '@/features/shops';

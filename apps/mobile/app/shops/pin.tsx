@@ -1,0 +1,1 @@
+export { ShopPinScreen as default } from '@/features/shops';
