@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Screen, TextButton } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
+import { buildRouteParams } from '@/utils/route-params';
 
-import { buildFilterParams } from './filters/merchant-filters';
 import { MerchantFilterBar } from './filters/MerchantFilterBar';
 import { useMerchantFilters } from './filters/use-merchant-filters';
 import { MerchantList } from './MerchantList';
@@ -16,7 +16,7 @@ export function MerchantListScreen(): ReactElement {
   const query = useMerchantListQuery(filters);
 
   function openMap(): void {
-    router.push({ pathname: '/merchants/map', params: buildFilterParams(filters) });
+    router.push({ pathname: '/merchants/map', params: buildRouteParams(filters) });
   }
 
   return (

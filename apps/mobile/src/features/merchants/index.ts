@@ -1,9 +1,4 @@
-export {
-  buildFilterParams,
-  DEFAULT_FILTERS,
-  hasNarrowingFilter,
-  type MerchantFilters,
-} from './filters/merchant-filters';
+export { DEFAULT_FILTERS, hasNarrowingFilter, type MerchantFilters } from './filters/merchant-filters';
 export { MerchantFilterBar } from './filters/MerchantFilterBar';
 export { NoMatchesView } from './filters/NoMatchesView';
 export { useMerchantFilters } from './filters/use-merchant-filters';

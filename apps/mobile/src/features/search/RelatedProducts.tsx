@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SectionCard, TextButton } from '@/design-system';
-import { buildFilterParams, ProductTile } from '@/features/merchants';
+import { ProductTile } from '@/features/merchants';
+import { buildRouteParams } from '@/utils/route-params';
 
 import { useProductMatchesQuery } from './queries';
 
@@ -24,7 +25,7 @@ export function RelatedProducts({
     <TextButton
       hasChevron
       label={nextCursor ? '全部商品' : `全部 ${items.length} 件`}
-      onPress={() => router.push({ pathname: '/products', params: buildFilterParams({ query, allCities }) })}
+      onPress={() => router.push({ pathname: '/products', params: buildRouteParams({ query, allCities }) })}
     />
   );
   return (

@@ -3,9 +3,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { LabeledIconButton, Screen, SearchField, type TextInputHandle } from '@/design-system';
-import { buildFilterParams, DEFAULT_FILTERS, useMerchantFilters } from '@/features/merchants';
+import { DEFAULT_FILTERS, useMerchantFilters } from '@/features/merchants';
 import { addRecentSearch } from '@/store/recent-searches.store';
 import { cn } from '@/utils/cn';
+import { buildRouteParams } from '@/utils/route-params';
 import { normalizeQuery } from '@/utils/text';
 
 import { useCountSearchMutation } from './queries';
@@ -58,7 +59,7 @@ export function SearchScreen(): ReactElement {
           <LabeledIconButton
             icon="map-outline"
             label="地图"
-            onPress={() => router.push({ pathname: '/merchants/map', params: buildFilterParams(filters) })}
+            onPress={() => router.push({ pathname: '/merchants/map', params: buildRouteParams(filters) })}
           />
         )}
       </View>

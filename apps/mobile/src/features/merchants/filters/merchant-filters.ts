@@ -38,13 +38,6 @@ export function parseFilterParams(params: FilterParams, hasLocation: boolean): M
   };
 }
 
-/** A filter that is off becomes an undefined param, which removes it from the route. */
-export function buildFilterParams(filters: Partial<MerchantFilters>): FilterParams {
-  return Object.fromEntries(
-    Object.entries(filters).map(([name, value]) => [name, String(value || '') || undefined]),
-  );
-}
-
 /** Whether anything but the keyword and the city excludes merchants. */
 export function hasNarrowingFilter({ categoryId, areaIds, openNow, radiusKm }: MerchantFilters): boolean {
   return categoryId !== undefined || areaIds.length > 0 || openNow || radiusKm !== undefined;

@@ -2,13 +2,9 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 
 import { useLocationRequest } from '@/features/location';
 import { useSavedLocation } from '@/store/user-location.store';
+import { buildRouteParams } from '@/utils/route-params';
 
-import {
-  buildFilterParams,
-  type FilterParams,
-  type MerchantFilters,
-  parseFilterParams,
-} from './merchant-filters';
+import { type FilterParams, type MerchantFilters, parseFilterParams } from './merchant-filters';
 
 interface MerchantFilterState {
   filters: MerchantFilters;
@@ -25,7 +21,7 @@ export function useMerchantFilters(): MerchantFilterState {
   return {
     filters: parseFilterParams(params, hasLocation),
     updateFilters(changes) {
-      navigation.setParams(buildFilterParams(changes));
+      navigation.setParams(buildRouteParams(changes));
       if (!hasLocation && (changes.sort === 'nearest' || changes.radiusKm)) void requestLocation();
     },
   };

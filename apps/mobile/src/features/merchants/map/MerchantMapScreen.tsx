@@ -9,9 +9,10 @@ import type { MapMarker } from '@/integrations';
 import { useCatalog } from '@/services/catalog';
 import { getErrorMessage } from '@/services/error-messages';
 import { getBoundsAround, getClusterFocus } from '@/utils/geo';
+import { buildRouteParams } from '@/utils/route-params';
 
 import { suggestRelaxation } from '../filters/filter-relaxation';
-import { buildFilterParams, type MerchantFilters } from '../filters/merchant-filters';
+import { type MerchantFilters } from '../filters/merchant-filters';
 import { useMerchantFilters } from '../filters/use-merchant-filters';
 import { MerchantCard } from '../MerchantCard';
 import { ClusterSheet } from './ClusterSheet';
@@ -36,7 +37,7 @@ export function MerchantMapScreen(): ReactElement {
   function openList(): void {
     router.dismissTo({
       pathname: filters.query ? '/search' : '/merchants',
-      params: buildFilterParams(filters),
+      params: buildRouteParams(filters),
     });
   }
 

@@ -1,0 +1,1 @@
+export { AgencyListingScreen as default } from '@/features/housing';

@@ -1,0 +1,1 @@
+export { ListingMapScreen as default } from '@/features/housing';

@@ -1,0 +1,1 @@
+export { UserListingScreen as default } from '@/features/housing';

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Photo } from '@/components';
+import { ArtCover, Card, Tag, Text } from '@/design-system';
+import { useCatalog } from '@/services/catalog';
+import { useNowMs } from '@/store/clock.store';
+import { useSavedLocation } from '@/store/user-location.store';
+import { formatDistance } from '@/utils/geo';
+import { joinLabels } from '@/utils/text';
+import { formatRelativeTime } from '@/utils/time';
+
+import { formatSize, type ListingSummary, PROPERTY_TYPES } from '../listing';
+import { PriceLabel } from '../PriceLabel';
+
+const MAX_TAG_COUNT = 3;
+
+export function ListingArtCover({ listing }: { listing: ListingSummary }): ReactElement {
+  return <ArtCover source={PROPERTY_TYPES[listing.property.type].art} variantKey={listing.id} />;
+}
+
+export const ListingCard = memo(function ListingCard({ listing }: { listing: ListingSummary }): ReactElement {
+  const { id, source, title, property, layout, tags, updatedAt } = listing;
+  const area = useCatalog().findArea(property.areaId);
+  const distance = formatDistance(useSavedLocation(), listing.location);
+  const nowMs = useNowMs();
+
+  return (
+    <Card
+      testID="listing-card"
+      onPress={() => router.push(source === 'agency' ? `/housing/agency/${id}` : `/housing/personal/${id}`)}
+      className="flex-row gap-3 p-3"
+    >
+      <Photo
+        image={listing.cover}
+        fallback={<ListingArtCover listing={listing} />}
+        className="min-h-[104px] w-[36%] rounded-image bg-surface-muted"
+      />
+      <View className="flex-1 justify-between gap-1">
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="foreground-muted" numberOfLines={1}>
+          {joinLabels(layout ?? PROPERTY_TYPES[property.type].label, formatSize(property), area?.name)}
+        </Text>
+        {tags.length > 0 && (
+          <View className="flex-row flex-wrap gap-1">
+            {tags.slice(0, MAX_TAG_COUNT).map((tag) => (
+              <Tag key={tag} label={tag} />
+            ))}
+          </View>
+        )}
+        <View className="flex-row items-baseline gap-2">
+          <PriceLabel property={property} />
+          <Text variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1 text-right">
+            {distance ?? formatRelativeTime(updatedAt, nowMs)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,80 @@
+import type { Schemas } from '@jianlin/api-schema';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { readData } from '@/services/api-client';
+import { buildLocationHeader, buildLocationKey } from '@/services/location-request';
+import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
+import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
+import { useApiClient } from '@/services/services-context';
+import { useSavedLocation } from '@/store/user-location.store';
+
+import type { ListingFilters } from './filters/listing-filters';
+
+export function useListingsQuery(
+  query: ListingFilters & { bounds?: string; limit?: number },
+): PagedQuery<Schemas['ListingPage']> {
+  const api = useApiClient();
+  const savedLocation = useSavedLocation();
+  const location = query.sort === 'nearest' ? savedLocation : null;
+  return usePagedQuery({
+    queryKey: ['housing', 'list', query, buildLocationKey(location)],
+    fetchPage: (cursor, signal) =>
+      api.GET('/housing/listings', {
+        params: { query: { ...query, cursor }, header: buildLocationHeader(location) },
+        signal,
+      }),
+    ...(query.bounds && TRANSIENT_QUERY_OPTIONS),
+  });
+}
+
+/** Counts the matches in every area, whichever areas are selected. */
+export function useListingCountsQuery(filters: ListingFilters): UseQueryResult<Schemas['ListingCounts']> {
+  const api = useApiClient();
+  const query = { ...filters, areaIds: undefined, sort: undefined };
+  return useQuery({
+    queryKey: ['housing', 'counts', query],
+    queryFn: ({ signal }) => readData(api.GET('/housing/listings/counts', { params: { query }, signal })),
+    placeholderData: keepPreviousData,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
+/** Without `bounds`, the markers cover every match. */
+export function useListingMarkersQuery(
+  filters: ListingFilters,
+  { bounds, enabled }: { bounds?: string; enabled: boolean },
+): UseQueryResult<Schemas['ListingMarkers']> {
+  const api = useApiClient();
+  const query = { ...filters, source: undefined, sort: undefined, bounds };
+  return useQuery({
+    queryKey: ['housing', 'markers', query],
+    queryFn: ({ signal }) => readData(api.GET('/housing/listings/markers', { params: { query }, signal })),
+    // Pins stay on the map while a pan loads the next ones.
+    placeholderData: bounds ? keepPreviousData : undefined,
+    enabled,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
+export function useAgencyListingQuery(id: string): UseQueryResult<Schemas['AgencyListing']> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['housing', 'agency', id],
+    queryFn: ({ signal }) =>
+      readData(api.GET('/housing/agency-listings/{id}', { params: { path: { id } }, signal })),
+  });
+}
+
+export function useUserListingQuery(id: string): UseQueryResult<Schemas['UserListing']> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['housing', 'user', id],
+    queryFn: ({ signal }) =>
+      readData(api.GET('/housing/user-listings/{id}', { params: { path: { id } }, signal })),
+  });
+}
+
+export function useSubmitListing(): (id: string, body: Schemas['UserListingInput']) => Promise<unknown> {
+  const api = useApiClient();
+  return (id, body) => api.PUT('/me/listings/{id}', { params: { path: { id } }, body });
+}
