@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -19,12 +20,18 @@ import (
 	"jianlin/server/migrations"
 )
 
+// defaultMemoryLimitBytes is a soft limit. Without one, a burst of uploads doubles the heap before it is collected.
+const defaultMemoryLimitBytes = 400 << 20
+
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
 		Short: "Serve the API and run the periodic jobs until SIGINT or SIGTERM",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
+			if os.Getenv("GOMEMLIMIT") == "" {
+				debug.SetMemoryLimit(defaultMemoryLimitBytes)
+			}
 			return runServer(command.Context())
 		},
 	}

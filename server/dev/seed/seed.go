@@ -45,6 +45,8 @@ func listSteps() []step {
 		{name: "classifieds", run: seedClassifieds},
 		{name: "reviews", run: seedReviews},
 		{name: "guides", run: seedGuides},
+		{name: "reports", run: seedReports},
+		{name: "read-notifications", run: markOldNotificationsRead},
 	}
 }
 
