@@ -1,6 +1,7 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 
 import { type Integrations, IntegrationsContext } from '@/integrations';
 import type { Coordinates } from '@/utils/geo';
@@ -21,14 +22,20 @@ export class TestApp {
   readonly api = new FakeApi();
   readonly integrations: jest.MockedObjectDeep<Integrations> = createFakeIntegrations(this.api);
 
+  /** `extraRoutes` adds screens that exist only to test a shared component. */
+  constructor(private readonly extraRoutes: Record<string, () => ReactElement> = {}) {}
+
   /** Renders the real routes, with fake timers. */
   async launch(initialUrl = '/'): Promise<void> {
-    renderRouter('./app', {
-      initialUrl,
-      wrapper: ({ children }) => (
-        <IntegrationsContext value={this.integrations}>{children}</IntegrationsContext>
-      ),
-    });
+    renderRouter(
+      { appDir: './app', overrides: this.extraRoutes },
+      {
+        initialUrl,
+        wrapper: ({ children }) => (
+          <IntegrationsContext value={this.integrations}>{children}</IntegrationsContext>
+        ),
+      },
+    );
     await advanceTime(0);
   }
 

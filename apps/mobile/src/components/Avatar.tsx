@@ -5,11 +5,11 @@ import { Text, TONES } from '@/design-system';
 import { cn } from '@/utils/cn';
 import { pickVariant } from '@/utils/text';
 
-const AVATAR_TONES = [TONES.warning, TONES.primary, TONES.info, TONES.danger] as const;
+const AVATAR_TONES = ['warning', 'primary', 'info', 'danger'] as const;
 
 /** The first character of the nickname, on a tint that the nickname determines. */
 export function Avatar({ nickname, size = 36 }: { nickname: string; size?: number }): ReactElement {
-  const { background, color } = pickVariant(AVATAR_TONES, nickname);
+  const { background, color } = TONES[pickVariant(AVATAR_TONES, nickname)];
   return (
     <View
       aria-hidden
