@@ -10,8 +10,3 @@ export function buildPostState(overrides: Partial<Schemas['PostState']> = {}): S
     ...overrides,
   };
 }
-
-export function buildUploadedImage(id: string): Schemas['Image'] {
-  const url = `/api/v1/images/${id}/display?signature=test`;
-  return { id, url, thumbnailUrl: url, width: 1600, height: 1200, placeholderColor: '#c8a27a' };
-}

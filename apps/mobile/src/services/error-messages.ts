@@ -36,6 +36,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   upload_limit_reached: '今天上传的图片已达上限，明天再来吧',
   duplicate_post: '你已经提交过了，可以在“我的”里查看和修改',
   invalid_transition: '这条申请已经审核通过，不能再修改',
+  cannot_block_self: '这是你自己发布的内容',
   image_too_large: '图片不能超过 5 MB，请换一张',
   image_format_unsupported: '只支持 JPEG、PNG 或 HEIC 图片',
   image_resolution_too_high: '图片尺寸太大，请换一张',

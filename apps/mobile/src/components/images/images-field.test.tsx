@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildImage } from '@test/builders';
 import { buildErrorResponse } from '@test/fake-api';
-import { buildUploadedImage } from '@test/posts';
 import { pressControl, TestApp } from '@test/render-app';
 import { SampleEditor } from '@test/SampleEditor';
 
@@ -14,7 +14,7 @@ let submit: jest.Mock;
 beforeEach(async () => {
   submit = jest.fn().mockResolvedValue(undefined);
   app = new TestApp({ editor: () => <SampleEditor submit={submit} /> });
-  app.storeSessionToken();
+  app.signIn();
   acceptUploads();
   await app.launch('/editor');
   fireEvent.changeText(screen.getByLabelText('标题'), '折叠自行车');
@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 function acceptUploads(): void {
   let uploadCount = 0;
-  app.api.on('POST /me/images', () => buildUploadedImage(`image-${++uploadCount}`));
+  app.api.on('POST /me/images', () => ({ ...buildImage(), id: `image-${++uploadCount}` }));
 }
 
 async function pickFile(header: string, byteCount = 100): Promise<void> {

@@ -16,7 +16,7 @@ beforeEach(() => {
   submit = jest.fn().mockResolvedValue(undefined);
   post = undefined;
   app = new TestApp({ editor: () => <SampleEditor post={post} submit={submit} /> });
-  app.storeSessionToken();
+  app.signIn();
 });
 
 async function writeTitle(title = '折叠自行车'): Promise<void> {

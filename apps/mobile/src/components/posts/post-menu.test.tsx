@@ -20,7 +20,7 @@ async function openMenu(options: Partial<MenuOptions>): Promise<TestApp> {
     );
   }
   const app = new TestApp({ menu: MenuButton });
-  app.storeSessionToken();
+  app.signIn();
   await app.launch('/menu');
   await pressControl('更多');
   return app;

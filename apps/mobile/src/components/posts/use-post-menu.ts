@@ -8,8 +8,9 @@ import { getErrorMessage } from '@/services/error-messages';
 import { useApiClient } from '@/services/services-context';
 import { dependsOnViewer } from '@/services/session';
 import { deleteDraft } from '@/store/drafts.store';
-import { useIsSignedIn } from '@/store/session.store';
+import { removeVisitsByAuthor } from '@/store/history.store';
 
+import { requireSignIn } from '../sign-in/require-sign-in';
 import { getPostRoutes, POST_KINDS } from './post-kinds';
 
 export type ReportTarget = {
@@ -59,7 +60,7 @@ export function usePostMenu(): (options: PostMenuOptions) => void {
         title: '屏蔽发布者',
         icon: 'ban-outline',
         isDestructive: true,
-        onPress: () => blockUser(author, onHidden),
+        onPress: () => requireSignIn(() => blockUser(author, onHidden)),
       },
     ];
   }
@@ -93,7 +94,7 @@ export function useDeletePost(): (state: Schemas['PostState'], onDeleted?: () =>
     try {
       await api.DELETE('/me/posts/{id}', { params: { path: { id } } });
     } catch (error) {
-      // A post that another device has deleted is as the user wants it.
+      // A post that another device has deleted counts as deleted.
       if (!isNotFound(error)) return showToast(getErrorMessage(error));
     }
     deleteDraft(id);
@@ -106,10 +107,8 @@ export function useDeletePost(): (state: Schemas['PostState'], onDeleted?: () =>
 function useBlockUser(): (user: Schemas['PostAuthor'], onBlocked?: () => void) => Promise<void> {
   const api = useApiClient();
   const queryClient = useQueryClient();
-  const isSignedIn = useIsSignedIn();
 
   return async ({ id, nickname }, onBlocked) => {
-    if (!isSignedIn) return router.push('/sign-in');
     const isConfirmed = await confirmAction({
       title: `屏蔽“${nickname}”？`,
       message: '你将不再看到对方发布的任何内容，对方不会知道。可随时在“屏蔽管理”中解除。',
@@ -122,6 +121,7 @@ function useBlockUser(): (user: Schemas['PostAuthor'], onBlocked?: () => void) =
     } catch (error) {
       return showToast(getErrorMessage(error));
     }
+    removeVisitsByAuthor(id);
     onBlocked?.();
     showToast('已屏蔽');
     // Invalidation would keep the user's posts in the cached lists, which stay readable offline.

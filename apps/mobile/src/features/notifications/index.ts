@@ -1,3 +1,4 @@
+export { NotificationsScreen } from './NotificationsScreen';
 export { useUnreadCount } from './queries';
 export { UnreadBadge } from './UnreadBadge';
 export { useUnreadCountSocket } from './use-unread-count-socket';
