@@ -40,6 +40,13 @@ const processes = [
     cwd: 'dev/preview',
     env: EXPO_ENVIRONMENT,
   },
+  {
+    name: 'console',
+    url: `http://localhost:${ports.console}/console/`,
+    command: `npm run --silent dev -- --port ${ports.console}`,
+    cwd: 'apps/console',
+    env: { API_URL: apiUrl },
+  },
 ];
 
 const selectedProcesses = processes.filter(

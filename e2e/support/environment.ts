@@ -15,3 +15,4 @@ function buildDatabaseUrl(): string {
   url.pathname = '/jianlin_e2e';
   return url.href;
 }
+export const CONSOLE_URL = `http://localhost:${PORTS.console}/console`;
