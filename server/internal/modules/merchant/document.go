@@ -4,22 +4,21 @@ import (
 	"slices"
 	"strings"
 
-	"jianlin/server/content"
 	"jianlin/server/internal/platform/searchtext"
 )
 
-// synonyms maps the Chinese name of a brand or a dish to its normalized Latin spellings, so that 星巴克 finds a
-// merchant that is listed only as Starbucks.
-type synonyms map[string][]string
-
-func loadSynonyms() (synonyms, error) {
-	return content.ReadJSON[synonyms]("search-synonyms.json")
+// synonyms is the content of search-synonyms.json.
+type synonyms struct {
+	// Categories maps a category id to its everyday names, so that 理发 finds 美容美发.
+	Categories map[string][]string
+	// Names maps a Chinese name to its normalized Latin spellings, so that 星巴克 finds a merchant listed as Starbucks.
+	Names map[string][]string
 }
 
 func (s synonyms) findChineseNames(name string) []string {
 	words := " " + searchtext.Normalize(name) + " "
 	var chineseNames []string
-	for chineseName, spellings := range s {
+	for chineseName, spellings := range s.Names {
 		if slices.ContainsFunc(spellings, func(spelling string) bool { return strings.Contains(words, " "+spelling+" ") }) {
 			chineseNames = append(chineseNames, chineseName)
 		}
@@ -27,10 +26,10 @@ func (s synonyms) findChineseNames(name string) []string {
 	return chineseNames
 }
 
-func buildDocument(merchant *Merchant, taxonomy taxonomy, synonyms synonyms) searchtext.Document {
+func buildDocument(merchant *Merchant, taxonomy taxonomy) searchtext.Document {
 	document := searchtext.Document{
 		Names:    []string{merchant.Name, merchant.EnglishName, merchant.KhmerName},
-		Keywords: append(synonyms.findChineseNames(merchant.Name), merchant.Scope),
+		Keywords: append(taxonomy.synonyms.findChineseNames(merchant.Name), merchant.Scope),
 		LabelIDs: taxonomy.listLabelIDs(merchant),
 	}
 	for _, product := range merchant.Products {

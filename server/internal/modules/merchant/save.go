@@ -49,9 +49,8 @@ func SaveProfiles(ctx context.Context, tx *gorm.DB, merchants ...*Merchant) erro
 		return nil
 	}
 	tx = tx.WithContext(ctx)
-	taxonomy, taxonomyErr := loadTaxonomy(ctx, tx)
-	synonyms, synonymsErr := loadSynonyms()
-	if err := errors.Join(taxonomyErr, synonymsErr); err != nil {
+	taxonomy, err := loadTaxonomy(ctx, tx)
+	if err != nil {
 		return err
 	}
 	if err := loadMissingProducts(tx, merchants); err != nil {
@@ -63,7 +62,7 @@ func SaveProfiles(ctx context.Context, tx *gorm.DB, merchants ...*Merchant) erro
 		if err := validateProfile(merchant, taxonomy); err != nil {
 			return err
 		}
-		document := buildDocument(merchant, taxonomy, synonyms)
+		document := buildDocument(merchant, taxonomy)
 		merchant.ID = cmp.Or(merchant.ID, uuid.New())
 		merchant.Status = cmp.Or(merchant.Status, StatusActive)
 		merchant.JoinedAt = cmp.Or(merchant.JoinedAt, tx.NowFunc())

@@ -64,6 +64,21 @@ func TestSearchCoversEveryIndexedField(t *testing.T) {
 	}
 }
 
+func TestChineseBrandNameFindsItsLatinSpelling(t *testing.T) {
+	t.Parallel()
+	server := newServerWithNames(t, "Toyota Parts", "Toyotamax")
+
+	assert.Equal(t, []string{"Toyota Parts"}, listNames(t, server.Client, "query=丰田"))
+}
+
+func TestEverydayWordFindsItsCategory(t *testing.T) {
+	t.Parallel()
+	server := newServerWithNames(t, "Bayon")
+	server.CreateMerchant(t, merchant.Merchant{Name: "Lotus", CategoryID: "beauty-hair"})
+
+	assert.Equal(t, []string{"Lotus"}, listNames(t, server.Client, "query=理发店"))
+}
+
 func TestSearchByNeighbourhoodSelectsItsBranch(t *testing.T) {
 	t.Parallel()
 	server := newServerWithNames(t, "Lotus Coffee")

@@ -8,12 +8,14 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/api"
+	"jianlin/server/content"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/platform/apierror"
 )
 
 // taxonomy is the catalog, arranged for classifying and searching merchants.
 type taxonomy struct {
+	synonyms           synonyms
 	categories         []catalog.Category
 	cityIDByArea       map[string]string
 	parentIDByCategory map[string]string
@@ -25,11 +27,13 @@ func loadTaxonomy(ctx context.Context, db *gorm.DB) (taxonomy, error) {
 	catalogService := catalog.NewService(db)
 	cities, citiesErr := catalogService.ListCities(ctx)
 	categories, categoriesErr := catalogService.ListCategories(ctx)
-	if err := errors.Join(citiesErr, categoriesErr); err != nil {
+	synonyms, synonymsErr := content.ReadJSON[synonyms]("search-synonyms.json")
+	if err := errors.Join(citiesErr, categoriesErr, synonymsErr); err != nil {
 		return taxonomy{}, err
 	}
 
 	loaded := taxonomy{
+		synonyms:           synonyms,
 		categories:         categories,
 		cityIDByArea:       map[string]string{},
 		parentIDByCategory: map[string]string{},
@@ -47,7 +51,7 @@ func loadTaxonomy(ctx context.Context, db *gorm.DB) (taxonomy, error) {
 		parentID := api.GetValue(category.ParentID)
 		loaded.parentIDByCategory[category.ID] = parentID
 		loaded.childIDsByCategory[parentID] = append(loaded.childIDsByCategory[parentID], category.ID)
-		loaded.namesByLabel[formatCategoryLabel(category.ID)] = []string{category.Name}
+		loaded.namesByLabel[formatCategoryLabel(category.ID)] = append(synonyms.Categories[category.ID], category.Name)
 	}
 	return loaded, nil
 }

@@ -116,16 +116,14 @@ func (q Query) SplitByLabels() (ownText, labelsOnly Query) {
 // BuildRank returns an SQL integer that is lower for a better match. Among equal matches of a name,
 // it grows with the SQL expression nameLength, which must stay under 10,000.
 func (q Query) BuildRank(table, nameLength string) clause.NamedExpr {
-	var completeRuns, leadingRuns []string
+	var runStarts []string
 	for _, run := range q.runs {
-		lexeme := completeRunPrefix + joinUnits(run.listTexts())
-		completeRuns = append(completeRuns, lexeme)
-		leadingRuns = append(leadingRuns, lexeme+prefixSuffix)
+		runStarts = append(runStarts, runStartPrefix+joinUnits(run.listTexts())+prefixSuffix)
 	}
 	return clause.NamedExpr{
 		SQL: fmt.Sprintf(rankTemplate, table+".name_tokens", nameLength),
 		Vars: []any{map[string]any{
-			"complete": joinAll(completeRuns...), "leading": joinAll(leadingRuns...), "whole": q.whole, "all": q.all, "any": q.any,
+			"complete": formatCompleteName(q.runs), "leading": joinAll(runStarts...), "whole": q.whole, "all": q.all, "any": q.any,
 		}},
 	}
 }

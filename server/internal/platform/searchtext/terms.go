@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	minWordTermLength = 4
+	minWordEditLength = 4
 	minHanTermLength  = 2
 	maxHanTermLength  = 8
 	// minHanEditLength excludes two-character words, which one edit turns into an unrelated word.
@@ -88,7 +88,7 @@ func isCorrectable(phrase string) bool {
 	if isHan(phrase) {
 		return length >= minHanTermLength && length <= maxHanTermLength+1
 	}
-	return length >= minWordTermLength && strings.ContainsFunc(phrase, isLatin)
+	return length >= minWordEditLength && strings.ContainsFunc(phrase, isLatin)
 }
 
 func isHan(phrase string) bool {

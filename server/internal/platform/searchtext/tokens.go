@@ -13,8 +13,9 @@ const (
 	maxPinyinNgramSize = 4
 	// minInitialCount keeps the initials of name fragments from matching every two-letter query.
 	minInitialCount = 3
-	// completeRunPrefix marks the lexeme that spells a complete run of a name, which ranking looks for.
-	completeRunPrefix = "="
+	// These prefixes mark the lexemes that only ranking reads: a complete name, and each run from its start.
+	completeNamePrefix = "="
+	runStartPrefix     = "^"
 )
 
 // Document is the searchable text of one row. Blank entries are ignored.
@@ -38,15 +39,15 @@ type Tokens struct {
 
 // NewTokens indexes a document. TextTokens covers all of it, the names included.
 func NewTokens(document Document) Tokens {
-	lexemes := lexemeSet{}
+	lexemes, rankingLexemes := lexemeSet{}, lexemeSet{}
 	for _, name := range document.Names {
-		lexemes.addName(name)
-		if separatedName := separateCompounds(name); separatedName != name {
-			lexemes.addName(separatedName)
+		for _, spelling := range slices.Compact([]string{name, separateCompounds(name)}) {
+			runs := splitRuns(spelling)
+			lexemes.addName(runs)
+			rankingLexemes.addRankingMarks(runs)
 		}
 	}
-	nameTokens := lexemes.formatVector()
-	maps.DeleteFunc(lexemes, func(lexeme string, _ struct{}) bool { return strings.HasPrefix(lexeme, completeRunPrefix) })
+	nameTokens := lexemes.formatVector() + " " + rankingLexemes.formatVector()
 
 	for _, run := range splitAllRuns(document.Keywords) {
 		lexemes.addKeyword(run)
@@ -93,10 +94,6 @@ func (s lexemeSet) addLexemes(lexemes ...string) {
 	}
 }
 
-func (s lexemeSet) addCompleteRun(texts []string) {
-	s.addLexemes(joinUnits(texts), completeRunPrefix+joinUnits(texts))
-}
-
 func (s lexemeSet) addUnits(run run) {
 	texts := run.listTexts()
 	switch run.script {
@@ -123,11 +120,11 @@ func (s lexemeSet) addKeyword(run run) {
 	}
 }
 
-func (s lexemeSet) addName(name string) {
-	for _, run := range splitRuns(name) {
+func (s lexemeSet) addName(runs []run) {
+	for _, run := range runs {
 		texts := run.listTexts()
 		s.addUnits(run)
-		s.addCompleteRun(texts)
+		s.addLexemes(joinUnits(texts))
 		if run.script == scriptSpaced {
 			s.addLexemes(listNgrams(texts, 2)...)
 		}
@@ -140,9 +137,28 @@ func (s lexemeSet) addName(name string) {
 	}
 }
 
+func (s lexemeSet) addRankingMarks(runs []run) {
+	for _, run := range runs {
+		s.addLexemes(formatCompleteName(runs), runStartPrefix+joinUnits(run.listTexts()))
+		if run.script == scriptHan {
+			for _, syllables := range listReadings(run.listTexts()) {
+				s.addLexemes(runStartPrefix+joinUnits(syllables), runStartPrefix+joinUnits(listInitials(syllables)))
+			}
+		}
+	}
+}
+
+func formatCompleteName(runs []run) string {
+	var texts []string
+	for _, run := range runs {
+		texts = append(texts, run.listTexts()...)
+	}
+	return completeNamePrefix + joinUnits(texts)
+}
+
 // addSpelling indexes the pinyin of a Han run. A fragment longer than the n-grams is a prefix of a suffix.
 func (s lexemeSet) addSpelling(syllables []string, minSize int) {
-	s.addCompleteRun(syllables)
+	s.addLexemes(joinUnits(syllables))
 	for size := minSize; size <= maxPinyinNgramSize; size++ {
 		s.addLexemes(listNgrams(syllables, size)...)
 	}
