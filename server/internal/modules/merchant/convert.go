@@ -7,7 +7,6 @@ import (
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/platform/hours"
 	"jianlin/server/internal/platform/identity"
-	"jianlin/server/internal/platform/searchtext"
 )
 
 // ToAPI converts a product.
@@ -37,25 +36,6 @@ func FromAPIHours(weekly *api.WeeklyHours) hours.Weekly {
 			return hours.Interval{Open: interval.Open, Close: interval.Close}
 		})
 	})
-}
-
-func toAPISummary(merchant *Merchant, query searchtext.Query) api.MerchantSummary {
-	summary := api.MerchantSummary{
-		ID:          merchant.ID,
-		Name:        merchant.Name,
-		CategoryID:  merchant.CategoryID,
-		AreaID:      merchant.AreaID,
-		Recommended: merchant.Recommended,
-		Location:    merchant.ToCoordinates(),
-		Hours:       ToAPIHours(merchant.Hours),
-		Cover:       media.ToOptionalAPI(merchant.Cover),
-	}
-	if highlights := query.FindHighlights(merchant.Name); len(highlights) > 0 {
-		summary.NameHighlights = new(api.MapItems(highlights, func(highlight searchtext.Range) api.TextRange {
-			return api.TextRange{Start: highlight.Start, End: highlight.End}
-		}))
-	}
-	return summary
 }
 
 func toAPIDetail(ctx context.Context, merchant *Merchant, summary api.MerchantSummary) api.Merchant {

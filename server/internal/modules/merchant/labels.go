@@ -2,6 +2,7 @@ package merchant
 
 import (
 	"context"
+	"slices"
 
 	"jianlin/server/internal/platform/searchtext"
 )
@@ -9,9 +10,8 @@ import (
 // searchCatalog is the taxonomy with the labels that expand a query. It is read once, because only a release
 // changes the catalog.
 type searchCatalog struct {
-	taxonomy   taxonomy
-	labels     []searchtext.Label
-	labelsByID map[string]searchtext.Label
+	taxonomy taxonomy
+	labels   searchtext.Labels
 }
 
 // CompleteCategoryName returns the names of the categories that a partly typed query spells, in display order.
@@ -20,9 +20,10 @@ func (s *Service) CompleteCategoryName(ctx context.Context, query searchtext.Que
 	if err != nil {
 		return nil, err
 	}
+	labelIDs := catalog.labels.FindCompletions(query)
 	var names []string
 	for _, category := range catalog.taxonomy.categories {
-		if catalog.labelsByID[formatCategoryLabel(category.ID)].Completes(query) {
+		if slices.Contains(labelIDs, formatCategoryLabel(category.ID)) {
 			names = append(names, category.Name)
 		}
 	}
@@ -37,11 +38,7 @@ func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) 
 	if err != nil {
 		return nil, err
 	}
-	catalog := &searchCatalog{taxonomy: taxonomy, labelsByID: map[string]searchtext.Label{}}
-	for labelID, names := range taxonomy.namesByLabel {
-		catalog.labelsByID[labelID] = searchtext.NewLabel(labelID, names...)
-		catalog.labels = append(catalog.labels, catalog.labelsByID[labelID])
-	}
+	catalog := &searchCatalog{taxonomy: taxonomy, labels: searchtext.NewLabels(taxonomy.namesByLabel)}
 	s.catalog.Store(catalog)
 	return catalog, nil
 }

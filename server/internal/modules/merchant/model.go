@@ -55,6 +55,8 @@ type Merchant struct {
 	MenuImages     media.Images
 	// Products is nil unless they were loaded.
 	Products []Product `gorm:"foreignKey:MerchantID"`
+	// WasReviewed is set by a database trigger when the first review is submitted.
+	WasReviewed bool `gorm:"->"`
 
 	// Saving derives the remaining fields.
 	CityID      string

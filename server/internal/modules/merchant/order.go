@@ -4,7 +4,6 @@ import (
 	"slices"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"jianlin/server/api"
@@ -13,24 +12,11 @@ import (
 	"jianlin/server/internal/platform/searchtext"
 )
 
-const summaryColumns = "id, name, category_id, area_id, recommended, lat, lng, hours, cover"
-
 // Order is the order of a merchant list.
 type Order struct {
 	Sort api.MerchantSort
 	// RecommendedFirst applies to the nearest sort.
 	RecommendedFirst bool
-}
-
-// summaryRow is a merchant's summaryColumns and the sort key of its list.
-type summaryRow struct {
-	Merchant
-	Priority int
-	Rank     int
-}
-
-func (r summaryRow) getID() uuid.UUID {
-	return r.ID
 }
 
 // buildSegments orders those merchants of candidates that match the filter's Query and RadiusKm.

@@ -63,7 +63,8 @@ func SaveProfiles(ctx context.Context, tx *gorm.DB, merchants ...*Merchant) erro
 			return err
 		}
 		document := buildDocument(merchant, taxonomy)
-		merchant.ID = cmp.Or(merchant.ID, uuid.New())
+		// Sequential ids make a list in id order read neighbouring table pages.
+		merchant.ID = cmp.Or(merchant.ID, uuid.Must(uuid.NewV7()))
 		merchant.Status = cmp.Or(merchant.Status, StatusActive)
 		merchant.JoinedAt = cmp.Or(merchant.JoinedAt, tx.NowFunc())
 		merchant.CityID = taxonomy.cityIDByArea[merchant.AreaID]

@@ -36,7 +36,7 @@ func (s *Service) GetDetail(ctx context.Context, id uuid.UUID) (api.Merchant, er
 	if err != nil {
 		return api.Merchant{}, err
 	}
-	summaries, err := s.buildSummaries(ctx, []summaryRow{{Merchant: *merchant}}, searchtext.Query{})
+	summaries, err := s.buildSummaries(ctx, []summaryRow{newSummaryRow(merchant)}, searchtext.Query{})
 	if err != nil {
 		return api.Merchant{}, err
 	}
@@ -133,13 +133,4 @@ func (s *Service) runWithCorrection(ctx context.Context, filter Filter, load loa
 	filter.Query = correction.WithLabels(catalog.labels)
 	_, err = load(candidates, filter)
 	return filter.Query, err
-}
-
-func (s *Service) buildSummaries(ctx context.Context, rows []summaryRow, query searchtext.Query) ([]api.MerchantSummary, error) {
-	ratings, err := s.reviews.LoadRatings(ctx, api.MapItems(rows, func(row summaryRow) uuid.UUID { return row.ID }))
-	return api.MapItems(rows, func(row summaryRow) api.MerchantSummary {
-		summary := toAPISummary(&row.Merchant, query)
-		summary.Rating = ratings[row.ID]
-		return summary
-	}), err
 }

@@ -1,7 +1,6 @@
 package searchtext
 
 import (
-	"maps"
 	"slices"
 	"strings"
 )
@@ -9,39 +8,52 @@ import (
 // labelPrefix starts the lexeme of a label. It is a separator, so no typed text produces such a lexeme.
 const labelPrefix = "_"
 
-// Label is a category or a district, whose many names are shared by thousands of rows. A row indexes only the
-// label's id, and a query that contains one of the names is expanded to that id.
-type Label struct {
-	id      string
-	lexemes []string
+// Labels are categories and districts, whose many names are shared by thousands of rows. A row indexes only the
+// ids of its labels, and a query that contains one of the names is expanded to that id.
+type Labels struct {
+	// entries are sorted by lexeme.
+	entries []labelEntry
 }
 
-// NewLabel returns the label that documents list as id, a slug.
-func NewLabel(id string, names ...string) Label {
-	lexemes := lexemeSet{}
-	for _, run := range splitAllRuns(names) {
-		lexemes.addKeyword(run)
-	}
-	for _, name := range names {
-		lexemes.addLexemes(joinPhrases(splitRuns(name)))
-	}
-	return Label{id: id, lexemes: slices.Sorted(maps.Keys(lexemes))}
+type labelEntry struct {
+	lexeme  string
+	labelID string
 }
 
-// Completes reports whether the query, which may be partly typed, spells a part of one of the label's names.
-func (l Label) Completes(query Query) bool {
-	return len(query.runs) > 0 && l.matchesOperand(joinPhrases(query.runs)+prefixSuffix)
+// NewLabels takes the names of each label by its id, which is a slug.
+func NewLabels(namesByID map[string][]string) Labels {
+	var entries []labelEntry
+	for labelID, names := range namesByID {
+		lexemes := lexemeSet{}
+		for _, name := range names {
+			lexemes.addLexemes(joinRuns(splitRuns(name)))
+		}
+		for _, run := range splitAllRuns(names) {
+			lexemes.addKeyword(run)
+		}
+		for lexeme := range lexemes {
+			entries = append(entries, labelEntry{lexeme: lexeme, labelID: labelID})
+		}
+	}
+	slices.SortFunc(entries, func(first, second labelEntry) int { return first.compareLexeme(second.lexeme) })
+	return Labels{entries: entries}
+}
+
+// FindCompletions returns the ids of the labels that have a name containing the query, which may be partly typed.
+func (l Labels) FindCompletions(query Query) []string {
+	if len(query.runs) == 0 {
+		return nil
+	}
+	return l.findIDs(joinRuns(query.runs) + prefixSuffix)
 }
 
 // WithLabels returns a query in which each part also matches the rows that carry a label of that name.
-func (q Query) WithLabels(labels []Label) Query {
+func (q Query) WithLabels(labels Labels) Query {
 	operands := strings.Fields(q.all)
 	for index, operand := range operands {
 		alternatives := []string{operand}
-		for _, label := range labels {
-			if label.matchesOperand(operand) {
-				alternatives = append(alternatives, labelPrefix+label.id)
-			}
+		for _, labelID := range labels.findIDs(operand) {
+			alternatives = append(alternatives, labelPrefix+labelID)
 		}
 		operands[index] = joinAny(alternatives...)
 	}
@@ -49,12 +61,21 @@ func (q Query) WithLabels(labels []Label) Query {
 	return q
 }
 
-func (l Label) matchesOperand(operand string) bool {
+// findIDs returns the labels that one tsquery operand matches.
+func (l Labels) findIDs(operand string) []string {
 	lexeme, isPrefix := strings.CutSuffix(operand, prefixSuffix)
-	index, isFound := slices.BinarySearch(l.lexemes, lexeme)
-	return isFound || isPrefix && index < len(l.lexemes) && strings.HasPrefix(l.lexemes[index], lexeme)
+	start, _ := slices.BinarySearchFunc(l.entries, lexeme, labelEntry.compareLexeme)
+	var labelIDs []string
+	for _, entry := range l.entries[start:] {
+		if isMatch := entry.lexeme == lexeme || isPrefix && strings.HasPrefix(entry.lexeme, lexeme); !isMatch {
+			break
+		}
+		labelIDs = append(labelIDs, entry.labelID)
+	}
+	slices.Sort(labelIDs)
+	return slices.Compact(labelIDs)
 }
 
-func joinPhrases(runs []run) string {
-	return strings.Join(listPhrases(runs), "")
+func (e labelEntry) compareLexeme(lexeme string) int {
+	return strings.Compare(e.lexeme, lexeme)
 }

@@ -123,7 +123,8 @@ func (q Query) BuildRank(table, nameLength string) clause.NamedExpr {
 	return clause.NamedExpr{
 		SQL: fmt.Sprintf(rankTemplate, table+".name_tokens", nameLength),
 		Vars: []any{map[string]any{
-			"complete": formatCompleteName(q.runs), "leading": joinAll(runStarts...), "whole": q.whole, "all": q.all, "any": q.any,
+			"complete": completeNamePrefix + joinRuns(q.runs), "leading": joinAll(runStarts...),
+			"whole": q.whole, "all": q.all, "any": q.any,
 		}},
 	}
 }

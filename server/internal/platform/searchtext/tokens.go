@@ -42,9 +42,10 @@ func NewTokens(document Document) Tokens {
 	lexemes, rankingLexemes := lexemeSet{}, lexemeSet{}
 	for _, name := range document.Names {
 		for _, spelling := range slices.Compact([]string{name, separateCompounds(name)}) {
-			runs := splitRuns(spelling)
-			lexemes.addName(runs)
-			rankingLexemes.addRankingMarks(runs)
+			if runs := splitRuns(spelling); len(runs) > 0 {
+				lexemes.addName(runs)
+				rankingLexemes.addRankingMarks(runs)
+			}
 		}
 	}
 	nameTokens := lexemes.formatVector() + " " + rankingLexemes.formatVector()
@@ -138,22 +139,15 @@ func (s lexemeSet) addName(runs []run) {
 }
 
 func (s lexemeSet) addRankingMarks(runs []run) {
+	s.addLexemes(completeNamePrefix + joinRuns(runs))
 	for _, run := range runs {
-		s.addLexemes(formatCompleteName(runs), runStartPrefix+joinUnits(run.listTexts()))
+		s.addLexemes(runStartPrefix + joinUnits(run.listTexts()))
 		if run.script == scriptHan {
 			for _, syllables := range listReadings(run.listTexts()) {
 				s.addLexemes(runStartPrefix+joinUnits(syllables), runStartPrefix+joinUnits(listInitials(syllables)))
 			}
 		}
 	}
-}
-
-func formatCompleteName(runs []run) string {
-	var texts []string
-	for _, run := range runs {
-		texts = append(texts, run.listTexts()...)
-	}
-	return completeNamePrefix + joinUnits(texts)
 }
 
 // addSpelling indexes the pinyin of a Han run. A fragment longer than the n-grams is a prefix of a suffix.
@@ -174,4 +168,12 @@ func (s lexemeSet) formatVector() string {
 
 func joinUnits(texts []string) string {
 	return strings.Join(texts[:min(len(texts), maxJoinedUnitCount)], "")
+}
+
+func joinRuns(runs []run) string {
+	var texts []string
+	for _, run := range runs {
+		texts = append(texts, run.listTexts()...)
+	}
+	return joinUnits(texts)
 }
