@@ -70,7 +70,6 @@ type (
 
 // handlers implements api.StrictServerInterface with the methods of every module's Handler.
 type handlers struct {
-	unroutedOperations
 	*accountHandler
 	*favoriteHandler
 	*deletionHandler
@@ -99,9 +98,6 @@ type handlers struct {
 	*merchantHandler
 	*searchHandler
 }
-
-// unroutedOperations is one level deeper than the handlers, so that their methods take precedence.
-type unroutedOperations struct{ api.StrictServerInterface }
 
 func newHandlers(services *Services) api.StrictServerInterface {
 	var all handlers

@@ -19,6 +19,7 @@ type similarity int
 
 const (
 	similarityHomophone similarity = iota
+	similarityOmittedCharacter
 	similarityOneEdit
 	similarityTwoEdits
 	similarityNone
@@ -43,8 +44,9 @@ func (q Query) ListCorrections(terms []string) iter.Seq[[]Query] {
 	}
 	return parseGroups([][][]string{
 		groups[similarityHomophone],
-		listRespellings(phrases),
+		groups[similarityOmittedCharacter],
 		groups[similarityOneEdit],
+		listRespellings(phrases),
 		groups[similarityTwoEdits],
 		listDoubleReplacements(phrases, closeTerms),
 	})
@@ -104,6 +106,8 @@ func getHanSimilarity(phrase, term string) similarity {
 	switch {
 	case isHan(term) && getSound(term) == getSound(phrase) && (isLong || strings.ContainsAny(phrase, term)):
 		return similarityHomophone
+	case isLong && slices.Contains(listDeletions(term), phrase):
+		return similarityOmittedCharacter
 	// Dropping the first or last character is a relaxation, which would otherwise win by having more matches.
 	case isLong && isOneEditApart(phrase, term) && !strings.Contains(phrase, term):
 		return similarityOneEdit
