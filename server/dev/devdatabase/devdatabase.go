@@ -37,7 +37,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 
 // Drop deletes the database of databaseURL, and disconnects its remaining sessions.
 func Drop(ctx context.Context, databaseURL string) error {
-	return executeOnServer(ctx, databaseURL, "DROP DATABASE %s WITH (FORCE)")
+	return executeOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
 }
 
 func createDatabase(ctx context.Context, databaseURL string) error {
