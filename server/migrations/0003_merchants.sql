@@ -47,7 +47,7 @@ CREATE TABLE merchants (
 );
 
 CREATE INDEX merchants_priority_index ON merchants (priority, id) WHERE status = 'active';
-CREATE INDEX merchants_joined_index ON merchants (joined_at, id) WHERE status = 'active';
+CREATE INDEX merchants_joined_index ON merchants (joined_at, id);
 CREATE INDEX merchants_position_index ON merchants USING gist (position) WHERE status = 'active' AND position IS NOT NULL;
 CREATE INDEX merchants_unlocated_index ON merchants (id) WHERE status = 'active' AND position IS NULL;
 CREATE INDEX merchants_open_index ON merchants USING gist (open_minutes) WHERE NOT isempty(open_minutes);

@@ -38,7 +38,7 @@ func TestMisspeltQueryIsCorrected(t *testing.T) {
 
 func TestQueryIsRespeltToMatchAName(t *testing.T) {
 	t.Parallel()
-	server := newServerWithNames(t, "Eastgate Primary School", "Shu Xiang Ju", "湄江日报")
+	server := newServerWithNames(t, "Eastgate Primary School", "Shu Xiang Ju", "湄江商业周报")
 
 	assertCorrections(t, server, map[string]string{"east gate school": "eastgate school", "蜀香居": "shuxiangju", "湄江报": "湄 江 报"})
 }

@@ -8,6 +8,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/apitest"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/platform/geo"
 )
 
 func getCounts(t *testing.T, client *apitest.Client, parameters string) api.MerchantCounts {
@@ -54,6 +55,19 @@ func TestRadiusKeepsUnlocatedMerchantsLastInEverySort(t *testing.T) {
 
 	for _, sort := range sorts {
 		assert.Equal(t, []string{"Near", "Unlocated"}, listNames(t, client, "radiusKm=2&limit=1&sort="+sort), sort)
+	}
+}
+
+func TestRadiusIsACircleInEverySort(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateMerchants(t,
+		merchant.Merchant{Name: "1.99 km east", Location: geo.Location{Lat: new(origin.Lat), Lng: new(origin.Lng + 0.0183)}},
+		merchant.Merchant{Name: "2.02 km north-east", Location: geo.Location{Lat: new(origin.Lat + 0.013), Lng: new(origin.Lng + 0.013)}},
+	)
+
+	for _, sort := range sorts {
+		assert.Equal(t, []string{"1.99 km east"}, listNames(t, server.WithLocation(origin), "radiusKm=2&sort="+sort), sort)
 	}
 }
 

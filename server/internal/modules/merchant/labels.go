@@ -2,6 +2,7 @@ package merchant
 
 import (
 	"context"
+	"maps"
 	"slices"
 
 	"jianlin/server/internal/platform/searchtext"
@@ -23,7 +24,7 @@ func (s *Service) CompleteCategoryName(ctx context.Context, query searchtext.Que
 	labelIDs := catalog.labels.FindCompletions(query)
 	var names []string
 	for _, category := range catalog.taxonomy.categories {
-		if slices.Contains(labelIDs, formatCategoryLabel(category.ID)) {
+		if slices.Contains(labelIDs, categoryLabelPrefix+category.ID) {
 			names = append(names, category.Name)
 		}
 	}
@@ -38,7 +39,7 @@ func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) 
 	if err != nil {
 		return nil, err
 	}
-	catalog := &searchCatalog{taxonomy: taxonomy, labels: searchtext.NewLabels(taxonomy.namesByLabel)}
+	catalog := &searchCatalog{taxonomy: taxonomy, labels: searchtext.NewLabels(slices.Collect(maps.Values(taxonomy.labelsByID)))}
 	s.catalog.Store(catalog)
 	return catalog, nil
 }

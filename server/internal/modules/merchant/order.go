@@ -44,10 +44,13 @@ func (o Order) orderByDistance(matches *gorm.DB, filter Filter) []cursor.Segment
 	if o.RecommendedFirst {
 		groups = []*gorm.DB{matchRecommended(matches, true), matchRecommended(matches, false)}
 	}
-	segments := api.MapItems(groups, func(group *gorm.DB) cursor.Segment[summaryRow] {
-		return geo.NewNearestSegment(group, *filter.Origin, filter.RadiusKm, summaryRow.getID)
-	})
-	return append(segments, geo.NewUnlocatedSegment(matches, summaryRow.getID))
+	order := geo.DistanceOrder[summaryRow]{
+		Origin:     *filter.Origin,
+		RadiusKm:   filter.RadiusKm,
+		GetID:      summaryRow.getID,
+		IsRegional: len(filter.AreaIDs) > 0 || filter.Bounds != nil || filter.Query.HasLabel(areaLabelPrefix),
+	}
+	return append(api.MapItems(groups, order.NewLocatedSegment), order.NewUnlocatedSegment(matches))
 }
 
 func orderByPriority(matches *gorm.DB) cursor.Segment[summaryRow] {

@@ -100,7 +100,7 @@ func TestPageSizeNeverChangesAListOfRandomMerchants(t *testing.T) {
 	server.CreateMerchants(t, generateMerchants(random, 50)...)
 
 	for _, sort := range sorts {
-		for _, filter := range []string{"", "query=火锅", "radiusKm=2", "query=火锅&radiusKm=2", "recommendedFirst=true"} {
+		for _, filter := range []string{"", "query=火锅", "radiusKm=2", "query=火锅&radiusKm=2", "recommendedFirst=true", "areaIds=daun-penh"} {
 			parameters := fmt.Sprintf("sort=%s&%s&limit=", sort, filter)
 			singlePage := listIDs(t, server, parameters+"50")
 

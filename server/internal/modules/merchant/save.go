@@ -73,7 +73,7 @@ func SaveProfiles(ctx context.Context, tx *gorm.DB, merchants ...*Merchant) erro
 
 		searchableTexts = append(searchableTexts, slices.Concat(document.Names, document.Keywords)...)
 		for _, labelID := range document.LabelIDs {
-			searchableTexts = append(searchableTexts, taxonomy.namesByLabel[labelID]...)
+			searchableTexts = append(searchableTexts, taxonomy.labelsByID[labelID].Names...)
 		}
 	}
 

@@ -90,6 +90,32 @@ func TestSearchByNeighbourhoodSelectsItsBranch(t *testing.T) {
 	assert.Equal(t, branch.ID, page.Items[0].ID)
 }
 
+func TestPartOfAPlaceNameDoesNotSelectItsDistrict(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateMerchants(t,
+		merchant.Merchant{Name: "Lotus", CategoryID: "dental", AreaID: "svay-dangkum"},
+		merchant.Merchant{Name: "Bayon", CategoryID: "dental", AreaID: "chamkar-mon"},
+	)
+
+	for _, query := range []string{"酒吧", "钻石", "market"} {
+		assert.Empty(t, server.SearchMerchants(t, query).Items, query)
+	}
+}
+
+func TestDistrictIsFoundWithoutItsAdministrativeTitle(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateMerchant(t, merchant.Merchant{AreaID: "russey-keo"})
+
+	for _, query := range []string{"雷西郊", "leixijiao", "ឫស្សីកែវ"} {
+		page := server.SearchMerchants(t, query)
+
+		assert.Len(t, page.Items, 1, query)
+		assert.Nil(t, page.CorrectedQuery, query)
+	}
+}
+
 func TestExactNameRanksAboveLongerNames(t *testing.T) {
 	t.Parallel()
 	names := []string{"Lotus"}

@@ -46,10 +46,12 @@ func (s *Service) filterByText(query *gorm.DB, text string) *gorm.DB {
 	if id, err := uuid.Parse(text); err == nil {
 		return query.Where("id = ? OR external_id = ?", id, text)
 	}
-	// Text that is not a phone number normalizes to "", which no merchant has.
-	number, _ := phone.Normalize(text)
-	keywordMatches := s.db.Table("merchants").Select("id").Scopes(searchtext.ParseQuery(text).Match("merchants"))
-	return query.Where("id IN (?) OR external_id = ? OR ? = ANY(phones)", keywordMatches, text, number)
+	// Only a phone number adds the one condition that no index serves.
+	conditions := searchtext.ParseQuery(text).Match("merchants")(s.db).Or("external_id = ?", text)
+	if number, err := phone.Normalize(text); err == nil {
+		conditions = conditions.Or("? = ANY(phones)", number)
+	}
+	return query.Where(conditions)
 }
 
 func (s *Service) loadOwners(ctx context.Context, merchants []*merchant.Merchant) (map[uuid.UUID]*api.PostAuthor, error) {

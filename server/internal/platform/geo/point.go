@@ -15,7 +15,10 @@ import (
 	"jianlin/server/internal/platform/apierror"
 )
 
-const earthRadiusKm = 6371.0088
+const (
+	earthRadiusKm    = 6371.0088
+	radiansPerDegree = math.Pi / 180
+)
 
 // Point is a WGS-84 position. It converts to and from api.Coordinates.
 type Point struct {
@@ -97,7 +100,7 @@ func parseNumbers(text string, targets ...*float64) bool {
 
 // formatCube returns the point's unit vector as a cube literal, as the SQL function to_unit_vector computes it.
 func (p Point) formatCube() string {
-	lat, lng := p.Lat*math.Pi/180, p.Lng*math.Pi/180
+	lat, lng := p.Lat*radiansPerDegree, p.Lng*radiansPerDegree
 	return fmt.Sprintf("(%g,%g,%g)", math.Cos(lat)*math.Cos(lng), math.Cos(lat)*math.Sin(lng), math.Sin(lat))
 }
 

@@ -23,6 +23,7 @@ type Query struct {
 	expressions
 	// expanded is all, with the labels of WithLabels.
 	expanded string
+	labelIDs []string
 }
 
 // expressions are the tsquery literals of one run or of a whole query. Spaces surround every operand.
@@ -101,7 +102,7 @@ func (q Query) MatchOutsideName(table string) func(*gorm.DB) *gorm.DB {
 // SplitByLabels divides the matches into those whose own text contains a part of the query, and those that match
 // through labels alone, which can be too many to rank. labelsOnly is blank when the query names no label.
 func (q Query) SplitByLabels() (ownText, labelsOnly Query) {
-	if q.expanded == q.all {
+	if len(q.labelIDs) == 0 {
 		return q, Query{}
 	}
 	ownText, labelsOnly = q, q
