@@ -1,0 +1,1 @@
+export { AttractionDetailScreen as default } from '@/features/travel';

@@ -1,0 +1,1 @@
+export { AttractionListScreen as default } from '@/features/travel';

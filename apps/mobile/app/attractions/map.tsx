@@ -1,0 +1,1 @@
+export { AttractionMapScreen as default } from '@/features/travel';

@@ -1,0 +1,133 @@
+import type { Schemas } from '@jianlin/api-schema';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import {
+  buildNavigationUrls,
+  CoverAlbum,
+  DetailQueryState,
+  DetailScreen,
+  openReport,
+  TextCardSkeletons,
+  useStartNavigation,
+  useSystemActions,
+} from '@/components';
+import { ActionBar, Button, LabeledIconButton, SkeletonGroup } from '@/design-system';
+import { ReviewSection, useRefreshReviews, WriteReviewButton } from '@/features/reviews';
+import { useCatalog } from '@/services/catalog';
+import { useRecordVisit } from '@/store/history.store';
+import { joinLabels } from '@/utils/text';
+
+import { DrawnCover } from '../AttractionCover';
+import { useAttractionQuery } from '../queries';
+import { AttractionFactsCard } from './AttractionFactsCard';
+import { AttractionArticle, AttractionCredits, AttractionSummaryCard } from './AttractionSections';
+import { NearbyAttractions } from './NearbyAttractions';
+
+type Attraction = Schemas['Attraction'];
+
+export function AttractionDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useAttractionQuery(id);
+  return (
+    <DetailQueryState query={query}>
+      {(attraction) => <AttractionDetail attraction={attraction} query={query} />}
+    </DetailQueryState>
+  );
+}
+
+interface AttractionDetailProps {
+  attraction: Attraction;
+  query: UseQueryResult<Attraction>;
+}
+
+function AttractionDetail({ attraction, query }: AttractionDetailProps): ReactElement {
+  const { id, name, tags, cover, photos } = attraction;
+  const city = useCatalog().findCity(attraction.city);
+  const refreshReviews = useRefreshReviews(id);
+  const { shareText } = useSystemActions();
+  useRecordVisit({
+    type: 'attraction',
+    id,
+    title: name,
+    subtitle: joinLabels(city?.name, ...tags),
+    image: cover,
+  });
+
+  return (
+    <DetailScreen
+      query={query}
+      title={name}
+      cover={
+        <CoverAlbum
+          images={photos.map((photo) => photo.image)}
+          fallback={<DrawnCover attraction={attraction} />}
+        />
+      }
+      headerActions={[
+        { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(attraction)) },
+      ]}
+      footer={<AttractionActionBar attraction={attraction} />}
+      onRefresh={refreshReviews}
+    >
+      <AttractionSummaryCard attraction={attraction} />
+      {query.isPlaceholderData ? (
+        <SkeletonGroup>
+          <TextCardSkeletons />
+        </SkeletonGroup>
+      ) : (
+        <>
+          <AttractionFactsCard attraction={attraction} />
+          <AttractionArticle attraction={attraction} />
+          <ReviewSection targetType="attraction" targetId={id} />
+          <NearbyAttractions attraction={attraction} />
+          <AttractionCredits attraction={attraction} />
+        </>
+      )}
+    </DetailScreen>
+  );
+}
+
+function AttractionActionBar({ attraction }: { attraction: Attraction }): ReactElement {
+  const { id, name, location, details } = attraction;
+  const { copyText } = useSystemActions();
+  const startNavigation = useStartNavigation();
+  return (
+    <ActionBar>
+      <WriteReviewButton targetType="attraction" targetId={id} />
+      <LabeledIconButton
+        icon="flag-outline"
+        label="报错"
+        onPress={() => openReport({ targetType: 'attraction', targetId: id, title: name })}
+      />
+      {location ? (
+        <Button
+          icon="navigate"
+          label="导航"
+          onPress={() => startNavigation({ name, location })}
+          className="ml-1 flex-1"
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="copy-outline"
+          label="复制名称"
+          onPress={() => copyText(details.englishName ?? name, '已复制，可以到地图或叫车软件里搜索')}
+          className="ml-1 flex-1"
+        />
+      )}
+    </ActionBar>
+  );
+}
+
+function buildShareText({ name, location, details }: Attraction): string {
+  const lines = [
+    joinLabels(name, details.englishName),
+    details.hours && `开放时间：${details.hours}`,
+    details.ticket && `门票：${details.ticket}`,
+    location && `地图：${buildNavigationUrls('google', { name, location }).webUrl}`,
+    '来自柬邻旅游攻略',
+  ];
+  return lines.filter(Boolean).join('\n');
+}
