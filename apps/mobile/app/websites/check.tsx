@@ -1,0 +1,1 @@
+export { LinkCheckScreen as default } from '@/features/websites';

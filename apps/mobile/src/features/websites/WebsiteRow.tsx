@@ -1,0 +1,36 @@
+import type { Schemas } from '@jianlin/api-schema';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSystemActions } from '@/components';
+import { Art, Icon, Text, Touchable } from '@/design-system';
+
+import { WEBSITE_ART } from './website-art';
+
+/** The URL wraps and is never truncated, because its end is what tells a look-alike from the real site. */
+export function WebsiteRow({ website }: { website: Schemas['Website'] }): ReactElement {
+  const { openWebsite, copyText } = useSystemActions();
+  return (
+    <Touchable
+      role="link"
+      onPress={() => openWebsite(website.url)}
+      onLongPress={() => copyText(website.url, '网址已复制')}
+      className="flex-row items-center gap-3 py-3"
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-image bg-surface-muted">
+        <Art source={WEBSITE_ART[website.icon] ?? WEBSITE_ART.globe} size={28} />
+      </View>
+      <View className="flex-1">
+        <Text font="medium">{website.title}</Text>
+        <Text variant="caption" color="primary">
+          https://
+          <Text variant="caption" font="bold" color="primary">
+            {website.url.replace(/^https:\/\/|\/$/g, '')}
+          </Text>
+        </Text>
+        <Text variant="micro" color="foreground-muted">{`运营方：${website.operator}`}</Text>
+      </View>
+      <Icon name="open-outline" size={18} color="foreground-muted" />
+    </Touchable>
+  );
+}

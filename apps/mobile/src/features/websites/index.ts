@@ -1,0 +1,2 @@
+export { LinkCheckScreen } from './link-check/LinkCheckScreen';
+export { WebsitesScreen } from './WebsitesScreen';
