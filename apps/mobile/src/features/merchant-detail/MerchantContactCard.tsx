@@ -1,7 +1,7 @@
 import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
 
-import { InfoRow, PhoneRow } from '@/components';
+import { DriverCardButton, InfoRow, PhoneRow } from '@/components';
 import { ListCard, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { useSavedLocation } from '@/store/user-location.store';
@@ -19,7 +19,7 @@ export function MerchantContactCard({ merchant }: { merchant: Schemas['Merchant'
   return (
     <ListCard>
       {merchant.hours && <HoursRow hours={merchant.hours} />}
-      <InfoRow icon="location-outline">
+      <InfoRow icon="location-outline" trailing={<DriverCardButton type="merchant" id={merchant.id} />}>
         <Text selectable>{merchant.address || areaLabel}</Text>
         {caption ? (
           <Text variant="caption" color="foreground-muted">

@@ -1,0 +1,1 @@
+export { DriverCardScreen as default } from '@/features/driver-card';

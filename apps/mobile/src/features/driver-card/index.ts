@@ -1,0 +1,1 @@
+export { DriverCardScreen } from './DriverCardScreen';
