@@ -10,7 +10,9 @@ const API_PORT_OFFSET = -2;
 const INSTALLED_APP_SCHEMES = ['tel:', 'maps:', 'comgooglemaps:', 'iosamap:', 'baidumap:', 'waze:'];
 
 function getBrowserPosition(): Promise<GeolocationPosition> {
-  return new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject));
+  return new Promise((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, { maximumAge: 60_000 }),
+  );
 }
 
 const location: LocationService = {

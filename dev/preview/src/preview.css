@@ -34,3 +34,12 @@ textarea {
   width: max-content;
   transform: translate(-50%, -50%);
 }
+
+/*
+ * A covered screen keeps its size on a phone. The web navigator hides it with `display: none`, which would make
+ * its list measure every row as empty and lose its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -101,7 +101,7 @@ it('persists neither the position nor a nearest cursor with the cached feed', as
   app.api.on('GET /merchants', ({ query }) =>
     buildPage([buildMerchant()], query.has('cursor') ? null : 'nearest-cursor'),
   );
-  app.storeLocation();
+  app.storeLocation({ lat: 11.5437, lng: 104.9168 });
   await app.launch();
 
   fireEvent((await screen.findAllByText('蜀香居火锅'))[0], 'endReached');
@@ -109,7 +109,7 @@ it('persists neither the position nor a nearest cursor with the cached feed', as
 
   const cache = app.integrations.storage.getItem('query-cache');
   expect(cache).toContain('蜀香居火锅');
-  expect(cache).not.toMatch(/nearest-cursor|11\.5512,/);
+  expect(cache).not.toMatch(/nearest-cursor|11\.5437/);
 });
 
 it('drops the feed that was sorted by distance when the location is cancelled', async () => {
