@@ -27,7 +27,6 @@ export * from './forms/PickerRow';
 export * from './forms/SelectField';
 export * from './forms/TextField';
 export * from './forms/optional-schema';
-export * from './forms/server-errors';
 export * from './forms/text-schema';
 export * from './forms/use-form-submission';
 export * from './images/ImagesField';

@@ -4,7 +4,7 @@ import { showToast } from '@/design-system';
 import { ApiError } from '@/services/api-error';
 import { getErrorMessage } from '@/services/error-messages';
 
-/** Maps the API's field names to the form's, where they differ. */
+/** Maps an API error code, or an API field name that differs from the form's, to the field that shows the error. */
 export type FieldNames<Values extends FieldValues> = Record<string, FieldPath<Values>>;
 
 const MESSAGES_BY_RULE: Record<string, string> = {
@@ -17,21 +17,24 @@ const MESSAGES_BY_RULE: Record<string, string> = {
   unknownImage: '有图片已失效，请删除后重新添加',
 };
 
-/** Shows the error in a toast, and each of its violations under the field that it names. */
+/** Shows `error` under the fields that it concerns, and in a toast unless its code belongs to one field. */
 export function showServerError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
-  fieldNames: FieldNames<Values> = {},
+  fieldNames: FieldNames<Values>,
 ): void {
-  const violations = (error instanceof ApiError ? error.details : [])
+  const summary = getErrorMessage(error);
+  if (!(error instanceof ApiError)) return showToast(summary);
+
+  const fieldOfCode = fieldNames[error.code];
+  if (fieldOfCode) return form.setError(fieldOfCode, { message: summary }, { shouldFocus: true });
+
+  error.details
     .map(({ field, rule }) => ({
       name: fieldNames[field] ?? (field.replace(/^imageIds$/, 'images') as FieldPath<Values>),
       message: MESSAGES_BY_RULE[rule] ?? '填写有误，请检查',
     }))
-    .filter(({ name }) => name && form.getValues(name) !== undefined);
-
-  violations.forEach(({ name, message }, index) =>
-    form.setError(name, { message }, { shouldFocus: index === 0 }),
-  );
-  showToast(getErrorMessage(error));
+    .filter(({ name }) => name && form.getValues(name) !== undefined)
+    .forEach(({ name, message }, index) => form.setError(name, { message }, { shouldFocus: index === 0 }));
+  showToast(summary);
 }

@@ -1,23 +1,18 @@
 import { useRef } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { showToast } from '@/design-system';
-import { ApiError } from '@/services/api-error';
-import { getErrorMessage } from '@/services/error-messages';
+import { type FieldNames, showServerError } from './server-errors';
 
-interface FormSubmission {
+export interface FormSubmission {
   isSubmitting: boolean;
   submitForm(): Promise<void>;
 }
 
-/**
- * Validates `form` and passes its values to `submitValues`, one submission at a time.
- * A refusal whose code is in `fieldsByErrorCode` appears under that field, and any other in a toast.
- */
+/** Validates `form`, passes its values to `submitValues`, one submission at a time, and shows any failure. */
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   submitValues: (values: Output) => Promise<unknown>,
-  fieldsByErrorCode: Record<string, FieldPath<Values>> = {},
+  fieldNames: FieldNames<Values> = {},
 ): FormSubmission {
   // A second tap can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
@@ -28,12 +23,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     try {
       await form.handleSubmit((values) => submitValues(values))();
     } catch (error) {
-      const fieldName = error instanceof ApiError ? fieldsByErrorCode[error.code] : undefined;
-      if (fieldName) {
-        form.setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
-      } else {
-        showToast(getErrorMessage(error));
-      }
+      showServerError(form, error, fieldNames);
     }
     isLockedRef.current = false;
   }

@@ -1,14 +1,15 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { closeScreen, confirmAction, showToast } from '@/design-system';
 import { dependsOnViewer } from '@/services/session';
 
-import { type FieldNames, showServerError } from '../forms/server-errors';
+import type { FieldNames } from '../forms/server-errors';
+import { type FormSubmission, useFormSubmission } from '../forms/use-form-submission';
 import { type DraftForm, useDraftForm } from './use-draft-form';
 
 interface PostEditorOptions<Values extends FieldValues, Output> {
@@ -26,10 +27,9 @@ interface PostEditorOptions<Values extends FieldValues, Output> {
   onSubmitted?: (postId: string) => void;
 }
 
-export interface PostEditor<Values extends FieldValues, Output> extends DraftForm<Values, Output> {
+export interface PostEditor<Values extends FieldValues, Output>
+  extends DraftForm<Values, Output>, FormSubmission {
   post?: Schemas['PostState'];
-  isSubmitting: boolean;
-  submitForm(): void;
 }
 
 /** The behaviour that every editor of moderated content shares. Render it with `PostEditorScreen`. */
@@ -46,9 +46,6 @@ export function usePostEditor<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const draft = useDraftForm(post?.id ?? draftKey, schema, defaultValues);
   const postId = post?.id ?? draft.newPostId;
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  // A second tap can arrive before the render that disables the button.
-  const isLocked = useRef(false);
 
   // The editor may open on a cached revision. The current one replaces it unless the user has started editing.
   const openedRevision = useRef(post?.revision);
@@ -59,24 +56,16 @@ export function usePostEditor<Values extends FieldValues, Output>({
 
   async function submitValues(values: Output): Promise<void> {
     if (post?.status === 'published' && !(await confirmWithdrawal())) return;
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setIsSubmitting(true);
-    try {
-      await submit(postId, values);
-    } catch (error) {
-      showServerError(draft.form, error, fieldNames);
-      isLocked.current = false;
-      setIsSubmitting(false);
-      return;
-    }
+    await submit(postId, values);
     draft.finishDraft();
     void queryClient.invalidateQueries({ predicate: dependsOnViewer });
     showToast('已提交，审核结果会在通知里告诉你');
     if (navigation.isFocused()) onSubmitted(postId);
   }
 
-  return { ...draft, post, isSubmitting, submitForm: () => void draft.form.handleSubmit(submitValues)() };
+  const submission = useFormSubmission(draft.form, submitValues, fieldNames);
+
+  return { ...draft, ...submission, post };
 }
 
 function confirmWithdrawal(): Promise<boolean> {

@@ -7,6 +7,7 @@ import {
   CoverAlbum,
   DetailQueryState,
   DetailScreen,
+  openReport,
   PhotoGrid,
   TextCardSkeletons,
   useSystemActions,
@@ -66,6 +67,11 @@ function MerchantDetail({
       }
       headerActions={[
         { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(merchant, catalog)) },
+        {
+          icon: 'flag-outline',
+          label: '举报',
+          onPress: () => openReport({ targetType: 'merchant', targetId: merchant.id, title: merchant.name }),
+        },
       ]}
       footer={<MerchantActionBar merchant={merchant} />}
       onRefresh={refreshReviews}

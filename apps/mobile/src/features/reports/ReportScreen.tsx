@@ -5,7 +5,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FormScreen, type ReportTarget, showServerError, StateView, TextField } from '@/components';
+import { FormScreen, type ReportTarget, StateView, TextField, useFormSubmission } from '@/components';
 import {
   Button,
   closeScreen,
@@ -45,9 +45,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactElement {
   const report = useReportMutation(target);
   const isOffline = useIsOffline();
   const { label, icon } = TARGET_TYPES[target.targetType];
-  const submitForm = form.handleSubmit((values) =>
-    report.mutate(values, { onError: (error) => showServerError(form, error) }),
-  );
+  const { isSubmitting, submitForm } = useFormSubmission(form, report.mutateAsync);
 
   if (report.data) return <ReportReceipt isDuplicate={report.data.isDuplicate} />;
   return (
@@ -57,7 +55,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactElement {
         <Button
           label="提交举报"
           disabled={isOffline}
-          isLoading={report.isPending}
+          isLoading={isSubmitting}
           className="flex-1"
           onPress={submitForm}
         />
