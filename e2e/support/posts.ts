@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@jianlin/api-schema';
-import type { APIRequestContext } from '@playwright/test';
+import type { APIRequestContext, FileChooser, Page } from '@playwright/test';
 
 import { signInWithLogin, type TestMember } from './accounts';
+import { findButton } from './app';
 import { API_URL } from './environment';
 
 type PostState = Schemas['PostState'];
@@ -20,11 +21,25 @@ export async function getLatestPost(
 }
 
 /** Approves the post as the test moderator. */
-export async function approvePost(request: APIRequestContext, { id, revision }: PostState): Promise<void> {
+export function approvePost(request: APIRequestContext, post: PostState): Promise<void> {
+  return decidePost(request, post, 'approve');
+}
+
+/** Rejects the post as the test moderator. */
+export function rejectPost(request: APIRequestContext, post: PostState, reason: string): Promise<void> {
+  return decidePost(request, post, 'reject', reason);
+}
+
+async function decidePost(
+  request: APIRequestContext,
+  { id, revision }: PostState,
+  decision: 'approve' | 'reject',
+  reason?: string,
+): Promise<void> {
   const { headers } = await signInWithLogin(request, 'moderator');
-  await request.post(`${API_URL}/api/v1/admin/posts/${id}/approve`, {
+  await request.post(`${API_URL}/api/v1/admin/posts/${id}/${decision}`, {
     headers,
-    data: { revision },
+    data: { revision, reason },
     failOnStatusCode: true,
   });
 }
@@ -48,4 +63,15 @@ export async function submitGuide(
     failOnStatusCode: true,
   });
   return (await response.json()) as PostState;
+}
+
+/** Adds files to the image field `label`, through the file chooser that is the preview's photo library. */
+export async function pickImages(
+  page: Page,
+  files: Parameters<FileChooser['setFiles']>[0],
+  label = '照片',
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await findButton(page, `添加${label}`).click();
+  await (await fileChooser).setFiles(files);
 }
