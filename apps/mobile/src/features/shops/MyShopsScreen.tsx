@@ -5,11 +5,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PagedList, QueryFallback, ScrollContent, SignInGate, TextCardSkeletons } from '@/components';
-import { Art, Button, Card, ListCard, ListRow, Notice, Screen, Tag, Text } from '@/design-system';
+import {
+  Art,
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Notice,
+  Screen,
+  SectionCard,
+  Tag,
+  Text,
+} from '@/design-system';
 
 import { ApplicationCard } from './ApplicationCard';
 import { useApplicationListQuery, useMyShopsQuery } from './queries';
 import { ShopSummary } from './ShopSummary';
+import { StepIndicator } from './StepIndicator';
 
 export function MyShopsScreen(): ReactElement {
   return (
@@ -61,11 +73,7 @@ function MyShops(): ReactElement {
       getSectionTitle={() => '申请进度'}
       renderItem={(application) => <ApplicationCard application={application} />}
       skeleton={<TextCardSkeletons count={1} />}
-      empty={
-        <Text variant="caption" color="foreground-muted" className="py-4 text-center">
-          提交申请后，可以在这里查看进度
-        </Text>
-      }
+      empty={shops.length === 0 && <ProcessCard />}
       onRefresh={() => {
         void shopsQuery.refetch();
         return applicationsQuery.refetch();
@@ -85,6 +93,19 @@ function InvitationBanner(): ReactElement {
       </View>
       <Art source={shopArt} size={72} />
     </View>
+  );
+}
+
+function ProcessCard(): ReactElement {
+  return (
+    <SectionCard title="申请流程">
+      <View className="gap-3.5 pt-1">
+        <StepIndicator labels={['提交证明', '人工审核', '管理店铺']} currentIndex={0} />
+        <Text variant="caption" color="foreground-muted">
+          请准备好营业执照、税务登记证或店铺租约的照片。提交后可以在这里查看进度。
+        </Text>
+      </View>
+    </SectionCard>
   );
 }
 

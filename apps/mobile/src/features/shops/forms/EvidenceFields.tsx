@@ -11,7 +11,7 @@ export function EvidenceFields(): ReactElement {
   return (
     <>
       <Notice tone="primary" icon="lock-closed">
-        以下内容只有审核人员能看到，不会公开。
+        以下内容仅用于审核，不会公开。
       </Notice>
       <ImagesField
         control={control}

@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { Button, DividedList, Icon, SectionCard, Text, TextButton, Touchable } from '@/design-system';
+import {
+  Button,
+  confirmAction,
+  DividedList,
+  Icon,
+  SectionCard,
+  Text,
+  TextButton,
+  Touchable,
+} from '@/design-system';
 import { formatDayHours, WEEKDAY_NAMES } from '@/features/merchants';
 
 import type { ProfileValues } from '../forms/profile-schema';
@@ -19,10 +28,24 @@ export function HoursField(): ReactElement {
   const { value: hours, onChange } = useController({ control, name: 'hours' }).field;
   const [editedDay, setEditedDay] = useState<EditedDay>();
 
+  async function clearHours(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: '清除营业时间？',
+      message: '没有营业时间的店不会出现在“营业中”列表里。',
+      confirmLabel: '清除',
+      isDestructive: true,
+    });
+    if (isConfirmed) onChange(null);
+  }
+
   return (
     <SectionCard
       title="营业时间"
-      action={hours && <TextButton label="时间不固定" onPress={() => onChange(null)} />}
+      action={
+        hours && (
+          <TextButton icon="trash-outline" label="清除" aria-label="清除营业时间" onPress={clearHours} />
+        )
+      }
     >
       {hours ? (
         <DividedList>
