@@ -1,4 +1,4 @@
-// Package malformedinput_test sends every operation in the OpenAPI description the values that its schema invites.
+// Package malformedinput_test sends every OpenAPI operation invalid and boundary values derived from its schemas.
 package malformedinput_test
 
 import (
