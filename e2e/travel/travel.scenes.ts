@@ -45,7 +45,7 @@ test('websites', async ({ page }) => {
   await page.goto('/websites');
   await findText(page, '电子签证').waitFor();
   await captureScene(page, 'websites');
-  await findButton(page, /收到一个链接/).click();
+  await findButton(page, /收到链接/).click();
   await captureScene(page, 'link-check');
   await checkMessage(
     page,

@@ -32,7 +32,7 @@ test('the main search leads to a website', async ({ page }) => {
 
 test('the link check reports look-alikes as not on the list', async ({ page }) => {
   await page.goto('/websites');
-  await findButton(page, /收到一个链接/).click();
+  await findButton(page, /收到链接/).click();
 
   for (const link of [
     'evisa.gov.kh.example.com',

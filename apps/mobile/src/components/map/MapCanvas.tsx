@@ -64,9 +64,11 @@ export function MapCanvas({
   const isUnavailable = !MapView || loadStatus === 'timedOut';
   if (isUnavailable && !isInteractive) return null;
 
-  const userMarkers = location
-    ? [{ id: 'user', location, label: '我的位置', content: <UserLocationDot /> }]
-    : [];
+  // A preview omits the user's position, because the driver card shows it to someone else.
+  const userMarkers =
+    location && isInteractive
+      ? [{ id: 'user', location, label: '我的位置', content: <UserLocationDot /> }]
+      : [];
   return (
     <View className={className}>
       {MapView && (

@@ -81,3 +81,12 @@ it('uses a name and address that are already in English', async () => {
   expect(screen.getByText('Lucky Mart')).toBeVisible();
   expect(screen.getByText('12 Street 63')).toBeVisible();
 });
+
+it("keeps the user's position off the map that the driver sees", async () => {
+  app.storeLocation();
+
+  await launchCard(MERCHANT);
+
+  expect(screen.getByTestId('map')).toBeVisible();
+  expect(screen.queryByLabelText('我的位置')).toBeNull();
+});

@@ -34,9 +34,9 @@ function LinkCheckEntry(): ReactElement {
         <Icon name="shield-checkmark" size={18} color="primary" />
       </View>
       <View className="flex-1">
-        <Text font="medium">收到一个链接，拿不准？</Text>
+        <Text font="medium">收到链接，拿不准？</Text>
         <Text variant="caption" color="foreground-muted">
-          查一查是不是已收录的官网
+          查查是不是收录的官网
         </Text>
       </View>
       <View className="min-h-8 justify-center rounded-full bg-primary-subtle px-3.5">

@@ -139,7 +139,7 @@ export function AttractionMapScreen(): ReactElement {
       />
       <Sheet isOpen={isSheetOpen} title="未标在地图上的景点" onClose={() => setIsSheetOpen(false)}>
         <Text variant="caption" color="foreground-muted">
-          这些景点的位置还没有核实，怎么去请看详情里的交通建议。
+          位置还没有核实，点开可以查看交通建议。
         </Text>
         <DividedList>
           {unlocated.map((attraction) => (

@@ -68,7 +68,7 @@ export function LinkCheckScreen(): ReactElement {
         className="max-h-40"
       />
       <Notice tone="neutral" icon="lock-closed">
-        只在你的手机上比对，不会打开链接，也不会上传内容。
+        只在手机上比对，不打开、不上传。
       </Notice>
       <View aria-live="polite" className="gap-3">
         {/* A verdict is shown only beside the exact text that it is about. */}
