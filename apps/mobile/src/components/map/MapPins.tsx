@@ -42,13 +42,14 @@ export function MapPin({ art, label, isSelected }: MapPinProps): ReactElement {
   );
 }
 
-export function ClusterPin({ count }: { count: number }): ReactElement {
+export function ClusterPin({ count, unit }: { count: number; unit?: string }): ReactElement {
   return (
     <View className="rounded-full p-1">
       <View className="absolute inset-0 rounded-full bg-primary opacity-25" />
       <View className="h-9 min-w-9 items-center justify-center rounded-full bg-primary px-1.5">
         <Text variant="caption" font="bold" color="on-primary" numberOfLines={1}>
           {count >= 10_000 ? `${(count / 10_000).toFixed(1)}万` : count}
+          {unit}
         </Text>
       </View>
     </View>

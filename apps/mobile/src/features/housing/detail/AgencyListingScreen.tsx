@@ -1,10 +1,11 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
   DetailQueryState,
+  DriverCardButton,
   InfoRow,
   MapPreview,
   openReport,
@@ -12,7 +13,7 @@ import {
   PosterContactBar,
   useStartNavigation,
 } from '@/components';
-import { Button, ListCard, Section, SectionCard, showActionSheet, Text, TextButton } from '@/design-system';
+import { Button, ListCard, Section, SectionCard, showActionSheet, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { useSavedLocation } from '@/store/user-location.store';
 import { formatDistance } from '@/utils/geo';
@@ -83,16 +84,7 @@ function LocationCard({
   const destination = summary.location && { name: buildingName ?? summary.title, location: summary.location };
 
   return (
-    <SectionCard
-      title="位置"
-      action={
-        <TextButton
-          hasChevron
-          label="给司机看"
-          onPress={() => router.push(`/driver-card?type=agency_listing&id=${summary.id}`)}
-        />
-      }
-    >
+    <SectionCard title="位置" action={<DriverCardButton type="agency_listing" id={summary.id} />}>
       <View className="gap-3">
         {destination && <MapPreview destination={destination} onPress={() => startNavigation(destination)} />}
         <View className="flex-row items-center gap-3">

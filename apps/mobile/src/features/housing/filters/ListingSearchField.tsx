@@ -28,7 +28,7 @@ export function ListingSearchField({
 
   return (
     <SearchField
-      placeholder="搜小区、区域或特色"
+      placeholder="搜房源或小区"
       value={text}
       onChangeText={changeText}
       onSubmitEditing={() => onChange({ query: normalizeQuery(text) })}

@@ -66,7 +66,7 @@ export function ListingMapScreen(): ReactElement {
       id: `${formatBounds(cluster.bounds)}:${cluster.count}`,
       location: cluster.location,
       label: `${cluster.count} 套房源`,
-      content: <ClusterPin count={cluster.count} />,
+      content: <ClusterPin count={cluster.count} unit="套" />,
       onPress: () => (focus ? map.setFocus(focus) : setListedCluster(cluster)),
     };
   }
