@@ -2,6 +2,7 @@
 // one fontFamily value resolves on both iOS (PostScript name) and Android (file name).
 import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import subsetFont from 'subset-font';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../apps/mobile/assets/fonts');

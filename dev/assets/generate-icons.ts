@@ -1,6 +1,7 @@
 // Draws the launcher and splash icons: Angkor Wat's five towers in front of the sun.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../apps/mobile/assets/images');

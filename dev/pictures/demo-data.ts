@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import type { PALETTES } from './palettes';
 import type { STOREFRONT_STYLES } from './storefronts';
 

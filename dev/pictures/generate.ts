@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import { listPictureNames, readMerchants, type DemoMerchant } from './demo-data';
 import { EXTERIOR_SCENES } from './exteriors';
 import { INTERIOR_SCENES } from './interiors';

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { createCanvas, GlobalFonts, loadImage, type Image, type SKRSContext2D } from '@napi-rs/canvas';
 
 /** A colour, or the evenly spaced stops of a top-to-bottom gradient. */

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { APIRequestContext } from '@playwright/test';
 
+import { buildPhotoFile } from './photo-files';
 import { createMember, seedSession, type TestMember } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { executeSql } from '../support/database';
 import { API_URL } from '../support/environment';
 import { approvePost, getLatestPost, pickImages } from '../support/posts';
 import { expect, test } from '../support/test';
-import { buildPhotoFile } from './photo-files';
 
 let author: TestMember;
 

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Schemas } from '@jianlin/api-schema';
 import type { APIRequestContext, Page } from '@playwright/test';
 
+import type { Schemas } from '@jianlin/api-schema';
+
+import { buildPhotoFile } from './photo-files';
 import { createMember, seedSession, signInWithLogin, type TestMember } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { API_URL } from '../support/environment';
 import { approvePost, pickImages, rejectPost } from '../support/posts';
 import { expect, test } from '../support/test';
-import { buildPhotoFile } from './photo-files';
 
 let applicant: TestMember;
 

@@ -4,10 +4,10 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { ChipGroup, RadioChips, Sheet } from '@/design-system';
 import { joinLabels } from '@/utils/text';
 
-import { FilterGroup } from '../filters/FilterGroup';
 import { FieldFrame } from './FieldFrame';
 import { PickerRow } from './PickerRow';
 import type { FieldProps } from './TextField';
+import { FilterGroup } from '../filters/FilterGroup';
 
 interface GroupedSelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   groups: { name: string; items: { id: string; name: string }[] }[];

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { ImagesField, SingleImageField, TextField } from '@/components';
 import { Card, ListCard, Text } from '@/design-system';
 
-import { HoursField } from '../hours/HoursField';
 import { ProductFields } from './ProductFields';
 import { MAX_INTRO_LENGTH, type ProfileValues } from './profile-schema';
+import { HoursField } from '../hours/HoursField';
 
 const MAX_ALBUM_IMAGE_COUNT = 12;
 

@@ -13,9 +13,9 @@ import {
 } from '@/design-system';
 import { formatDayHours, WEEKDAY_NAMES } from '@/features/merchants';
 
-import type { ProfileValues } from '../forms/profile-schema';
 import { DayHoursSheet } from './DayHoursSheet';
 import { type Interval, INTERVALS_BY_MODE } from './intervals';
+import type { ProfileValues } from '../forms/profile-schema';
 
 interface EditedDay {
   /** Absent while the hours are first set, for the whole week. */
