@@ -10,8 +10,10 @@ function createTrackedStore(initializer: Zustand.StateCreator<unknown>): unknown
   return store;
 }
 
-export function create(initializer?: Zustand.StateCreator<unknown>): unknown {
+function createStoreHook(initializer?: Zustand.StateCreator<unknown>): unknown {
   return initializer ? createTrackedStore(initializer) : createTrackedStore;
 }
+
+export { createStoreHook as create };
 
 beforeEach(() => stores.forEach((store) => store.setState(store.getInitialState(), true)));
