@@ -15,7 +15,7 @@ import (
 
 // countMatchesSQL counts the matches of each tsquery, up to a number beyond which more would decide nothing.
 const countMatchesSQL = `
-	SELECT (SELECT count(*) FROM (SELECT FROM merchants WHERE status = 'active' AND text_tokens @@ query LIMIT 50) AS matches)
+	SELECT (SELECT count(*) FROM (SELECT FROM merchants WHERE status = 'active' AND text_tokens @@ query LIMIT 200) AS matches)
 	FROM unnest(?::tsquery[]) WITH ORDINALITY AS queries (query, number) ORDER BY number`
 
 func saveCorrectionTerms(tx *gorm.DB, texts []string) error {

@@ -57,6 +57,20 @@ func TestCorrectionPrefersAHomophone(t *testing.T) {
 	assertCorrections(t, server, map[string]string{"蜀湘居": "蜀香居"})
 }
 
+func TestHomophoneInsideACompoundIsCorrected(t *testing.T) {
+	t.Parallel()
+	server := newServerWithNames(t, "湄江国际物流")
+
+	assertCorrections(t, server, map[string]string{"梅江物流": "湄江物流", "金边梅江": "金边湄江"})
+}
+
+func TestCorrectionPrefersTheCommonSpelling(t *testing.T) {
+	t.Parallel()
+	server := newServerWithNames(t, "Lotus Coffe", "Bayon Coffee", "Mekong Coffee")
+
+	assertCorrections(t, server, map[string]string{"cofee": "coffee"})
+}
+
 func TestTwoCharacterQueryIsNotCorrectedToAnUnrelatedWord(t *testing.T) {
 	t.Parallel()
 	server := newServerWithNames(t, "蜀香居")

@@ -130,7 +130,8 @@ func (s *Service) runWithCorrection(ctx context.Context, filter Filter, load loa
 	if err != nil || correction == nil {
 		return filter.Query, err
 	}
-	filter.Query = correction.WithLabels(catalog.labels)
+	// Parsing the text again gives exactly the results of typing what the banner shows.
+	filter.Query = searchtext.ParseQuery(correction.String()).WithLabels(catalog.labels)
 	_, err = load(candidates, filter)
 	return filter.Query, err
 }

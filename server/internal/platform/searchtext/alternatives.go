@@ -44,12 +44,13 @@ func (q Query) ListCorrections(terms []string) iter.Seq[[]Query] {
 	}
 	return parseGroups([][][]string{
 		groups[similarityHomophone],
+		listPartialHomophones(phrases, terms),
 		groups[similarityOmittedCharacter],
 		groups[similarityOneEdit],
 		listRespellings(phrases),
 		groups[similarityTwoEdits],
 		listDoubleReplacements(phrases, closeTerms),
-	})
+	}, slices.Concat(closeTerms...))
 }
 
 // ListRelaxations yields groups of queries that leave out more and more of the query, but keep at least half of it.
@@ -68,15 +69,21 @@ func (q Query) ListRelaxations() iter.Seq[[]Query] {
 			groups[0] = append(groups[0], listPhrases(slices.Concat(q.runs[:index], q.runs[index+1:])))
 		}
 	}
-	return parseGroups(groups)
+	return parseGroups(groups, nil)
 }
 
-func parseGroups(groups [][][]string) iter.Seq[[]Query] {
+// parseGroups matches wholeWords in full. As a prefix, the stray term "coffe" would outnumber "coffee".
+func parseGroups(groups [][][]string, wholeWords []string) iter.Seq[[]Query] {
 	return func(yield func([]Query) bool) {
 		for _, group := range groups {
 			var queries []Query
 			for _, phrases := range group[:min(len(group), maxAlternativeCount)] {
-				queries = append(queries, ParseQuery(strings.Join(phrases, " ")))
+				query := ParseQuery(strings.Join(phrases, " "))
+				for _, word := range wholeWords {
+					query.all = strings.ReplaceAll(query.all, word+prefixSuffix, word)
+				}
+				query.expanded = query.all
+				queries = append(queries, query)
 			}
 			if len(queries) > 0 && !yield(queries) {
 				return
@@ -104,7 +111,7 @@ func getSimilarity(phrase, term string) similarity {
 func getHanSimilarity(phrase, term string) similarity {
 	isLong := utf8.RuneCountInString(phrase) >= minHanEditLength
 	switch {
-	case isHan(term) && getSound(term) == getSound(phrase) && (isLong || strings.ContainsAny(phrase, term)):
+	case isHan(term) && (isLong || strings.ContainsAny(phrase, term)) && getSound(term) == getSound(phrase):
 		return similarityHomophone
 	case isLong && slices.Contains(listDeletions(term), phrase):
 		return similarityOmittedCharacter
@@ -133,6 +140,21 @@ func replacePhrase(phrases []string, index int, term string) []string {
 	return slices.Replace(slices.Clone(phrases), index, index+1, term)
 }
 
+// listPartialHomophones corrects two characters of a compound whose parts are not adjacent in any name.
+func listPartialHomophones(phrases, terms []string) [][]string {
+	var replacements [][]string
+	for index, phrase := range phrases {
+		for _, word := range listHanBigrams(phrase) {
+			for _, term := range terms {
+				if getSimilarity(word, term) == similarityHomophone {
+					replacements = append(replacements, replacePhrase(phrases, index, strings.Replace(phrase, word, term, 1)))
+				}
+			}
+		}
+	}
+	return replacements
+}
+
 // listRespellings changes no sound: it joins two words, writes a Han run in pinyin, or reads it as an abbreviation.
 func listRespellings(phrases []string) [][]string {
 	var respellings [][]string
@@ -156,6 +178,9 @@ func listDoubleReplacements(phrases []string, termsByPhrase [][]string) [][]stri
 		for _, firstTerm := range termsByPhrase[index] {
 			for _, secondTerm := range termsByPhrase[index+1] {
 				replacements = append(replacements, replacePhrase(replacePhrase(phrases, index, firstTerm), index+1, secondTerm))
+			}
+			if len(replacements) >= maxAlternativeCount {
+				return replacements
 			}
 		}
 	}
