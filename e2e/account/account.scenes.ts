@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   buildUniqueEmail,
+  createMember,
   readLatestMessage,
   seedSession,
   signInDevice,
@@ -70,9 +71,14 @@ test('account', async ({ page }) => {
   await seedSession(page, member.token);
   await captureRoute(page, '/profile', /\d 台/);
   await captureRoute(page, '/account', '登录密码');
-  await captureRoute(page, '/account/nickname', /仍是“小满”/);
   await captureRoute(page, '/account/delete', '这些内容将被删除');
   await captureRoute(page, '/devices', '本机');
+});
+
+test('account forms', async ({ page }) => {
+  const member = await createMember(page.request);
+  await seedSession(page, member.token);
+  await captureRoute(page, '/account/nickname', member.nickname);
   await captureRoute(page, '/account/phone', '先验证是你本人');
   await findField(page, '当前密码').fill(member.password);
   await findButton(page, '下一步').click();
@@ -104,7 +110,13 @@ test('policies', async ({ page }) => {
 });
 
 test('support', async ({ page }) => {
-  await captureRoute(page, '/support', '常见问题');
+  const { headers } = await signInWithLogin(page.request, 'moderator');
+  const items = [
+    { kind: 'telegram', value: 'example_support', note: '每天 9:00–21:00' },
+    { kind: 'email', value: 'support@jianlin.test' },
+  ];
+  await page.request.put(`${API_URL}/api/v1/admin/support-channels`, { headers, data: { items } });
+  await captureRoute(page, '/support', 'example_support');
   await captureRoute(page, '/feedback', '想告诉我们什么');
   await captureRoute(page, '/about', '数据与素材致谢');
 });

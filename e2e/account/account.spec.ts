@@ -1,7 +1,13 @@
 import type { Schemas } from '@jianlin/api-schema';
 
-import { buildUniqueEmail, createMember, seedSession, signInDevice } from '../support/accounts';
-import { findButton, findText } from '../support/app';
+import {
+  buildUniqueEmail,
+  createMember,
+  seedSession,
+  signInDevice,
+  signInWithLogin,
+} from '../support/accounts';
+import { disconnectApi, findButton, findText, waitForPersistedText } from '../support/app';
 import { executeSql } from '../support/database';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
@@ -143,4 +149,28 @@ test('a visitor sends feedback', async ({ page }) => {
   await findButton(page, '提交反馈').click();
 
   await expect(findText(page, '已收到，谢谢你的反馈')).toBeVisible();
+});
+
+test('after an offline sign-out and a restart, no own post or members-only phone number remains', async ({
+  page,
+}) => {
+  const ownPostTitle = '九成新手机';
+  const landlordPhone = '+85512000701';
+  await seedSession(page, (await signInWithLogin(page.request, 'member')).token);
+  await page.goto('/my-posts');
+  await waitForPersistedText(page, ownPostTitle);
+  await page.goto('/housing?source=personal');
+  await findText(page, '万景岗一房房东直租，带泳池').click();
+  await waitForPersistedText(page, landlordPhone);
+  await disconnectApi(page);
+
+  await page.goto('/account');
+  await findButton(page, '退出登录').click();
+  await findButton(page, '确认退出').click();
+  await page.goto('/my-posts');
+
+  await expect(findText(page, '还没有登录')).toBeVisible();
+  const storedData = await page.evaluate(() => JSON.stringify(localStorage));
+  expect(storedData).not.toContain(ownPostTitle);
+  expect(storedData).not.toContain(landlordPhone);
 });

@@ -41,6 +41,7 @@ func listSteps() []step {
 		{name: "agency-listings", run: seedAgencyListings},
 		{name: "user-listings", run: seedUserListings},
 		{name: "merchants", run: seedMerchants},
+		{name: "favorites", run: seedFavorites},
 		{name: "shops", run: seedShops},
 		{name: "classifieds", run: seedClassifieds},
 		{name: "reviews", run: seedReviews},

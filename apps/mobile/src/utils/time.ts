@@ -2,11 +2,15 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Returns "2026年1月6日" in the phone's time zone. */
+export function formatFullDate(time: string | number): string {
+  const date = new Date(time);
+  return `${date.getFullYear()}年${date.getMonth() + 1}月${date.getDate()}日`;
+}
+
 /** Returns "1月6日" in the phone's time zone, with the year when it is not the year of `nowMs`. */
 export function formatDate(time: string | number, nowMs: number): string {
-  const date = new Date(time);
-  const year = date.getFullYear() === new Date(nowMs).getFullYear() ? '' : `${date.getFullYear()}年`;
-  return `${year}${date.getMonth() + 1}月${date.getDate()}日`;
+  return formatFullDate(time).replace(`${new Date(nowMs).getFullYear()}年`, '');
 }
 
 /** Returns "刚刚", "10 分钟前", "2 小时前" or "3 天前", and the date from 7 days on. */

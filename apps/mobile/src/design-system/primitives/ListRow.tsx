@@ -43,7 +43,7 @@ export function ListRow({
           <Icon name={icon} size={18} color={tone.color} />
         </View>
       )}
-      <View className="flex-1">
+      <View className={value ? 'max-w-[60%] grow' : 'flex-1'}>
         <Text
           font={isSelected ? 'bold' : 'regular'}
           color={isSelected || isDestructive ? tone.color : 'foreground'}
@@ -57,7 +57,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="max-w-[50%]">
+        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
           {value}
         </Text>
       ) : null}

@@ -10,6 +10,8 @@ export const TINTS = {
   green: '#24A86424',
   amber: '#F4B01E24',
   brown: '#B87C3C24',
+  /** Stronger than the others, for black art that would vanish on a dark card. */
+  lavender: '#DCC8FF70',
   neutral: '#A09A8424',
 };
 

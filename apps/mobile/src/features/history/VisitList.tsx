@@ -1,4 +1,4 @@
-import footprintsArt from '@lobehub/fluent-emoji-3d/assets/1f463.webp';
+import compassArt from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -17,7 +17,7 @@ export function VisitList(): ReactElement | ReactElement[] {
   if (visits.length === 0) {
     return (
       <StateView
-        art={footprintsArt}
+        art={compassArt}
         title="还没有浏览记录"
         message="看过的商家、指南、房源和景点会留在这里"
         action={{ label: '去逛逛', onPress: () => router.dismissTo('/') }}

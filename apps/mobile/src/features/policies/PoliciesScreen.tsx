@@ -15,7 +15,7 @@ export function PoliciesScreen(): ReactElement {
             <ListRow
               icon="location-outline"
               title="位置只用来算距离"
-              subtitle="在手机上保存 24 小时，不写入数据库，也不在后台定位"
+              subtitle="只在手机上保存 24 小时，不在后台定位"
             />
             <ListRow icon="image-outline" title="照片不带拍摄地点" subtitle="上传前会去除位置等信息" />
             <ListRow

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { QueryState, ScrollContent, TextCardSkeletons } from '@/components';
 import { Card, ListCard, Screen, Text } from '@/design-system';
-import { useNowMs } from '@/store/clock.store';
-import { formatDate } from '@/utils/time';
+import { formatFullDate } from '@/utils/time';
 
 import { MinorSafetyRow } from './MinorSafetyRow';
 import { usePolicyQuery } from './queries';
@@ -37,13 +36,12 @@ export function PrivacyPolicyScreen(): ReactElement {
 
 function PolicyDocument({ name }: { name: 'agreement' | 'privacyPolicy' }): ReactElement {
   const query = usePolicyQuery();
-  const nowMs = useNowMs();
   return (
     <QueryState query={query} skeleton={<TextCardSkeletons count={5} />}>
       {(policy) => (
         <Card className="gap-2.5">
           <Text variant="caption" color="foreground-muted">
-            {`第 ${policy.version} 版 · ${formatDate(policy.publishedAt, nowMs)}起生效`}
+            {`第 ${policy.version} 版 · ${formatFullDate(policy.publishedAt)}起生效`}
           </Text>
           {policy[name].split('\n').map((line, index) => (
             <PolicyLine key={index} line={line.trim()} />

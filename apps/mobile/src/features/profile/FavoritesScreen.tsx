@@ -89,7 +89,7 @@ function SyncInvitation(): ReactElement {
       <ListRow
         icon="cloud-upload-outline"
         title="收藏只保存在本机"
-        subtitle="登录后同步，换手机也不丢"
+        subtitle="登录后换手机也不丢"
         trailing={<Button variant="secondary" size="small" label="去登录" onPress={() => requireSignIn()} />}
       />
     </Card>
@@ -102,7 +102,7 @@ function NoFavoritesView({ targetType }: { targetType: TargetType }): ReactEleme
     <StateView
       art={heartArt}
       title={isMerchant ? '还没有收藏商家' : '还没有收藏指南'}
-      message="在详情页点一下“收藏”，下次就能直接找到"
+      message="在详情页点“收藏”，下次更好找"
       action={{
         label: '去逛逛',
         onPress: () => (isMerchant ? router.dismissTo('/') : router.push('/guides')),

@@ -38,25 +38,28 @@ export function ConsentFields({ form: { control } }: { form: ConsentForm }): Rea
         isChecked={age.field.value}
         onChange={age.field.onChange}
       />
-      <View className="flex-row flex-wrap items-center">
+      <View className="flex-row flex-wrap items-center pl-6">
         <Checkbox
           size="caption"
           label="我已阅读并同意"
+          className="-ml-6"
           isChecked={policy.field.value}
           onChange={policy.field.onChange}
         />
-        <TextButton
-          role="link"
-          color="primary"
-          label="《用户协议》"
-          onPress={() => router.push('/policies/agreement')}
-        />
-        <TextButton
-          role="link"
-          color="primary"
-          label="《隐私政策》"
-          onPress={() => router.push('/policies/privacy')}
-        />
+        <View className="flex-row">
+          <TextButton
+            role="link"
+            color="primary"
+            label="《用户协议》"
+            onPress={() => router.push('/policies/agreement')}
+          />
+          <TextButton
+            role="link"
+            color="primary"
+            label="《隐私政策》"
+            onPress={() => router.push('/policies/privacy')}
+          />
+        </View>
       </View>
       {error && (
         <Text role="alert" variant="caption" color="danger" className="pb-1">

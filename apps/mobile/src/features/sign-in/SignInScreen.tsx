@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo, FormScrollView, QueryState, takeInterruptedAction, TextCardSkeletons } from '@/components';
 import { closeScreen, IconButton, Text, TextTabs, usePalette } from '@/design-system';
+import { useIntegrations } from '@/integrations';
 import { useIsSignedIn } from '@/store/session.store';
 
 import { EmailSignInForm } from './EmailSignInForm';
@@ -29,6 +30,7 @@ const METHOD_TABS = [
 ] as const;
 
 export function SignInScreen(): ReactElement {
+  const { system } = useIntegrations();
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const regionsQuery = useSmsRegionsQuery();
@@ -37,6 +39,12 @@ export function SignInScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const isFirstStep = step === 'phone' || step === 'email';
   useReturnAfterSignIn();
+  useFocusEffect(
+    useCallback(
+      () => (isFirstStep ? undefined : system.interceptBackPress(() => setStep('email'))),
+      [isFirstStep, system],
+    ),
+  );
 
   function openEmailStep(nextStep: Step, typedEmail: string): void {
     setStep(nextStep);

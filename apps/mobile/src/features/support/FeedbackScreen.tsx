@@ -24,10 +24,10 @@ const MAX_TEXT_LENGTH = 1000;
 const MAX_CONTACT_LENGTH = 100;
 
 const CATEGORY_OPTIONS: Option<Schemas['FeedbackCategory']>[] = [
-  { value: 'suggestion', label: '功能建议' },
-  { value: 'bug', label: '使用故障' },
-  { value: 'correction', label: '信息纠错' },
-  { value: 'account', label: '账号与申诉' },
+  { value: 'suggestion', label: '建议' },
+  { value: 'bug', label: '故障' },
+  { value: 'correction', label: '纠错' },
+  { value: 'account', label: '账号申诉' },
   { value: 'other', label: '其他' },
 ];
 

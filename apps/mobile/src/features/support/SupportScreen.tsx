@@ -21,7 +21,7 @@ export function SupportScreen(): ReactElement {
           <View className="flex-1">
             <Text variant="heading">给客服留言</Text>
             <Text variant="caption" color="foreground-muted">
-              由工作人员查看和回复
+              人工查看和回复
             </Text>
           </View>
           <Button size="small" label="去留言" onPress={() => router.push('/feedback')} />
@@ -38,7 +38,7 @@ export function SupportScreen(): ReactElement {
           }
         </QueryState>
         <Notice tone="warning" icon="warning">
-          柬邻客服不会向你索要密码、验证码，也不会要求转账。
+          客服不会索要密码、验证码或要求转账
         </Notice>
         <Section title="常见问题">
           <CommonQuestions />
@@ -47,7 +47,7 @@ export function SupportScreen(): ReactElement {
           <ListRow
             icon="medkit-outline"
             title="紧急求助"
-            value="报警 · 急救 · 领事保护"
+            value="报警 · 急救"
             onPress={() => router.push('/emergency')}
           />
           <MinorSafetyRow />
