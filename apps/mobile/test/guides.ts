@@ -1,0 +1,35 @@
+import type { Schemas } from '@jianlin/api-schema';
+
+import { buildPostState } from './posts';
+
+const COMMON_FIELDS = {
+  id: 'guide-1',
+  type: 'experience',
+  section: 'visa',
+  title: '签证续签',
+  usefulCount: 2,
+  commentCount: 0,
+} as const;
+
+/** An editorial guide, unless `overrides` has an author. */
+export function buildGuide(overrides: Partial<Schemas['Guide']> = {}): Schemas['Guide'] {
+  return {
+    ...COMMON_FIELDS,
+    state: buildPostState({ id: COMMON_FIELDS.id, kind: 'guide' }),
+    body: '到期前先确认签证类别。',
+    blocks: [],
+    links: [],
+    images: [],
+    isUseful: false,
+    ...overrides,
+  };
+}
+
+export function buildGuideSummary(overrides: Partial<Schemas['GuideSummary']> = {}): Schemas['GuideSummary'] {
+  return {
+    ...COMMON_FIELDS,
+    excerpt: '到期前先确认签证类别。',
+    updatedAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
