@@ -1,7 +1,7 @@
 package guide
 
 import (
-	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -18,6 +18,9 @@ var launchSlugs = []string{
 	"company-registration", "tax-filing", "customs", "medical-insurance", "school-enrolment", "utilities-transfer",
 }
 
+// launchEditedAt is the update date that readers see. The date of the migration would overstate how current the text is.
+var launchEditedAt = time.Date(2027, time.January, 8, 0, 0, 0, 0, time.UTC)
+
 type launchGuide struct {
 	Slug string
 	api.EditorialGuideInput
@@ -30,16 +33,17 @@ func DeriveLaunchID(slug string) uuid.UUID {
 
 // InsertLaunchContent publishes each launch guide once.
 func InsertLaunchContent(tx *gorm.DB) error {
-	// Among guides with equal scores, the one saved last is listed first.
-	for _, slug := range slices.Backward(launchSlugs) {
-		if err := database.RunOnce(tx, "guide:"+slug, func() error { return insertLaunchGuide(tx, slug) }); err != nil {
+	for index, slug := range launchSlugs {
+		// Among guides with equal scores, the one saved last is listed first.
+		savedAt := launchEditedAt.Add(-time.Duration(index) * time.Second)
+		if err := database.RunOnce(tx, "guide:"+slug, func() error { return insertLaunchGuide(tx, slug, savedAt) }); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func insertLaunchGuide(tx *gorm.DB, slug string) error {
+func insertLaunchGuide(tx *gorm.DB, slug string, savedAt time.Time) error {
 	guide, err := content.ReadJSON[launchGuide]("guides/" + slug + ".json")
 	if err != nil {
 		return err
@@ -48,6 +52,7 @@ func insertLaunchGuide(tx *gorm.DB, slug string) error {
 	if err != nil {
 		return err
 	}
-	_, err = post.SaveEditorial(tx, uuid.Nil, submission, tx.NowFunc())
+	backdatedTx := tx.Session(&gorm.Session{NowFunc: func() time.Time { return savedAt }})
+	_, err = post.SaveEditorial(backdatedTx, uuid.Nil, submission, savedAt)
 	return err
 }
