@@ -14,18 +14,18 @@ import (
 // LoadRatings returns the rating of each target that has a visible review. The targets themselves must be visible.
 func (s *Service) LoadRatings(ctx context.Context, targetIDs []uuid.UUID) (map[uuid.UUID]*api.Rating, error) {
 	var totals []struct {
-		ParentID             uuid.UUID
+		TargetID             uuid.UUID
 		StarSum, ReviewCount int
 	}
 	err := s.queryVisibleStars(ctx, targetIDs).
-		Select("posts.parent_id, sum(reviews.stars) AS star_sum, count(*) AS review_count").
-		Group("posts.parent_id").Find(&totals).Error
+		Select("reviews.target_id, sum(reviews.stars) AS star_sum, count(*) AS review_count").
+		Group("reviews.target_id").Find(&totals).Error
 	if err != nil {
 		return nil, fmt.Errorf("load the ratings of %d targets: %w", len(targetIDs), err)
 	}
 	ratings := make(map[uuid.UUID]*api.Rating, len(totals))
 	for _, total := range totals {
-		ratings[total.ParentID] = computeRating(total.StarSum, total.ReviewCount)
+		ratings[total.TargetID] = computeRating(total.StarSum, total.ReviewCount)
 	}
 	return ratings, nil
 }
@@ -53,8 +53,12 @@ func (s *Service) countReviews(ctx context.Context, targetID uuid.UUID) (api.Rev
 
 // queryVisibleStars filters both tables by target, so that each is one index range instead of a lookup per review.
 func (s *Service) queryVisibleStars(ctx context.Context, targetIDs []uuid.UUID) *gorm.DB {
-	return s.db.WithContext(ctx).Table("posts").Joins("JOIN reviews ON reviews.post_id = posts.id").
-		Scopes(s.posts.VisibleIgnoringParent(ctx)).Where("posts.parent_id IN ? AND reviews.target_id IN ?", targetIDs, targetIDs)
+	visiblePosts := s.db.Table("posts").Select("posts.id, posts.images").
+		Scopes(s.posts.VisibleIgnoringParent(ctx)).Where("posts.parent_id IN ?", targetIDs)
+	// OFFSET 0 has the subquery planned alone. Otherwise the two filters count as independent, the row estimate is far
+	// too low, and the planner looks up every author separately.
+	return s.db.WithContext(ctx).Table("reviews").
+		Joins("JOIN (? OFFSET 0) AS posts ON posts.id = reviews.post_id", visiblePosts).Where("reviews.target_id IN ?", targetIDs)
 }
 
 // computeRating rounds the average to one decimal. It returns nil when reviewCount is 0.
