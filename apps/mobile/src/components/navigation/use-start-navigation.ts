@@ -2,8 +2,8 @@ import { showActionSheet, showToast } from '@/design-system';
 import { useIntegrations } from '@/integrations';
 import { type MapAppId, useSettingsStore } from '@/store/settings.store';
 
-import { useSystemActions } from '../contact/use-system-actions';
 import { buildNavigationUrls, type Destination, listMapApps, MAP_APP_NAMES } from './map-apps';
+import { useSystemActions } from '../contact/use-system-actions';
 
 /** Opens the default map app; failing that, offers the installed ones; failing that, the web maps. */
 export function useStartNavigation(): (destination: Destination) => Promise<void> {
