@@ -19,9 +19,9 @@ import { formatPhone } from '@/utils/phone';
 
 import { Avatar } from '../Avatar';
 import { InfoRow } from '../InfoRow';
-import { requireSignIn } from '../sign-in/require-sign-in';
 import { PhoneRow } from './PhoneRow';
 import { useSystemActions } from './use-system-actions';
+import { requireSignIn } from '../sign-in/require-sign-in';
 
 export interface PosterContact {
   name: string;
