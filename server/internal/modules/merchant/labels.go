@@ -5,6 +5,7 @@ import (
 	"maps"
 	"slices"
 
+	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -15,31 +16,27 @@ type searchCatalog struct {
 	labels   searchtext.Labels
 }
 
-// CompleteCategoryName returns the names of the categories that a partly typed query spells, in display order.
-func (s *Service) CompleteCategoryName(ctx context.Context, query searchtext.Query) ([]string, error) {
-	catalog, err := s.getSearchCatalog(ctx)
+// FindCategories returns the categories whose names a partly typed query spells, in display order.
+func (s *Service) FindCategories(ctx context.Context, query searchtext.Query) ([]catalog.Category, error) {
+	loaded, err := s.getSearchCatalog(ctx)
 	if err != nil {
 		return nil, err
 	}
-	labelIDs := catalog.labels.FindCompletions(query)
-	var names []string
-	for _, category := range catalog.taxonomy.categories {
-		if slices.Contains(labelIDs, categoryLabelPrefix+category.ID) {
-			names = append(names, category.Name)
-		}
-	}
-	return names, nil
+	labelIDs := loaded.labels.FindCompletions(query)
+	return slices.DeleteFunc(slices.Clone(loaded.taxonomy.categories), func(category catalog.Category) bool {
+		return !slices.Contains(labelIDs, categoryLabelPrefix+category.ID)
+	}), nil
 }
 
 func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) {
-	if catalog := s.catalog.Load(); catalog != nil {
-		return catalog, nil
+	if loaded := s.catalog.Load(); loaded != nil {
+		return loaded, nil
 	}
 	taxonomy, err := loadTaxonomy(ctx, s.db)
 	if err != nil {
 		return nil, err
 	}
-	catalog := &searchCatalog{taxonomy: taxonomy, labels: searchtext.NewLabels(slices.Collect(maps.Values(taxonomy.labelsByID)))}
-	s.catalog.Store(catalog)
-	return catalog, nil
+	loaded := &searchCatalog{taxonomy: taxonomy, labels: searchtext.NewLabels(slices.Collect(maps.Values(taxonomy.labelsByID)))}
+	s.catalog.Store(loaded)
+	return loaded, nil
 }

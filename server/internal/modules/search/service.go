@@ -7,12 +7,11 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
-	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -42,7 +41,7 @@ func NewService(db *gorm.DB, now func() time.Time, merchants *merchant.Service, 
 
 // ListSuggestions returns the category names and then the merchant names that a partly typed query matches.
 func (s *Service) ListSuggestions(ctx context.Context, query searchtext.Query, cityID string) ([]string, error) {
-	categoryNames, err := s.merchants.CompleteCategoryName(ctx, query)
+	categories, err := s.merchants.FindCategories(ctx, query)
 	if err != nil {
 		return nil, err
 	}
@@ -50,28 +49,9 @@ func (s *Service) ListSuggestions(ctx context.Context, query searchtext.Query, c
 	if err != nil {
 		return nil, err
 	}
+	categoryNames := api.MapItems(categories, func(category catalog.Category) string { return category.Name })
 	merchantNames := api.MapItems(merchants, func(found merchant.Merchant) string { return found.Name })
 	return selectDistinctTerms(categoryNames[:min(len(categoryNames), maxCategorySuggestionCount)], merchantNames), nil
-}
-
-type productRow struct {
-	merchant.Product
-	MerchantName string
-	CategoryID   string
-	Rank         int
-}
-
-// SearchProducts returns one page of the matching products of active merchants, best match first.
-func (s *Service) SearchProducts(ctx context.Context, query searchtext.Query, cityID string, request cursor.Request) (api.ProductMatchPage, error) {
-	matches := s.selectMerchants(ctx, cityID).
-		Joins("JOIN products ON products.merchant_id = merchants.id").
-		Scopes(query.MatchName("products")).
-		Select("products.id, products.name, price_text, image, merchant_id, merchants.name AS merchant_name, category_id, ? AS rank",
-			query.BuildRank("products", "octet_length(products.name)"))
-	page, err := cursor.Fetch(request, cursor.Ascending(s.db.WithContext(ctx).Table("(?) AS matches", matches),
-		cursor.NewKey("rank", func(row productRow) int { return row.Rank }),
-		cursor.NewKey("id", func(row productRow) uuid.UUID { return row.ID })))
-	return api.ProductMatchPage{Items: api.MapItems(page.Rows, toAPIProductMatch), NextCursor: page.NextCursor}, err
 }
 
 // SearchContent returns the best few matches of each source.
@@ -121,17 +101,4 @@ func selectDistinctTerms(termLists ...[]string) []string {
 		}
 	}
 	return terms
-}
-
-func toAPIProductMatch(row productRow) api.ProductMatch {
-	product := row.ToAPI()
-	return api.ProductMatch{
-		ID:           product.ID,
-		Name:         product.Name,
-		PriceText:    product.PriceText,
-		Image:        product.Image,
-		MerchantID:   row.MerchantID,
-		MerchantName: row.MerchantName,
-		CategoryID:   row.CategoryID,
-	}
 }

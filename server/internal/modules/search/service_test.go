@@ -39,6 +39,25 @@ func TestProductSearchRanksTheProductsOfActiveMerchantsInTheCity(t *testing.T) {
 	assert.Equal(t, []string{"蜀香居火锅 毛肚", "蜀香居火锅 招牌鲜毛肚"}, descriptions)
 }
 
+func TestProductsOfAMatchingMerchantFollowThoseThatMatchByName(t *testing.T) {
+	t.Parallel()
+	server := newDirectoryServer(t)
+	server.CreateMerchant(t, merchant.Merchant{Name: "湄江商务", CategoryID: "visa-agents", Products: []merchant.Product{{Name: "劳工证"}, {Name: "一年签证"}}})
+
+	for query, expected := range map[string][]string{"签证": {"一年签证", "劳工证"}, "湄江": {"劳工证", "一年签证"}} {
+		matches := apitest.ListAllItems[api.ProductMatch](t, server.Client, "/search/products?limit=1&query="+query)
+
+		assert.Equal(t, expected, api.MapItems(matches, func(match api.ProductMatch) string { return match.Name }), query)
+	}
+}
+
+func TestCategoryMatchSkipsHiddenMerchantsAndOtherCities(t *testing.T) {
+	t.Parallel()
+	server := newDirectoryServer(t)
+
+	assert.Len(t, apitest.ListAllItems[api.ProductMatch](t, server.Client, "/search/products?query=火锅&city=phnom-penh"), 3)
+}
+
 func TestBlankQueryFindsNothing(t *testing.T) {
 	t.Parallel()
 	server := newDirectoryServer(t)

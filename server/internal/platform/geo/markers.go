@@ -10,12 +10,14 @@ import (
 )
 
 const (
-	maxMarkerCount = 150
+	// A cell is wider than a 44-point pin on a phone in portrait, and the viewport touches at most 7 × 11 cells.
+	maxColumnCount = 6
+	maxRowCount    = 10
 	// minCellDegrees is about one metre.
 	minCellDegrees = 1e-5
 )
 
-// Markers are the rows that are alone in their grid cell and the clusters of the others, at most 150 together.
+// Markers are the rows that are alone in their grid cell and the clusters of the others.
 type Markers[Row any] struct {
 	Rows     []Row
 	Clusters []api.Cluster
@@ -79,14 +81,13 @@ func LoadMarkers[Row any](query *gorm.DB, viewport *Bounds) (Markers[Row], error
 	return markers, nil
 }
 
-// chooseCellDegrees returns the smallest of a fixed series of cell sizes that keeps the markers within their limit.
-// The grid is anchored at (0, 0), so clusters stay in place while the map pans.
+// chooseCellDegrees rounds up to a fixed series of sizes, and the grid is anchored at (0, 0), so clusters stay in
+// place while the map pans.
 func chooseCellDegrees(viewport Bounds) float64 {
-	for cellDegrees := minCellDegrees; ; cellDegrees *= math.Sqrt2 {
-		rowCount := math.Ceil((viewport.North-viewport.South)/cellDegrees) + 1
-		columnCount := math.Ceil((viewport.East-viewport.West)/cellDegrees) + 1
-		if rowCount*columnCount <= maxMarkerCount {
-			return cellDegrees
-		}
+	requiredDegrees := max((viewport.East-viewport.West)/maxColumnCount, (viewport.North-viewport.South)/maxRowCount)
+	cellDegrees := minCellDegrees
+	for cellDegrees < requiredDegrees {
+		cellDegrees *= math.Sqrt2
 	}
+	return cellDegrees
 }
