@@ -27,6 +27,8 @@ interface NativeConfig {
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/bundles');
 const MAX_BUNDLE_BYTES = 8_000_000;
 const ALLOWED_PERMISSIONS = [
+  // expo-dev-client adds this one, with a build phase that deletes it from release builds.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'android.permission.ACCESS_COARSE_LOCATION',
