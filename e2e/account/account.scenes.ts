@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import {
+  buildUniquePhone,
+  enterSmsCode,
+  findField,
+  giveConsent,
+  openAsNewMember,
+  outdateAcceptedPolicy,
+} from './steps';
+import {
   buildUniqueEmail,
   createMember,
   readLatestMessage,
@@ -12,14 +20,6 @@ import { findButton, findText } from '../support/app';
 import { API_URL } from '../support/environment';
 import { captureScene } from '../support/screenshots';
 import { test } from '../support/test';
-import {
-  buildUniquePhone,
-  enterSmsCode,
-  findField,
-  giveConsent,
-  openAsNewMember,
-  outdateAcceptedPolicy,
-} from './steps';
 
 async function captureRoute(page: Page, route: string, loadedText: string | RegExp): Promise<void> {
   await page.goto(route);

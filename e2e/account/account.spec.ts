@@ -1,6 +1,16 @@
 import type { Schemas } from '@jianlin/api-schema';
 
 import {
+  buildUniquePhone,
+  enterSmsCode,
+  findField,
+  getAccountStatus,
+  openAsNewMember,
+  outdateAcceptedPolicy,
+  signUpWithPhone,
+  submitMailedLink,
+} from './steps';
+import {
   buildUniqueEmail,
   createMember,
   seedSession,
@@ -11,16 +21,6 @@ import { disconnectApi, findButton, findText, waitForPersistedText } from '../su
 import { executeSql } from '../support/database';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
-import {
-  buildUniquePhone,
-  enterSmsCode,
-  findField,
-  getAccountStatus,
-  openAsNewMember,
-  outdateAcceptedPolicy,
-  signUpWithPhone,
-  submitMailedLink,
-} from './steps';
 
 test('acceptance 12: only the exact phrase deletes the account, which signs the user out', async ({
   page,

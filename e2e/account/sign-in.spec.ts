@@ -1,7 +1,7 @@
+import { findField, getAccountStatus, giveConsent, signUpWithPhone, submitMailedLink } from './steps';
 import { buildUniqueEmail, createMember } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { expect, test } from '../support/test';
-import { findField, getAccountStatus, giveConsent, signUpWithPhone, submitMailedLink } from './steps';
 
 const NEW_PASSWORD = 'mekong-sunset-8';
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Schemas } from '@jianlin/api-schema';
 import type { APIRequestContext, Page } from '@playwright/test';
 
-import demoAccounts from '../../dev/data/accounts.json';
+import type { Schemas } from '@jianlin/api-schema';
+
 import { seedStorage } from './app';
 import { API_URL } from './environment';
+import demoAccounts from '../../dev/data/accounts.json';
 
 export interface TestMember {
   id: string;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Schemas } from '@jianlin/api-schema';
 import type { APIRequestContext, FileChooser, Page } from '@playwright/test';
+
+import type { Schemas } from '@jianlin/api-schema';
 
 import { signInWithLogin, type TestMember } from './accounts';
 import { findButton } from './app';

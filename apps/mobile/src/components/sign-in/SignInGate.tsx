@@ -4,8 +4,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Screen } from '@/design-system';
 import { useIsSignedIn } from '@/store/session.store';
 
-import { StateView } from '../states/StateView';
 import { requireSignIn } from './require-sign-in';
+import { StateView } from '../states/StateView';
 
 interface SignInGateProps extends PropsWithChildren {
   /** Says what signing in gives access to. */

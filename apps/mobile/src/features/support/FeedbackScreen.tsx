@@ -27,7 +27,7 @@ const CATEGORY_OPTIONS: Option<Schemas['FeedbackCategory']>[] = [
   { value: 'suggestion', label: '建议' },
   { value: 'bug', label: '故障' },
   { value: 'correction', label: '纠错' },
-  { value: 'account', label: '账号申诉' },
+  { value: 'account', label: '账号' },
   { value: 'other', label: '其他' },
 ];
 
