@@ -32,7 +32,7 @@ export function ImageTile({ image, label, isCover, onPress, onRemove }: ImageTil
       >
         {image.localUri && !isLocalFileMissing ? (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri: image.localUri }}
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
