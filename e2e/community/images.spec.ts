@@ -1,6 +1,7 @@
-import type { Schemas } from '@jianlin/api-schema';
 import { createCanvas } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
+
+import type { Schemas } from '@jianlin/api-schema';
 
 import { createMember, seedSession } from '../support/accounts';
 import { pickImages } from '../support/posts';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Schemas } from '@jianlin/api-schema';
 import type { APIRequestContext, Page } from '@playwright/test';
+
+import type { Schemas } from '@jianlin/api-schema';
 
 import { createMember, seedSession, signInWithLogin } from '../support/accounts';
 import { findButton, findText, waitForPersistedText } from '../support/app';

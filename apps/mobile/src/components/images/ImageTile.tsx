@@ -50,12 +50,13 @@ export function ImageTile({ image, label, isCover, onPress, onRemove }: ImageTil
           </View>
         )}
       </Touchable>
+      {/* The target sits on the corner, so that a tap in the middle of the smallest tile does not remove it. */}
       <Touchable
         aria-label={`删除${label}`}
         onPress={onRemove}
-        className="absolute -right-3 -top-3 h-11 w-11 items-center justify-center"
+        className="absolute -right-4 -top-4 h-11 w-11 items-center justify-center"
       >
-        <View className="mr-1.5 mt-1.5 h-5 w-5 items-center justify-center rounded-full bg-black/60">
+        <View className="h-5 w-5 items-center justify-center rounded-full border border-white/40 bg-black/70">
           <Icon name="close" size={14} color="on-image" />
         </View>
       </Touchable>

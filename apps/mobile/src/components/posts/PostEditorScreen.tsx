@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button, confirmAction, Notice, Text, TextButton } from '@/design-system';
 import { useIsOffline } from '@/store/connectivity.store';
 
-import { FormScreen } from '../forms/FormScreen';
 import { RejectionNotice } from './PostStatus';
 import type { PostEditor } from './use-post-editor';
+import { FormScreen } from '../forms/FormScreen';
 
 interface EditorProps<Values extends FieldValues, Output> {
   editor: PostEditor<Values, Output>;

@@ -8,9 +8,9 @@ import type { z } from 'zod';
 import { closeScreen, confirmAction, showToast } from '@/design-system';
 import { dependsOnViewer } from '@/services/session';
 
+import { type DraftForm, useDraftForm } from './use-draft-form';
 import type { FieldNames } from '../forms/server-errors';
 import { type FormSubmission, useFormSubmission } from '../forms/use-form-submission';
-import { type DraftForm, useDraftForm } from './use-draft-form';
 
 interface PostEditorOptions<Values extends FieldValues, Output> {
   /** Names the draft of a new post, such as `classified` or `review:<target id>`. */

@@ -10,8 +10,8 @@ import { dependsOnViewer } from '@/services/session';
 import { deleteDraft } from '@/store/drafts.store';
 import { removeVisitsByAuthor } from '@/store/history.store';
 
-import { requireSignIn } from '../sign-in/require-sign-in';
 import { getPostRoutes, POST_KINDS } from './post-kinds';
+import { requireSignIn } from '../sign-in/require-sign-in';
 
 export type ReportTarget = {
   targetType: Schemas['ReportTargetType'];

@@ -15,6 +15,7 @@ import { ArtCover, Button, Card, Tag, Text, Touchable } from '@/design-system';
 import { useNowMs } from '@/store/clock.store';
 
 import { describeProgress } from './describe-progress';
+import { PostSubtitle } from './PostSubtitle';
 
 const EDIT_LABELS: Record<Schemas['PostStatus'], string> = {
   pending: '编辑',
@@ -51,7 +52,7 @@ export function MyPostCard({ post, showsKind }: MyPostCardProps): ReactElement {
           </View>
           <View className="flex-row items-center gap-1.5">
             {showsKind && <Tag label={POST_KINDS[state.kind].label} />}
-            <Subtitle post={post} />
+            <PostSubtitle kind={state.kind} subtitle={post.subtitle} />
           </View>
         </View>
       </Touchable>
@@ -75,26 +76,5 @@ export function MyPostCard({ post, showsKind }: MyPostCardProps): ReactElement {
         />
       </View>
     </Card>
-  );
-}
-
-function Subtitle({ post: { state, subtitle } }: { post: Schemas['MyPost'] }): ReactElement {
-  if (state.kind === 'classified') {
-    return (
-      <Text
-        variant="heading"
-        font={/^[ -~]*$/.test(subtitle) ? 'numeric' : 'bold'}
-        color="price"
-        numberOfLines={1}
-        className="shrink"
-      >
-        {subtitle}
-      </Text>
-    );
-  }
-  return (
-    <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
-      {subtitle}
-    </Text>
   );
 }

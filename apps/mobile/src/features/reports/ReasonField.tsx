@@ -6,9 +6,13 @@ import { FieldFrame } from '@/components';
 import { Icon, Text, Touchable } from '@/design-system';
 import { cn } from '@/utils/cn';
 
-import { REPORT_REASONS, type ReportFormValues } from './report-form';
+import { REPORT_REASONS, type ReportDetails, type ReportFormValues } from './report-form';
 
-export function ReasonField({ control }: { control: Control<ReportFormValues> }): ReactElement {
+export function ReasonField({
+  control,
+}: {
+  control: Control<ReportFormValues, unknown, ReportDetails>;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name: 'reason' });
   const { ref: fieldRef, value, onChange } = field;
 

@@ -1,11 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Schemas } from '@jianlin/api-schema';
 import shieldArt from '@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { FormScreen, type ReportTarget, StateView, TextField, useFormSubmission } from '@/components';
+import {
+  FormScreen,
+  type ReportTarget,
+  StateView,
+  TextField,
+  useDraftForm,
+  useFormSubmission,
+} from '@/components';
 import {
   Button,
   closeScreen,
@@ -21,7 +27,7 @@ import { useIsOffline } from '@/store/connectivity.store';
 
 import { useReportMutation } from './queries';
 import { ReasonField } from './ReasonField';
-import { MAX_NOTE_LENGTH, reportFormSchema, type ReportFormValues, reportTargetSchema } from './report-form';
+import { MAX_NOTE_LENGTH, reportFormSchema, reportTargetSchema } from './report-form';
 
 const TARGET_TYPES: Record<Schemas['ReportTargetType'], { label: string; icon: IconName }> = {
   post: { label: '内容', icon: 'document-text-outline' },
@@ -37,15 +43,17 @@ export function ReportScreen(): ReactElement {
 }
 
 function ReportForm({ target }: { target: ReportTarget }): ReactElement {
-  const form = useForm<ReportFormValues>({
-    resolver: zodResolver(reportFormSchema),
-    defaultValues: { note: '' },
+  const { form, finishDraft } = useDraftForm(`report:${target.targetId}`, reportFormSchema, {
+    reason: '',
+    note: '',
   });
   const reason = useWatch({ control: form.control, name: 'reason' });
   const report = useReportMutation(target);
   const isOffline = useIsOffline();
   const { label, icon } = TARGET_TYPES[target.targetType];
-  const { isSubmitting, submitForm } = useFormSubmission(form, report.mutateAsync);
+  const { isSubmitting, submitForm } = useFormSubmission(form, (values) =>
+    report.mutateAsync(values).then(finishDraft),
+  );
 
   if (report.data) return <ReportReceipt isDuplicate={report.data.isDuplicate} />;
   return (
@@ -77,7 +85,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactElement {
           <ListRow
             icon="call-outline"
             isDestructive
-            title="有人正处于危险中？请先报警"
+            title="有人身危险？请先报警"
             subtitle="这类举报会优先处理，但不能代替报警"
             onPress={() => router.push('/emergency')}
           />

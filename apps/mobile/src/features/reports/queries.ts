@@ -4,12 +4,12 @@ import type { ReportTarget } from '@/components';
 import { hasErrorCode } from '@/services/api-error';
 import { useApiClient, useSession } from '@/services/services-context';
 
-import type { ReportFormValues } from './report-form';
+import type { ReportDetails } from './report-form';
 
 export function useReportMutation({
   targetType,
   targetId,
-}: ReportTarget): UseMutationResult<{ isDuplicate: boolean }, Error, ReportFormValues> {
+}: ReportTarget): UseMutationResult<{ isDuplicate: boolean }, Error, ReportDetails> {
   const api = useApiClient();
   const { installationId } = useSession();
   return useMutation({

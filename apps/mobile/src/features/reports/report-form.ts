@@ -23,11 +23,14 @@ export const reportTargetSchema = z.object({
 });
 
 export const reportFormSchema = z.object({
-  reason: z.enum(
-    REPORT_REASONS.map((reason) => reason.value),
-    '请选择举报原因',
+  reason: z.string().pipe(
+    z.enum(
+      REPORT_REASONS.map((reason) => reason.value),
+      '请选择举报原因',
+    ),
   ),
   note: buildTextSchema('补充说明', 0, MAX_NOTE_LENGTH),
 });
 
-export type ReportFormValues = z.infer<typeof reportFormSchema>;
+export type ReportFormValues = z.input<typeof reportFormSchema>;
+export type ReportDetails = z.output<typeof reportFormSchema>;

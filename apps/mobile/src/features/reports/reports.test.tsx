@@ -3,12 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '@test/fake-api';
 import { pressControl, TestApp } from '@test/render-app';
 
+const REPORT_URL = '/report?targetType=post&targetId=post-1&title=bike';
+
 let app: TestApp;
 
 beforeEach(async () => {
   app = new TestApp();
   app.api.on('POST /reports', undefined);
-  await app.launch('/report?targetType=post&targetId=post-1&title=bike');
+  await app.launch(REPORT_URL);
 });
 
 async function submitReport(note = ''): Promise<void> {
@@ -56,6 +58,14 @@ it('keeps the note when the request fails', async () => {
   await submitReport('要求先转账');
 
   expect(await screen.findByText('当前离线，联网后才能提交举报。')).toBeOnTheScreen();
+  expect(screen.getByLabelText('补充说明')).toHaveDisplayValue('要求先转账');
+});
+
+it('restores an unsent note', async () => {
+  fireEvent.changeText(screen.getByLabelText('补充说明'), '要求先转账');
+
+  await app.restart(REPORT_URL);
+
   expect(screen.getByLabelText('补充说明')).toHaveDisplayValue('要求先转账');
 });
 

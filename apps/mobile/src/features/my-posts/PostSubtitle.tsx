@@ -1,0 +1,40 @@
+import type { Schemas } from '@jianlin/api-schema';
+import type { ReactElement } from 'react';
+
+import { Stars } from '@/components';
+import { Text } from '@/design-system';
+
+/** The numeric font has no Chinese glyphs. */
+const ASCII_PATTERN = /^[ -~]*$/;
+
+interface PostSubtitleProps {
+  kind: Schemas['PostKind'];
+  /** A review's is its rating as text, such as ★★★★☆. */
+  subtitle: string;
+}
+
+export function PostSubtitle({ kind, subtitle }: PostSubtitleProps): ReactElement {
+  switch (kind) {
+    case 'merchant_review':
+    case 'attraction_review':
+      return <Stars value={[...subtitle].filter((symbol) => symbol === '★').length} />;
+    case 'classified':
+      return (
+        <Text
+          variant="heading"
+          font={ASCII_PATTERN.test(subtitle) ? 'numeric' : 'bold'}
+          color="price"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {subtitle}
+        </Text>
+      );
+    default:
+      return (
+        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+          {subtitle}
+        </Text>
+      );
+  }
+}
