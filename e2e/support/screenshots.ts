@@ -5,19 +5,25 @@ import { expect, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 
+export interface SceneVariant {
+  colorScheme: 'light' | 'dark';
+  width: number;
+  height: number;
+}
+
 /** The last variant is the default, so a scene continues as it began. */
-const VARIANTS = [
+const PHONE_VARIANTS: SceneVariant[] = [
   { colorScheme: 'dark', width: 390, height: 844 },
   { colorScheme: 'dark', width: 320, height: 640 },
   { colorScheme: 'light', width: 320, height: 640 },
   { colorScheme: 'light', width: 390, height: 844 },
-] as const;
+];
 
 const LAYOUT_SETTLE_MS = 450;
 
 /** Saves the page as `.local/screenshots/<scheme>-<width>/<name>.png`, and fails on a serious axe finding. */
-export async function captureScene(page: Page, name: string): Promise<void> {
-  for (const { colorScheme, width, height } of VARIANTS) {
+export async function captureScene(page: Page, name: string, variants = PHONE_VARIANTS): Promise<void> {
+  for (const { colorScheme, width, height } of variants) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(LAYOUT_SETTLE_MS);

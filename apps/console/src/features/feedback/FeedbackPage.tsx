@@ -15,9 +15,9 @@ import { toggleFeedbackStatus, useFeedbackQuery } from './queries';
 
 const CATEGORY_LABELS: Record<Schemas['FeedbackCategory'], string> = {
   suggestion: '功能建议',
-  bug: '使用问题',
+  bug: '使用故障',
   correction: '信息纠错',
-  account: '账号问题',
+  account: '账号与申诉',
   other: '其他',
 };
 

@@ -5,6 +5,7 @@ import { api, readData } from '@/services/api-client';
 import { type PagedQuery, usePagedQuery } from '@/services/query-hooks';
 
 const SUMMARY_REFETCH_INTERVAL_MS = 30_000;
+const QUEUE_PAGE_SIZE = 50;
 
 export function useModerationSummaryQuery(): UseQueryResult<Schemas['ModerationSummary']> {
   return useQuery({
@@ -20,7 +21,9 @@ export function countPendingPosts({ pendingCounts }: Schemas['ModerationSummary'
 
 export function useModerationQueueQuery(kind?: Schemas['PostKind']): PagedQuery<Schemas['ModeratedPost']> {
   return usePagedQuery(['moderation-queue', kind], (cursor) =>
-    readData(api.GET('/admin/moderation/queue', { params: { query: { kind, cursor } } })),
+    readData(
+      api.GET('/admin/moderation/queue', { params: { query: { kind, cursor, limit: QUEUE_PAGE_SIZE } } }),
+    ),
   );
 }
 
