@@ -19,6 +19,7 @@ var (
 	// placeholderPattern matches what people and export tools write for "no value".
 	placeholderPattern  = regexp.MustCompile(`(?i)^([\p{Pd}/\\?？.]+|n/?a|null|none|nan|\\N|无|無|暂无|未知)$`)
 	formulaErrorPattern = regexp.MustCompile(`^(#(N/A|NAME\?|[A-Z/0]+!|#{2,})|Err:\d+)$`)
+	totalLabelPattern   = regexp.MustCompile(`(?i)^(合计|总计|小计|total)[:：]?$`)
 	// A lossy save in a legacy encoding replaces Khmer or Chinese characters.
 	garbledTextPattern = regexp.MustCompile(`\?{3,}|\x{FFFD}|锟斤拷`)
 	scientificPattern  = regexp.MustCompile(`^\d([.,]\d+[eE]\+?|E\+)\d+$`)

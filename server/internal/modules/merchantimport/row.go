@@ -47,7 +47,7 @@ func parseTable(table spreadsheet.Table, catalog catalogIndex, report *report) [
 	var rows []*importRow
 	for _, source := range table.Rows {
 		// Tables pasted below one another repeat the header.
-		if slices.Equal(source.Cells, table.Header.Cells) {
+		if slices.Equal(source.Cells, table.Header.Cells) || isTotalRow(source, columnIndexes) {
 			continue
 		}
 		report.RowCount++
@@ -59,6 +59,12 @@ func parseTable(table spreadsheet.Table, catalog catalogIndex, report *report) [
 		}
 	}
 	return rows
+}
+
+// isTotalRow recognizes a footer such as "合计 120 家", which unlike a merchant named Total has no city or area.
+func isTotalRow(source spreadsheet.Row, columnIndexes map[column]int) bool {
+	return source.GetCell(columnIndexes[columnCity]) == "" && source.GetCell(columnIndexes[columnArea]) == "" &&
+		slices.ContainsFunc(source.Cells, totalLabelPattern.MatchString)
 }
 
 type rowParser struct {

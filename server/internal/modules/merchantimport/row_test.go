@@ -57,6 +57,7 @@ func TestSavedVariantsEqualTheCleanFile(t *testing.T) {
 		"title and empty rows":     "商家名录,,\n\n" + header + "\n,,,\n" + rows + ",,,\n",
 		"padded headers":           strings.ReplaceAll(header, ",", " ,\u3000") + "\n" + rows,
 		"annotated headers":        strings.NewReplacer("名称", "名稱（必填）", "电话", "联系电话").Replace(clean),
+		"total row":                clean + "合计,3 家",
 		"repeated header":          clean + header,
 		"lost leading zeros":       strings.NewReplacer("\n00", "\n", "023234567", "23234567").Replace(clean),
 		"text guards":              strings.NewReplacer("\n001", "\n'001", "\n002", "\n\"=\"\"002\"\"\"").Replace(clean),
