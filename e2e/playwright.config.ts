@@ -27,7 +27,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-const webServers = [
+const webServers: { url: string; command: string; env: Record<string, string> }[] = [
   {
     url: `${API_URL}/readyz`,
     command: 'npm run --silent generate:pictures && go -C server run ./dev -reset',

@@ -44,7 +44,7 @@ export function buildUniqueName(prefix: string): string {
 }
 
 export async function selectOption(page: Page, label: string, option: string): Promise<void> {
-  const select = page.getByRole('combobox', { name: label, exact: true });
+  const select = page.getByRole('combobox', { name: label, exact: true }).last();
   await select.fill(option);
   await select.press('Enter');
 }

@@ -27,7 +27,7 @@ const SCENES = [
   { name: 'websites', button: '编辑' },
   { name: 'settings', button: '编辑渠道' },
   { name: 'policies', button: '起草新版本' },
-  { name: 'audit' },
+  { name: 'audit', button: '查看内容' },
 ];
 
 function captureConsoleScene(page: Page, name: string): Promise<void> {

@@ -6,7 +6,7 @@ import type { PagedQuery } from '@/services/query-hooks';
 import { EmptyState } from './EmptyState';
 import { QueryState } from './QueryState';
 
-const MIN_TABLE_WIDTH = 760;
+const MIN_TABLE_WIDTH = 960;
 
 interface DataTableProps<Item> extends Pick<TableProps<NoInfer<Item>>, 'columns' | 'expandable'> {
   empty: { title: string; hint: string };

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Link } from 'react-router';
 
+import { RowButton } from '@/components/Buttons';
 import { PagedTable } from '@/components/DataTable';
 import { useFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneTag } from '@/components/Tone';
+import { PostDrawer } from '@/features/moderation/PostDrawer';
 import { formatDateTime } from '@/utils/time';
 
 import { getActionLabel, getActorName } from './labels';
@@ -14,6 +16,7 @@ export function AuditPage(): ReactElement {
   const [actorId] = useFilter('actorId');
   const [targetId] = useFilter('targetId');
   const entriesQuery = useAuditEntriesQuery({ actorId, targetId });
+  const [viewedPostId, setViewedPostId] = useState<string>();
 
   return (
     <PageLayout
@@ -37,7 +40,20 @@ export function AuditPage(): ReactElement {
               ),
           },
           { title: '操作', width: 150, render: (_, entry) => <ToneTag>{getActionLabel(entry)}</ToneTag> },
-          { title: '说明', className: 'user-text', dataIndex: 'summary' },
+          {
+            title: '说明',
+            className: 'user-text',
+            render: (_, entry) => (
+              <>
+                {entry.summary}
+                {entry.action.startsWith('post.') && (
+                  <RowButton style={{ padding: 0 }} onClick={() => setViewedPostId(entry.targetId)}>
+                    查看内容
+                  </RowButton>
+                )}
+              </>
+            ),
+          },
           {
             title: '对象',
             width: 110,
@@ -46,6 +62,7 @@ export function AuditPage(): ReactElement {
           },
         ]}
       />
+      {viewedPostId && <PostDrawer postId={viewedPostId} onClose={() => setViewedPostId(undefined)} />}
     </PageLayout>
   );
 }

@@ -27,6 +27,10 @@ export function useModerationQueueQuery(kind?: Schemas['PostKind']): PagedQuery<
   );
 }
 
+export function usePostQuery(id: string): UseQueryResult<Schemas['ModeratedPost']> {
+  return useQuery({ queryKey: ['post', id], queryFn: () => fetchPost(id) });
+}
+
 export function fetchPost(id: string): Promise<Schemas['ModeratedPost']> {
   return readData(api.GET('/admin/posts/{id}', { params: { path: { id } } }));
 }
