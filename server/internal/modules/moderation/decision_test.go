@@ -165,3 +165,15 @@ func TestAuditLogListsDecisionsNewestFirst(t *testing.T) {
 	assert.Equal(t, "信息已失效", entries[0].Summary)
 	assert.Equal(t, &api.PostAuthor{ID: f.moderator.ID, Nickname: f.moderator.Nickname}, entries[0].Actor)
 }
+
+func TestDecisionOnPostDeletedAndRecreatedReturnsConflict(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	seen := f.submitGuide(t)
+	f.author.Delete(t, "/me/posts/"+seen.ID.String()).RequireSuccess(t)
+	f.SubmitPost(t, f.author, post.Submission{ID: seen.ID, Body: "改成广告"})
+
+	response := f.moderator.ApprovePost(t, seen)
+
+	assert.Equal(t, http.StatusConflict, response.StatusCode)
+}

@@ -9,6 +9,7 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/apitest"
+	"jianlin/server/internal/modules/post"
 )
 
 func submitNickname(t *testing.T, member *apitest.Member, nickname string) apitest.Response {
@@ -69,4 +70,16 @@ func TestInvalidNicknameIsRefused(t *testing.T) {
 	for _, nickname := range []string{"满", "   ", strings.Repeat("满", 17), "小\n满", "小\u202E满"} {
 		assert.Equal(t, http.StatusBadRequest, submitNickname(t, member, nickname).StatusCode, nickname)
 	}
+}
+
+// Concurrent requests each find no open change, and so each submits under a new id.
+func TestSecondOpenChangeUnderANewIDIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInMember(t)
+	submitNickname(t, member, "金边小满").RequireSuccess(t)
+
+	_, err := server.TrySubmitPost(t, member, post.Submission{Kind: post.KindNickname, Title: "金边小满"})
+
+	assert.ErrorContains(t, err, "already has a post of this kind")
 }

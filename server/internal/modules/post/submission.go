@@ -85,12 +85,21 @@ func findOrBuildPost(tx *gorm.DB, authorID *uuid.UUID, submission Submission, no
 	case submission.ID == uuid.Nil:
 		return Post{}, apierror.InvalidField("id", "format")
 	case !exists:
-		return Post{ID: submission.ID, Kind: submission.Kind, AuthorID: authorID, ParentID: submission.ParentID, CreatedAt: now}, nil
+		return buildPost(tx, authorID, submission, now)
 	case !isSameID(post.AuthorID, authorID) || !isSameID(post.ParentID, submission.ParentID) || !post.Kind.canChangeTo(submission.Kind):
 		return Post{}, apierror.NotFound("post")
 	default:
 		return post, nil
 	}
+}
+
+// buildPost continues the revisions of a deleted post with the same id, so that a decision on that post is stale.
+func buildPost(tx *gorm.DB, authorID *uuid.UUID, submission Submission, now time.Time) (Post, error) {
+	post := Post{ID: submission.ID, Kind: submission.Kind, AuthorID: authorID, ParentID: submission.ParentID, CreatedAt: now}
+	if err := tx.Raw("SELECT revision FROM deleted_posts WHERE id = ?", post.ID).Scan(&post.Revision).Error; err != nil {
+		return Post{}, fmt.Errorf("load the last revision of post id %s: %w", post.ID, err)
+	}
+	return post, nil
 }
 
 func writeContent(tx *gorm.DB, post Post, uploaderID uuid.UUID, submission Submission) (Post, error) {
