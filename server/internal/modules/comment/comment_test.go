@@ -10,6 +10,7 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/apitest"
+	"jianlin/server/internal/modules/merchant"
 )
 
 func startWithQuestion(t *testing.T) (server *apitest.Server, asker *apitest.Member, questionID uuid.UUID) {
@@ -105,4 +106,15 @@ func TestOnlyTheAuthorLoadsACommentForEditing(t *testing.T) {
 
 	assert.Equal(t, "补充一下", apitest.DecodeJSON[api.Comment](t, asker.Get(t, path)).Text)
 	assert.Equal(t, http.StatusNotFound, server.SignInMember(t).Get(t, path).StatusCode)
+}
+
+func TestGuideWithIDOfMerchantDoesNotCountItsReviewsAsComments(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, merchantID := server.SignInMember(t), server.CreateMerchant(t, merchant.Merchant{}).ID
+	server.PublishReview(t, author, apitest.BuildMerchantReview(merchantID, 5))
+
+	server.PublishPost(t, apitest.DecodeJSON[api.PostState](t, author.SubmitGuide(t, merchantID, api.GuideInput{})))
+
+	assert.Zero(t, server.GetGuide(t, merchantID).CommentCount)
 }

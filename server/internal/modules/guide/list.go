@@ -75,7 +75,7 @@ func (s *Service) queryVisible(ctx context.Context) *gorm.DB {
 }
 
 func (s *Service) queryVisibleComments(ctx context.Context) *gorm.DB {
-	return s.db.WithContext(ctx).Table("posts").Scopes(s.posts.VisibleIgnoringParent(ctx))
+	return s.db.WithContext(ctx).Table("posts").Scopes(s.posts.VisibleIgnoringParent(ctx)).Where("posts.kind = ?", post.KindComment)
 }
 
 func (s *Service) applyFilters(ctx context.Context, guides *gorm.DB, params api.ListGuidesParams) *gorm.DB {

@@ -112,3 +112,15 @@ func TestReportIsErased180DaysAfterResolution(t *testing.T) {
 	assert.Len(t, listResolvedAfter(180*24*time.Hour), 1)
 	assert.Empty(t, listResolvedAfter(time.Second))
 }
+
+func TestReportOfUserIgnoresPostWithTheSameID(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.SubmitPost(t, f.author, post.Submission{ID: f.author.ID})
+	input := apitest.BuildPostReport(f.author.ID, api.ReportReasonFraud)
+	input.TargetType = api.ReportTargetTypeUser
+
+	f.Post(t, "/reports", input).RequireSuccess(t)
+
+	assert.Nil(t, f.moderator.ListOpenReports(t)[0].CurrentPost)
+}

@@ -79,7 +79,9 @@ func (h *Handler) mapReport(row report.Report, posts []post.Post, posters userRe
 	if row.Status != report.StatusOpen {
 		item.Resolution = new(api.ReportResolution(row.Status))
 	}
-	if index := slices.IndexFunc(posts, func(candidate post.Post) bool { return candidate.ID == row.TargetID }); index >= 0 {
+	// A client chooses a post's id, so it can equal the id of a target of another type.
+	index := slices.IndexFunc(posts, func(candidate post.Post) bool { return candidate.ID == row.TargetID })
+	if index >= 0 && row.TargetType == api.ReportTargetTypePost {
 		item.CurrentPost = new(h.mapPost(posts[index], posters))
 	}
 	return item
