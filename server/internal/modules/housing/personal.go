@@ -16,7 +16,7 @@ import (
 )
 
 // userSummaryColumns are what a list row shows, and the username that masking looks for in its text.
-const userSummaryColumns = `posts.id, kind, title, body, images, submitted_at, approved_at,
+const userSummaryColumns = `posts.id, kind, status, title, body, images, submitted_at, approved_at,
 	deal, property_type, area_id, price_usd, bedrooms, living_rooms, bathrooms, size_m2, telegram`
 
 // ListUserListings returns one page of personal listings or of wanted posts with their summary columns.

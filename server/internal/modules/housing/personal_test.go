@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -175,4 +176,15 @@ func TestInvalidInputNamesItsField(t *testing.T) {
 
 		assert.Equal(t, field, (*refusal.Details)[0].Field)
 	}
+}
+
+func TestListShowsTheApprovalTimeThatItSortsBy(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	submitted := server.SignInMember(t).SubmitListing(t, apitest.BuildListingInput())
+	server.Clock.Advance(time.Hour)
+
+	published := server.PublishPost(t, submitted)
+
+	assert.WithinDuration(t, *published.ApprovedAt, server.ListListings(t, "source=personal")[0].UpdatedAt, 0)
 }

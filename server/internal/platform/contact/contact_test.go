@@ -32,6 +32,11 @@ func TestMaskPhoneKeepsOnlyAPrefix(t *testing.T) {
 
 func TestMaskTextHidesContactDetails(t *testing.T) {
 	expectedByText := map[string]string{
+		"电话012 - 345 - 678":       "电话***",
+		"电话012\u200b345\u200b678": "电话***",
+		"飞机：other_name":           "飞机：***",
+		"Telegram: other_name":    "Telegram: ***",
+		"TG号 other_name":          "TG号 ***",
 		"电话012 345 678，随时看房":      "电话***，随时看房",
 		"电话+855 (0)12-345-678":    "电话***",
 		"电话０１２３４５６７８":             "电话***",
@@ -46,7 +51,7 @@ func TestMaskTextHidesContactDetails(t *testing.T) {
 }
 
 func TestMaskTextKeepsDatesAndPrices(t *testing.T) {
-	for _, text := range []string{"2027-03-01 起租", "预算 1200-1500", "总价 120000 - 150000 美元", "售价 1,250,000", "310街 25层"} {
+	for _, text := range []string{"2027-03-01 起租", "租期 2027.03.01 - 2027.08.31", "预算 1200-1500", "总价 120000 - 150000 美元", "售价 1,250,000", "310街 25层"} {
 		assert.Equal(t, text, contact.MaskText(text, ""))
 	}
 }
