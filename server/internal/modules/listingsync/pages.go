@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 
 	"jianlin/server/internal/integrations/partnerfeed"
 )
@@ -15,8 +16,9 @@ var (
 	errFeedEmpty      = errors.New("the partner feed has no valid row")
 )
 
-// readPages passes the rows of each page to handleRows. It returns nil only if they add up to the feed's total.
-func readPages(ctx context.Context, feed partnerfeed.Feed, handleRows func([]json.RawMessage) error) error {
+// downloadPages writes each page to output as a JSON array. It returns nil only if the rows add up to the feed's total.
+func downloadPages(ctx context.Context, feed partnerfeed.Feed, output io.Writer) error {
+	encoder := json.NewEncoder(output)
 	var cursor string
 	var rowCount, total int
 	for pageNumber := 1; ; pageNumber++ {
@@ -27,8 +29,8 @@ func readPages(ctx context.Context, feed partnerfeed.Feed, handleRows func([]jso
 		if pageNumber > 1 && page.Total != total {
 			return fmt.Errorf("%w: total changed from %d to %d on page %d", errFeedIncomplete, total, page.Total, pageNumber)
 		}
-		if err := handleRows(page.Items); err != nil {
-			return err
+		if err := encoder.Encode(page.Items); err != nil {
+			return fmt.Errorf("store page %d: %w", pageNumber, err)
 		}
 		cursor, total, rowCount = page.NextCursor, page.Total, rowCount+len(page.Items)
 

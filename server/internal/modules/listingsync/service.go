@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -109,10 +111,30 @@ func (s *Service) ListRuns(ctx context.Context) ([]Run, error) {
 	return runs, nil
 }
 
-// applyFeed writes the whole feed in one transaction, so readers see either all of it or none.
+// applyFeed downloads the whole feed before it writes, so that no transaction waits for the partner. A feed can take
+// hundreds of megabytes, so it is buffered in a file.
 func (s *Service) applyFeed(ctx context.Context, run *Run) error {
 	ctx, cancel := context.WithTimeout(ctx, syncTimeout)
 	defer cancel()
+
+	pages, err := os.CreateTemp("", "jianlin-partner-feed-*.json")
+	if err != nil {
+		return err
+	}
+	defer os.Remove(pages.Name())
+	defer pages.Close()
+
+	if err := downloadPages(ctx, s.feed, pages); err != nil {
+		return err
+	}
+	if _, err := pages.Seek(0, io.SeekStart); err != nil {
+		return err
+	}
+	return s.writeListings(ctx, pages, run)
+}
+
+// writeListings uses one transaction, so readers see either all of the feed or none of it.
+func (s *Service) writeListings(ctx context.Context, pages io.Reader, run *Run) error {
 	cities, err := s.catalog.ListCities(ctx)
 	if err != nil {
 		return err
@@ -124,7 +146,7 @@ func (s *Service) applyFeed(ctx context.Context, run *Run) error {
 		if err != nil {
 			return err
 		}
-		if err := readPages(ctx, s.feed, writer.writeRows); err != nil {
+		if err := writer.writePages(pages); err != nil {
 			return err
 		}
 		return writer.withdrawMissingListings()

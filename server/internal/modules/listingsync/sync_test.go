@@ -11,6 +11,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"jianlin/server/api"
 	"jianlin/server/internal/apitest"
@@ -237,4 +238,17 @@ func TestSyncWithoutAPartnerReportsItselfUnavailable(t *testing.T) {
 	moderator := apitest.NewServer(t).SignInModerator(t)
 
 	assert.Equal(t, "partner_feed_unavailable", moderator.Post(t, syncRunsPath, nil).DecodeError(t).Code)
+}
+
+func TestSyncLocksNoListingWhileItWaitsForThePartner(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	lockResult := make(chan error, 1)
+
+	f.syncPages(t, servePage(2, "1", buildRow("a")), func(writer http.ResponseWriter, request *http.Request) {
+		lockResult <- f.DB.Transaction(func(tx *gorm.DB) error { return tx.Exec("LOCK TABLE agency_listings NOWAIT").Error })
+		servePage(2, "", buildRow("b"))(writer, request)
+	})
+
+	assert.NoError(t, <-lockResult)
 }

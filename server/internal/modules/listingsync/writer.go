@@ -2,7 +2,9 @@ package listingsync
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
+	"io"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -40,6 +42,24 @@ func newListingWriter(tx *gorm.DB, parser rowParser, run *Run) (*listingWriter, 
 		writer.storedDigests[listing.ExternalID] = listing.ContentDigest
 	}
 	return writer, nil
+}
+
+// writePages reads the output of downloadPages.
+func (w *listingWriter) writePages(pages io.Reader) error {
+	decoder := json.NewDecoder(pages)
+	for {
+		var rows []json.RawMessage
+		err := decoder.Decode(&rows)
+		if errors.Is(err, io.EOF) {
+			return nil
+		}
+		if err != nil {
+			return fmt.Errorf("read a stored page: %w", err)
+		}
+		if err := w.writeRows(rows); err != nil {
+			return err
+		}
+	}
 }
 
 func (w *listingWriter) writeRows(rows []json.RawMessage) error {
