@@ -41,7 +41,7 @@ CREATE TABLE images (
     uploader_id       uuid REFERENCES users ON DELETE SET NULL,
     -- An image attached to a post is public while that post is.
     post_id           uuid REFERENCES posts ON DELETE SET NULL,
-    -- The merchant or attraction that shows the image. Such an image is always public.
+    -- The merchant or attraction that shows the image. Such an image is public unless its owner is hidden.
     owner_id          uuid,
     width             integer NOT NULL,
     height            integer NOT NULL,

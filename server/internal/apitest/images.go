@@ -6,6 +6,8 @@ import (
 	"image/color"
 	"mime/multipart"
 	"net/http"
+	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/disintegration/imaging"
@@ -68,4 +70,22 @@ func (c *Client) UploadImages(t testing.TB, count int) []uuid.UUID {
 func (c *Client) GetUnsignedImage(t testing.TB, id uuid.UUID) Response {
 	t.Helper()
 	return c.Get(t, "/images/"+id.String()+"/display")
+}
+
+// BlockImageRemoval makes the removal of an image's files fail until the returned function is called.
+func (s *Server) BlockImageRemoval(t testing.TB, id uuid.UUID) (unblock func()) {
+	t.Helper()
+	// Permissions would not stop a superuser, so one file becomes a directory that is not empty.
+	path := s.ListImageFiles(t, id)[0]
+	require.NoError(t, os.Remove(path))
+	require.NoError(t, os.MkdirAll(filepath.Join(path, "entry"), 0o750))
+	return func() { require.NoError(t, os.Remove(filepath.Join(path, "entry"))) }
+}
+
+// ListImageFiles returns the paths of an image's files in the media directory.
+func (s *Server) ListImageFiles(t testing.TB, id uuid.UUID) []string {
+	t.Helper()
+	paths, err := filepath.Glob(filepath.Join(s.Dependencies.MediaDirectory, "*", id.String()+"*"))
+	require.NoError(t, err)
+	return paths
 }

@@ -31,107 +31,96 @@ import (
 	"jianlin/server/internal/modules/website"
 )
 
-// The aliases give each embedded Handler its own field name.
+// The aliases give each embedded Handler its own field name. The three lists in this file are alphabetical.
 type (
-	auditHandler        = audit.Handler
-	blockHandler        = block.Handler
-	moderationHandler   = moderation.Handler
-	nicknameHandler     = nickname.Handler
-	notificationHandler = notification.Handler
-	postHandler         = post.Handler
-	reportHandler       = report.Handler
-	uploadHandler       = upload.Handler
-
-	classifiedHandler = classified.Handler
-	shopHandler       = shop.Handler
-
-	merchantImportHandler = merchantimport.Handler
+	accountHandler        = account.Handler
+	attractionHandler     = attraction.Handler
+	auditHandler          = audit.Handler
+	blockHandler          = block.Handler
+	catalogHandler        = catalog.Handler
+	classifiedHandler     = classified.Handler
+	commentHandler        = comment.Handler
+	deletionHandler       = deletion.Handler
+	favoriteHandler       = favorite.Handler
+	guideHandler          = guide.Handler
+	housingHandler        = housing.Handler
+	listingSyncHandler    = listingsync.Handler
+	merchantHandler       = merchant.Handler
 	merchantAdminHandler  = merchantadmin.Handler
-
-	housingHandler     = housing.Handler
-	listingSyncHandler = listingsync.Handler
-
-	reviewHandler  = review.Handler
-	guideHandler   = guide.Handler
-	commentHandler = comment.Handler
-
-	attractionHandler = attraction.Handler
-	websiteHandler    = website.Handler
-
-	catalogHandler  = catalog.Handler
-	merchantHandler = merchant.Handler
-	searchHandler   = search.Handler
-	accountHandler  = account.Handler
-	favoriteHandler = favorite.Handler
-	deletionHandler = deletion.Handler
-	supportHandler  = support.Handler
-	policyHandler   = policy.Handler
+	merchantImportHandler = merchantimport.Handler
+	moderationHandler     = moderation.Handler
+	nicknameHandler       = nickname.Handler
+	notificationHandler   = notification.Handler
+	policyHandler         = policy.Handler
+	postHandler           = post.Handler
+	reportHandler         = report.Handler
+	reviewHandler         = review.Handler
+	searchHandler         = search.Handler
+	shopHandler           = shop.Handler
+	supportHandler        = support.Handler
+	uploadHandler         = upload.Handler
+	websiteHandler        = website.Handler
 )
 
 // handlers implements api.StrictServerInterface with the methods of every module's Handler.
 type handlers struct {
 	*accountHandler
-	*favoriteHandler
-	*deletionHandler
-	*supportHandler
-	*policyHandler
+	*attractionHandler
 	*auditHandler
 	*blockHandler
+	*catalogHandler
+	*classifiedHandler
+	*commentHandler
+	*deletionHandler
+	*favoriteHandler
+	*guideHandler
 	*housingHandler
 	*listingSyncHandler
-	*moderationHandler
-	*merchantImportHandler
+	*merchantHandler
 	*merchantAdminHandler
+	*merchantImportHandler
+	*moderationHandler
 	*nicknameHandler
 	*notificationHandler
+	*policyHandler
 	*postHandler
 	*reportHandler
-	*uploadHandler
-	*classifiedHandler
-	*shopHandler
 	*reviewHandler
-	*guideHandler
-	*commentHandler
-	*attractionHandler
-	*websiteHandler
-	*catalogHandler
-	*merchantHandler
 	*searchHandler
+	*shopHandler
+	*supportHandler
+	*uploadHandler
+	*websiteHandler
 }
 
 func newHandlers(services *Services) api.StrictServerInterface {
-	var all handlers
-	all.postHandler = post.NewHandler(services.Post)
-	all.uploadHandler = upload.NewHandler(services.Upload, services.ImageSigner)
-	all.nicknameHandler = nickname.NewHandler(services.Nickname)
-	all.merchantImportHandler = merchantimport.NewHandler(services.MerchantImport)
-	all.merchantAdminHandler = merchantadmin.NewHandler(services.MerchantAdmin)
-	all.blockHandler = block.NewHandler(services.Block)
-	all.reportHandler = report.NewHandler(services.Report)
-	all.notificationHandler = notification.NewHandler(services.Notification, services.Post)
-	all.moderationHandler = moderation.NewHandler(services.Moderation, services.ImageSigner)
-	all.auditHandler = audit.NewHandler(services.Audit)
-
-	all.classifiedHandler = classified.NewHandler(services.Classified)
-	all.shopHandler = shop.NewHandler(services.Shop)
-
-	all.housingHandler = housing.NewHandler(services.Housing)
-	all.listingSyncHandler = listingsync.NewHandler(services.ListingSync)
-
-	all.reviewHandler = review.NewHandler(services.Review)
-	all.guideHandler = guide.NewHandler(services.Guide)
-	all.commentHandler = comment.NewHandler(services.Comment)
-
-	all.attractionHandler = attraction.NewHandler(services.Attraction, services.Review)
-	all.websiteHandler = website.NewHandler(services.Website)
-
-	all.accountHandler = account.NewHandler(services.Account)
-	all.favoriteHandler = favorite.NewHandler(services.Favorite)
-	all.deletionHandler = deletion.NewHandler(services.Deletion)
-	all.supportHandler = support.NewHandler(services.Support)
-	all.policyHandler = policy.NewHandler(services.Policy)
-	all.catalogHandler = catalog.NewHandler(services.Catalog)
-	all.merchantHandler = merchant.NewHandler(services.Merchant)
-	all.searchHandler = search.NewHandler(services.Search)
-	return all
+	return handlers{
+		accountHandler:        account.NewHandler(services.Account),
+		attractionHandler:     attraction.NewHandler(services.Attraction, services.Review, services.ImageSigner),
+		auditHandler:          audit.NewHandler(services.Audit),
+		blockHandler:          block.NewHandler(services.Block),
+		catalogHandler:        catalog.NewHandler(services.Catalog),
+		classifiedHandler:     classified.NewHandler(services.Classified),
+		commentHandler:        comment.NewHandler(services.Comment),
+		deletionHandler:       deletion.NewHandler(services.Deletion),
+		favoriteHandler:       favorite.NewHandler(services.Favorite),
+		guideHandler:          guide.NewHandler(services.Guide),
+		housingHandler:        housing.NewHandler(services.Housing),
+		listingSyncHandler:    listingsync.NewHandler(services.ListingSync),
+		merchantHandler:       merchant.NewHandler(services.Merchant),
+		merchantAdminHandler:  merchantadmin.NewHandler(services.MerchantAdmin, services.ImageSigner),
+		merchantImportHandler: merchantimport.NewHandler(services.MerchantImport),
+		moderationHandler:     moderation.NewHandler(services.Moderation, services.ImageSigner),
+		nicknameHandler:       nickname.NewHandler(services.Nickname),
+		notificationHandler:   notification.NewHandler(services.Notification, services.Post),
+		policyHandler:         policy.NewHandler(services.Policy),
+		postHandler:           post.NewHandler(services.Post),
+		reportHandler:         report.NewHandler(services.Report),
+		reviewHandler:         review.NewHandler(services.Review),
+		searchHandler:         search.NewHandler(services.Search),
+		shopHandler:           shop.NewHandler(services.Shop),
+		supportHandler:        support.NewHandler(services.Support),
+		uploadHandler:         upload.NewHandler(services.Upload, services.ImageSigner),
+		websiteHandler:        website.NewHandler(services.Website),
+	}
 }

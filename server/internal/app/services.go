@@ -36,13 +36,18 @@ import (
 
 // Services are the modules' services, which handlers, jobs, seeding and tests share.
 type Services struct {
-	Classified *classified.Service
-	Shop       *shop.Service
+	// Accounts
+	Policy  *policy.Service
+	Account *account.Service
+	Support *support.Service
 
-	ImageStore   *media.Store
-	ImageSigner  *media.Signer
+	// Images
+	ImageStore  *media.Store
+	ImageSigner *media.Signer
+	Upload      *upload.Service
+
+	// Moderation
 	Post         *post.Service
-	Upload       *upload.Service
 	Nickname     *nickname.Service
 	Block        *block.Service
 	Report       *report.Service
@@ -50,74 +55,73 @@ type Services struct {
 	Audit        *audit.Service
 	Moderation   *moderation.Service
 
-	MerchantImport *merchantimport.Service
+	// Content
+	Catalog        *catalog.Service
+	Review         *review.Service
+	Merchant       *merchant.Service
 	MerchantAdmin  *merchantadmin.Service
+	MerchantImport *merchantimport.Service
+	Shop           *shop.Service
+	Guide          *guide.Service
+	Comment        *comment.Service
+	Attraction     *attraction.Service
+	Website        *website.Service
+	Housing        *housing.Service
+	ListingSync    *listingsync.Service
+	Classified     *classified.Service
 
-	Housing     *housing.Service
-	ListingSync *listingsync.Service
-
-	Review  *review.Service
-	Guide   *guide.Service
-	Comment *comment.Service
-
-	Attraction *attraction.Service
-	Website    *website.Service
-
-	Catalog  *catalog.Service
-	Merchant *merchant.Service
+	// Modules above the content
 	Search   *search.Service
-	Account  *account.Service
 	Favorite *favorite.Service
 	Deletion *deletion.Service
-	Support  *support.Service
-	Policy   *policy.Service
 }
 
-// NewServices builds each service after those that it uses.
+// NewServices builds the services in the order of their fields, each after those that it uses.
 func NewServices(dependencies Dependencies) *Services {
+	now := dependencies.Now
 	// GORM fills CreatedAt and UpdatedAt from the injected clock.
-	db := dependencies.DB.Session(&gorm.Session{NowFunc: dependencies.Now})
-
-	limiter := ratelimit.NewLimiter(db, dependencies.Now)
-
+	db := dependencies.DB.Session(&gorm.Session{NowFunc: now})
+	limiter := ratelimit.NewLimiter(db, now)
 	services := &Services{}
-	services.ImageStore = media.NewStore(db, dependencies.MediaDirectory, dependencies.Now)
-	services.ImageSigner = media.NewSigner(dependencies.JWTSecret, dependencies.Now)
-	services.Post = post.NewService(db, services.ImageSigner, limiter, dependencies.Now)
-	services.Upload = upload.NewService(db, services.ImageStore, limiter, dependencies.Now)
+
+	services.Policy = policy.NewService(db)
+	services.Account = account.NewService(db, now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
+	services.Support = support.NewService(db, limiter)
+
+	services.ImageStore = media.NewStore(db, dependencies.MediaDirectory, now)
+	services.ImageSigner = media.NewSigner(dependencies.JWTSecret, now)
+	services.Upload = upload.NewService(db, services.ImageStore, limiter, now)
+
+	services.Post = post.NewService(db, services.ImageSigner, limiter, now)
 	services.Nickname = nickname.NewService(db, services.Post)
 	services.Block = block.NewService(db)
-	services.Report = report.NewService(db, limiter, dependencies.Now)
+	services.Report = report.NewService(db, limiter, now)
 	services.Notification = notification.NewService(db)
 	services.Audit = audit.NewService(db)
-	services.Moderation = moderation.NewService(db, dependencies.Now)
+	services.Moderation = moderation.NewService(db, now)
 
+	services.Catalog = catalog.NewService(db)
 	services.Review = review.NewService(db, services.Post)
+	services.Merchant = merchant.NewService(db, services.Review, now)
+	services.MerchantAdmin = merchantadmin.NewService(db)
+	services.MerchantImport = merchantimport.NewService(db, services.Catalog)
+	services.Shop = shop.NewService(db, services.Post, services.Catalog, services.ImageSigner)
 	services.Guide = guide.NewService(db, services.Post)
 	services.Comment = comment.NewService(db, services.Post, services.Guide)
-
 	services.Attraction = attraction.NewService(db)
 	services.Website = website.NewService(db)
-
-	services.Account = account.NewService(db, dependencies.Now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
-	services.Catalog = catalog.NewService(db)
 	services.Housing = housing.NewService(db, services.Catalog, services.Post)
-	services.ListingSync = listingsync.NewService(db, services.Catalog, dependencies.PartnerFeed, dependencies.Now)
-	services.Merchant = merchant.NewService(db, services.Review, dependencies.Now)
+	services.ListingSync = listingsync.NewService(db, services.Catalog, dependencies.PartnerFeed, now)
 	services.Classified = classified.NewService(db, services.Post)
-	services.Shop = shop.NewService(db, services.Post, services.Catalog)
-	services.Search = search.NewService(db, dependencies.Now, services.Merchant,
+
+	services.Search = search.NewService(db, now, services.Merchant,
 		services.Guide.SearchContent,
 		services.Attraction.SearchContent,
 		services.Website.SearchContent,
 		services.Housing.SearchContent,
 		services.Classified.SearchContent,
 	)
-	services.Policy = policy.NewService(db)
-	services.Support = support.NewService(db, limiter)
-	services.Deletion = deletion.NewService(db, services.ImageStore)
-	services.Favorite = favorite.NewService(db, services.Merchant, services.Guide, dependencies.Now)
-	services.MerchantImport = merchantimport.NewService(db, services.Catalog)
-	services.MerchantAdmin = merchantadmin.NewService(db)
+	services.Favorite = favorite.NewService(db, services.Merchant, services.Guide, now)
+	services.Deletion = deletion.NewService(db, services.ImageStore, dependencies.Logger)
 	return services
 }

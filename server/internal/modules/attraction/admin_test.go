@@ -153,3 +153,16 @@ func TestMigrateKeepsAnEditorsChange(t *testing.T) {
 
 	assert.Equal(t, "贡布盐田", getAttraction(t, server, id).Name)
 }
+
+func TestPhotoOfHiddenAttractionLoadsOnlyForStaff(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	editor := server.SignInModerator(t)
+	input := buildInput()
+	input.Hidden, input.Photos = true, []api.AttractionPhotoInput{{ImageID: editor.UploadImage(t).ID, Credit: "小柬"}}
+
+	image := apitest.DecodeJSON[api.AdminAttraction](t, editor.Post(t, "/admin/attractions", input)).Photos[0].Image
+
+	assert.Equal(t, http.StatusOK, server.Get(t, server.URL+image.URL).StatusCode)
+	assert.Equal(t, http.StatusNotFound, server.GetUnsignedImage(t, image.ID).StatusCode)
+}

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/review"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/searchtext"
@@ -15,11 +16,12 @@ import (
 type Handler struct {
 	service *Service
 	reviews *review.Service
+	signer  *media.Signer
 }
 
 // NewHandler returns a Handler that calls service, and reviews for the ratings.
-func NewHandler(service *Service, reviews *review.Service) *Handler {
-	return &Handler{service: service, reviews: reviews}
+func NewHandler(service *Service, reviews *review.Service, signer *media.Signer) *Handler {
+	return &Handler{service: service, reviews: reviews, signer: signer}
 }
 
 // ListAttractions implements GET /attractions.
@@ -92,7 +94,7 @@ func (h *Handler) ListAdminAttractions(ctx context.Context, request api.ListAdmi
 	if err != nil {
 		return nil, err
 	}
-	return api.ListAdminAttractions200JSONResponse{Items: api.MapItems(page.Rows, toAPIAdminAttraction), NextCursor: page.NextCursor}, nil
+	return api.ListAdminAttractions200JSONResponse{Items: api.MapItems(page.Rows, h.toAPIAdminAttraction), NextCursor: page.NextCursor}, nil
 }
 
 // CreateAttraction implements POST /admin/attractions.
@@ -101,7 +103,7 @@ func (h *Handler) CreateAttraction(ctx context.Context, request api.CreateAttrac
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateAttraction201JSONResponse(toAPIAdminAttraction(attraction)), nil
+	return api.CreateAttraction201JSONResponse(h.toAPIAdminAttraction(attraction)), nil
 }
 
 // UpdateAttraction implements PUT /admin/attractions/{id}.
@@ -110,7 +112,7 @@ func (h *Handler) UpdateAttraction(ctx context.Context, request api.UpdateAttrac
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateAttraction200JSONResponse(toAPIAdminAttraction(attraction)), nil
+	return api.UpdateAttraction200JSONResponse(h.toAPIAdminAttraction(attraction)), nil
 }
 
 func (h *Handler) buildSummaries(ctx context.Context, attractions ...Attraction) ([]api.AttractionSummary, error) {
@@ -141,7 +143,7 @@ func toAPIPhoto(photo Photo) api.AttractionPhoto {
 	return api.AttractionPhoto{Image: photo.Image.ToAPI(), Credit: photo.Credit}
 }
 
-func toAPIAdminAttraction(attraction Attraction) api.AdminAttraction {
+func (h *Handler) toAPIAdminAttraction(attraction Attraction) api.AdminAttraction {
 	return api.AdminAttraction{
 		ID:        attraction.ID,
 		City:      api.CityID(attraction.CityID),
@@ -152,8 +154,13 @@ func toAPIAdminAttraction(attraction Attraction) api.AdminAttraction {
 		Lighting:  api.AttractionLighting(attraction.Lighting),
 		Location:  attraction.ToCoordinates(),
 		Details:   api.AttractionDetails(attraction.Details),
-		Photos:    api.MapItems(attraction.Photos, toAPIPhoto),
+		Photos:    api.MapItems(attraction.Photos, h.toAPISignedPhoto),
 		SortOrder: attraction.SortOrder,
 		Hidden:    attraction.IsHidden,
 	}
+}
+
+// toAPISignedPhoto returns URLs that also load while the attraction is hidden.
+func (h *Handler) toAPISignedPhoto(photo Photo) api.AttractionPhoto {
+	return api.AttractionPhoto{Image: h.signer.SignImage(photo.Image), Credit: photo.Credit}
 }

@@ -6,6 +6,7 @@ import (
 	"path/filepath"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -230,4 +231,19 @@ func TestDeletionRecomputesRating(t *testing.T) {
 	deleteAccount(t, member)
 
 	assert.Equal(t, &api.Rating{Average: 5, Count: 1}, server.GetMerchant(t, merchantID).Rating)
+}
+
+func TestFileThatDeletionCannotRemoveIsLeftToTheOrphanJob(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInMember(t)
+	imageID := member.UploadImage(t).ID
+	unblockRemoval := server.BlockImageRemoval(t, imageID)
+	deleteAccount(t, member)
+	unblockRemoval()
+	server.Clock.Advance(8 * 24 * time.Hour)
+
+	require.NoError(t, server.Services.ImageStore.DeleteOrphans(t.Context()))
+
+	assert.Empty(t, server.ListImageFiles(t, imageID))
 }

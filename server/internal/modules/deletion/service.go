@@ -3,6 +3,7 @@ package deletion
 
 import (
 	"context"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,6 +14,7 @@ import (
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/database"
 )
 
 // ConfirmationPhrase is what a member types to delete their account.
@@ -22,11 +24,12 @@ const ConfirmationPhrase = "确认删除账号"
 type Service struct {
 	db     *gorm.DB
 	images *media.Store
+	logger *slog.Logger
 }
 
 // NewService returns a Service that removes files from images.
-func NewService(db *gorm.DB, images *media.Store) *Service {
-	return &Service{db: db, images: images}
+func NewService(db *gorm.DB, images *media.Store, logger *slog.Logger) *Service {
+	return &Service{db: db, images: images, logger: logger}
 }
 
 // CheckConfirmation refuses anything but the exact phrase.
@@ -71,7 +74,7 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		if err := deleteOwnedRows(tx, userID); err != nil {
 			return err
 		}
-		if imageIDs, err = media.DeleteUploads(tx, userID); err != nil {
+		if imageIDs, err = media.ListUploadIDs(tx, userID); err != nil {
 			return err
 		}
 		if err := clearRetainedReferences(tx, userID); err != nil {
@@ -82,5 +85,9 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	return s.images.RemoveFiles(imageIDs)
+	// The account is gone whatever happens here, and the orphan job deletes any image that remains.
+	if err := s.images.DeleteUnusedImages(ctx, imageIDs); err != nil {
+		s.logger.ErrorContext(ctx, "deleting an account's images failed", "error", database.RedactError(err))
+	}
+	return nil
 }

@@ -37,7 +37,7 @@ func ListRetainedReferences() []Reference {
 		{Table: "merchants", Column: "owner_id"},
 		{Table: "reports", Column: "reporter_id"},
 		{Table: "reports", Column: "poster_id"},
-		// Only the images that a shop or a report shows are retained.
+		// After the commit, DeleteAccount deletes the images that no shop or report shows.
 		{Table: "images", Column: "uploader_id"},
 	}
 }

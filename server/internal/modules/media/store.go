@@ -72,17 +72,14 @@ func (s *Store) ReadFile(id uuid.UUID, variant Variant) ([]byte, error) {
 	return os.ReadFile(s.buildPath(id, variant))
 }
 
-// RemoveFiles deletes the files of images whose rows are deleted. A missing file is not an error.
-func (s *Store) RemoveFiles(ids []uuid.UUID) error {
-	var failures []error
-	for _, id := range ids {
-		for _, variant := range []Variant{VariantDisplay, VariantThumbnail} {
-			if err := os.Remove(s.buildPath(id, variant)); !errors.Is(err, fs.ErrNotExist) {
-				failures = append(failures, err)
-			}
+// removeFiles ignores a file that is already missing.
+func (s *Store) removeFiles(id uuid.UUID) error {
+	for _, variant := range []Variant{VariantDisplay, VariantThumbnail} {
+		if err := os.Remove(s.buildPath(id, variant)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return err
 		}
 	}
-	return errors.Join(failures...)
+	return nil
 }
 
 func (s *Store) transcodeExclusively(ctx context.Context, content []byte) (TranscodedImage, error) {

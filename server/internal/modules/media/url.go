@@ -34,7 +34,7 @@ func ToOptionalAPI(image *Image) *api.Image {
 }
 
 func (image Image) toAPIWithQuery(query string) api.Image {
-	const urlFormat = "/api/v1/images/%s/%s%s"
+	const urlFormat = api.BasePath + "/images/%s/%s%s"
 	return api.Image{
 		ID:               image.ID,
 		URL:              fmt.Sprintf(urlFormat, image.ID, VariantDisplay, query),
@@ -56,7 +56,8 @@ func NewSigner(secret []byte, now func() time.Time) *Signer {
 	return &Signer{secret: secret, now: now}
 }
 
-// SignImage returns URLs that load whether or not the image is public. Only its author and staff may receive them.
+// SignImage returns URLs that load whether or not the image is public. Only its author, the owner of its shop
+// and staff may receive them.
 func (s *Signer) SignImage(image Image) api.Image {
 	expires := s.now().Truncate(signaturePeriod).Add(2 * signaturePeriod).Unix()
 	return image.toAPIWithQuery(fmt.Sprintf("?expires=%d&signature=%s", expires, s.computeSignature(image.ID, expires)))

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/shop"
 )
@@ -11,11 +12,12 @@ import (
 // Handler implements the merchant operations under /admin.
 type Handler struct {
 	service *Service
+	signer  *media.Signer
 }
 
 // NewHandler returns a Handler that calls service.
-func NewHandler(service *Service) *Handler {
-	return &Handler{service: service}
+func NewHandler(service *Service, signer *media.Signer) *Handler {
+	return &Handler{service: service, signer: signer}
 }
 
 // ListAdminMerchants implements GET /admin/merchants.
@@ -36,7 +38,7 @@ func (h *Handler) ListAdminMerchants(ctx context.Context, request api.ListAdminM
 			Recommended: row.Recommended,
 			Owner:       ownersByID[api.GetValue(row.OwnerID)],
 			Profile:     shop.ReadProfile(row),
-			Images:      row.ListImages().ToAPI(),
+			Images:      h.signer.SignImages(row.ListImages()),
 		}
 	})
 	return api.ListAdminMerchants200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/post"
 )
@@ -22,7 +23,7 @@ func (s *Service) GetClaim(ctx context.Context, merchantID uuid.UUID) (api.ShopC
 		return api.ShopClaim{}, err
 	}
 	return api.ShopClaim{
-		Shop:     toAPIShop(ctx, shop),
+		Shop:     s.toAPIShop(ctx, shop),
 		State:    s.mapOptionalState(open),
 		Evidence: open.Evidence,
 		Images:   s.posts.MapImages(ctx, open.Post),
@@ -43,7 +44,8 @@ func (s *Service) GetEdit(ctx context.Context, merchantID uuid.UUID) (api.ShopEd
 	if err != nil {
 		return api.ShopEdit{}, err
 	}
-	images := append(shop.ListImages().ToAPI(), s.posts.MapImages(ctx, open.Post)...)
+	images := api.MapItems(shop.ListImages(), func(image media.Image) api.Image { return s.toAPIImage(shop, image) })
+	images = append(images, s.posts.MapImages(ctx, open.Post)...)
 	return api.ShopEdit{State: s.mapOptionalState(open), Profile: profile, Images: images}, nil
 }
 

@@ -4,8 +4,6 @@ import (
 	"context"
 
 	"jianlin/server/api"
-	"jianlin/server/internal/modules/media"
-	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/phone"
@@ -28,7 +26,7 @@ func (h *Handler) ListMyShops(ctx context.Context, _ api.ListMyShopsRequestObjec
 	if err != nil {
 		return nil, err
 	}
-	return api.ListMyShops200JSONResponse(toAPIShopList(ctx, shops)), nil
+	return api.ListMyShops200JSONResponse(h.service.toAPIShopList(ctx, shops)), nil
 }
 
 // ListSimilarShops returns the likely duplicates of a shop that is about to be onboarded.
@@ -42,7 +40,7 @@ func (h *Handler) ListSimilarShops(ctx context.Context, request api.ListSimilarS
 	if err != nil {
 		return nil, err
 	}
-	return api.ListSimilarShops200JSONResponse(toAPIShopList(ctx, shops)), nil
+	return api.ListSimilarShops200JSONResponse(h.service.toAPIShopList(ctx, shops)), nil
 }
 
 // ListShopApplications returns one page of the member's applications.
@@ -91,21 +89,4 @@ func (h *Handler) GetShopOnboarding(ctx context.Context, request api.GetShopOnbo
 func (h *Handler) SubmitShopOnboarding(ctx context.Context, request api.SubmitShopOnboardingRequestObject) (api.SubmitShopOnboardingResponseObject, error) {
 	submitted, err := h.service.SubmitOnboarding(ctx, request.ID, *request.Body)
 	return api.SubmitShopOnboarding200JSONResponse(h.service.posts.MapState(submitted)), err
-}
-
-func toAPIShopList(ctx context.Context, shops []merchant.Merchant) api.ShopList {
-	return api.ShopList{Items: api.MapItems(shops, func(shop merchant.Merchant) api.Shop { return toAPIShop(ctx, &shop) })}
-}
-
-func toAPIShop(ctx context.Context, shop *merchant.Merchant) api.Shop {
-	return api.Shop{
-		ID:         shop.ID,
-		Name:       shop.Name,
-		CategoryID: shop.CategoryID,
-		AreaID:     shop.AreaID,
-		Address:    shop.Address,
-		Cover:      media.ToOptionalAPI(shop.Cover),
-		Ownership:  merchant.GetOwnership(ctx, shop),
-		IsHidden:   shop.Status == merchant.StatusHidden,
-	}
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/apierror"
@@ -22,11 +23,12 @@ type Service struct {
 	db      *gorm.DB
 	posts   *post.Service
 	catalog *catalog.Service
+	signer  *media.Signer
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, posts *post.Service, catalogService *catalog.Service) *Service {
-	return &Service{db: db, posts: posts, catalog: catalogService}
+func NewService(db *gorm.DB, posts *post.Service, catalogService *catalog.Service, signer *media.Signer) *Service {
+	return &Service{db: db, posts: posts, catalog: catalogService, signer: signer}
 }
 
 func (s *Service) listOwnedShops(ctx context.Context) ([]merchant.Merchant, error) {

@@ -19,6 +19,11 @@ import (
 	"jianlin/server/internal/platform/ratelimit"
 )
 
+const visibleOwnerCondition = `
+	images.owner_id IS NOT NULL
+	AND NOT EXISTS (SELECT FROM merchants WHERE merchants.id = images.owner_id AND merchants.status <> 'active')
+	AND NOT EXISTS (SELECT FROM attractions WHERE attractions.id = images.owner_id AND attractions.is_hidden)`
+
 var uploadLimit = ratelimit.Rule{Name: "image_upload", Limit: 200, Window: 24 * time.Hour, ErrorCode: "upload_limit_reached"}
 
 // Service stores uploads and reads image files.
@@ -63,13 +68,13 @@ func (s *Service) checkUploader(ctx context.Context, uploader identity.User) err
 	return s.limiter.Consume(ctx, uploadLimit, uploader.ID.String())
 }
 
-// readPublicFile reads an image that a merchant, an attraction or a post visible to visitors shows.
+// readPublicFile reads an image of a merchant, an attraction or a post that visitors can see.
 func (s *Service) readPublicFile(ctx context.Context, id uuid.UUID, variant media.Variant) ([]byte, error) {
 	visiblePost := s.db.Model(&post.Post{}).Select("1").Where("posts.id = images.post_id").
 		Scopes(post.VisibleTo(uuid.Nil, s.now()))
 	var count int64
 	err := s.db.WithContext(ctx).Table("images").
-		Where("id = ? AND (owner_id IS NOT NULL OR EXISTS (?))", id, visiblePost).
+		Where("id = ? AND (("+visibleOwnerCondition+") OR EXISTS (?))", id, visiblePost).
 		Count(&count).Error
 	if err != nil {
 		return nil, fmt.Errorf("check the visibility of image %s: %w", id, err)
