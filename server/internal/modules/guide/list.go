@@ -65,7 +65,7 @@ func buildSegments(guides *gorm.DB, query searchtext.Query, keys []cursor.Key[gu
 	}
 	guides = guides.Session(&gorm.Session{})
 	return []cursor.Segment[guideRow]{
-		cursor.Descending(guides.Scopes(query.MatchName(tableName)), keys...),
+		cursor.Descending(guides.Scopes(query.MatchIndexedName(tableName)), keys...),
 		cursor.Descending(guides.Scopes(query.MatchOutsideName(tableName)), keys...),
 	}
 }

@@ -92,6 +92,14 @@ func (q Query) MatchName(table string) func(*gorm.DB) *gorm.DB {
 	}
 }
 
+// MatchIndexedName is MatchName for a table whose name_tokens have their own index. With one condition instead of two
+// correlated ones, PostgreSQL estimates the matches correctly and can stop early in a sorted list.
+func (q Query) MatchIndexedName(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where(table+".name_tokens @@ ?::tsquery", q.all)
+	}
+}
+
 // MatchOutsideName is a GORM scope for the matching rows that MatchName leaves out.
 func (q Query) MatchOutsideName(table string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
