@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RatingSummary } from '@/components';
-import { Card, Tag, Text } from '@/design-system';
+import { Card, Tag, Text, Touchable } from '@/design-system';
 import { RecommendedBadge } from '@/features/merchants';
+import { openReviewList } from '@/features/reviews';
 import { useCatalog } from '@/services/catalog';
 import { countCharacters, joinLabels } from '@/utils/text';
 
@@ -28,7 +29,11 @@ export function MerchantSummaryCard({ merchant }: { merchant: Schemas['Merchant'
           {otherNames}
         </Text>
       ) : null}
-      <View className="flex-row flex-wrap items-center gap-x-2.5">
+      <Touchable
+        hitSlop={{ top: 13, bottom: 13 }}
+        onPress={() => openReviewList({ targetType: 'merchant', targetId: merchant.id })}
+        className="flex-row flex-wrap items-center gap-x-2.5"
+      >
         <RatingSummary rating={merchant.rating} />
         <Text variant="caption" color="foreground-muted">
           {joinLabels(
@@ -36,7 +41,7 @@ export function MerchantSummaryCard({ merchant }: { merchant: Schemas['Merchant'
             catalog.findArea(merchant.areaId)?.name,
           )}
         </Text>
-      </View>
+      </Touchable>
       {merchant.scope ? <BusinessScope scope={merchant.scope} /> : null}
     </Card>
   );

@@ -113,6 +113,15 @@ describe('review section', () => {
 });
 
 describe('review list', () => {
+  it("opens from the rating at the top of the merchant's detail", async () => {
+    app.api.on('GET /merchants/merchant-1', buildMerchant({ id: 'merchant-1', rating: ONE_REVIEW.rating }));
+    await app.launch('/merchants/merchant-1');
+
+    await pressControl(/4\.0/);
+
+    expect(await screen.findByText('全部评价')).toBeVisible();
+  });
+
   it('requests the chosen filter, whose label has its count', async () => {
     serveSummary({ rating: { average: 2.5, count: 4 }, starCounts: [1, 2, 0, 0, 1] });
     await app.launch(`/reviews${TARGET_QUERY}`);

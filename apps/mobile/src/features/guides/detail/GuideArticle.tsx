@@ -1,9 +1,10 @@
 import type { Schemas } from '@jianlin/api-schema';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppLogo, Avatar, PhotoGrid, PostStatusNotice } from '@/components';
-import { Tag, Text } from '@/design-system';
+import { ListCard, ListRow, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { useNowMs } from '@/store/clock.store';
 import { joinLabels } from '@/utils/text';
@@ -24,6 +25,17 @@ export function GuideArticle({ guide }: { guide: Schemas['Guide'] }): ReactEleme
         {guide.title}
       </Text>
       <ArticleByline guide={guide} />
+      {guide.section === 'safety' && (
+        <ListCard>
+          <ListRow
+            isDestructive
+            icon="call"
+            title="紧急求助"
+            subtitle="直接拨打报警、急救和使馆电话"
+            onPress={() => router.navigate('/emergency')}
+          />
+        </ListCard>
+      )}
       {guide.author
         ? guide.body.split(PARAGRAPH_BREAK).map((text, index) => <Paragraph key={index} text={text} />)
         : guide.blocks.map((block, index) => <GuideBlock key={index} guideId={guide.id} block={block} />)}

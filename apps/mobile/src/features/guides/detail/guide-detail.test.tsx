@@ -61,6 +61,15 @@ it('stays readable offline three days after a failed refresh', async () => {
   expect(await screen.findByText('先看清签证类别')).toBeOnTheScreen();
 });
 
+it('leads from a safety guide to the emergency numbers', async () => {
+  serveGuide({ section: 'safety' });
+  await app.launch(GUIDE_URL);
+
+  await pressControl(/紧急求助/);
+
+  expect(await screen.findByText('117')).toBeVisible();
+});
+
 it('counts a useful vote before the server answers', async () => {
   app.signIn();
   app.api.on(VOTE_ROUTE, () => new Promise(() => undefined));

@@ -66,7 +66,7 @@ function FilterHeader({ filters, onChange }: FilterProps): ReactElement {
             onChange({ ...filters, sort, type: sort === 'unanswered' ? undefined : filters.type })
           }
         />
-        <View className="flex-row gap-2 py-1.5">
+        <View className="flex-row gap-2 py-1.5 pl-2">
           <SelectFilter
             label="城市"
             options={[ANY_OPTION, ...cityOptions]}
