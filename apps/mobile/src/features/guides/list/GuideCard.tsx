@@ -53,7 +53,7 @@ function CardByline({ guide }: GuideCardProps): ReactElement {
       {guide.author ? <Tag label={label} tone={tone} /> : <Tag label="编辑" tone="warning" />}
       <Text variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1">
         {guide.author
-          ? joinLabels(guide.author.nickname, age, cityName)
+          ? joinLabels(guide.author.nickname, cityName, age)
           : joinLabels(EDITORIAL_BYLINE, cityName)}
       </Text>
     </>
