@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { openMerchant } from './steps';
 import { seedSession, signInWithLogin } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { captureScene } from '../support/screenshots';
 import { test } from '../support/test';
-import { openMerchant } from './steps';
 
 test.beforeEach(async ({ page, request }) => {
   await seedSession(page, (await signInWithLogin(request, 'member')).token);

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { checkAsVisitor } from './steps';
 import { createMember, seedSession } from '../support/accounts';
 import { findButton, findHandOff, findText } from '../support/app';
 import { approvePost, getLatestPost, submitGuide } from '../support/posts';
 import { expect, test } from '../support/test';
-import { checkAsVisitor } from './steps';
 
 async function openVisaGuide(page: Page): Promise<void> {
   await page.goto('/');

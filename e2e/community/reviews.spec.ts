@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { openMerchant, checkAsVisitor } from './steps';
 import { createMember, seedSession } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { approvePost, getLatestPost } from '../support/posts';
 import { expect, test } from '../support/test';
-import { openMerchant, checkAsVisitor } from './steps';
 
 async function submitReview(page: Page, text: string): Promise<void> {
   await page.getByRole('radio', { name: '4 星，满意' }).click();

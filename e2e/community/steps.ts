@@ -1,5 +1,6 @@
-import type { Schemas } from '@jianlin/api-schema';
 import type { Browser, Page } from '@playwright/test';
+
+import type { Schemas } from '@jianlin/api-schema';
 
 import { API_URL } from '../support/environment';
 
