@@ -23,27 +23,30 @@ const (
 	VariantThumbnail Variant = "thumbnail"
 )
 
+// decodingPixelBudget bounds memory: four of the app's images are decoded at once, and a camera's original alone.
+const decodingPixelBudget = 8_000_000
+
 // Store keeps image files in a directory and their rows in the database.
 type Store struct {
-	db        *gorm.DB
-	directory string
-	now       func() time.Time
-	// decodeSlots bounds memory: one decoded bitmap can take hundreds of megabytes.
-	decodeSlots *semaphore.Weighted
+	db             *gorm.DB
+	directory      string
+	now            func() time.Time
+	decodingPixels *semaphore.Weighted
 }
 
 // NewStore returns a Store that writes under directory, creating it when needed.
 func NewStore(db *gorm.DB, directory string, now func() time.Time) *Store {
-	return &Store{db: db, directory: directory, now: now, decodeSlots: semaphore.NewWeighted(1)}
+	return &Store{db: db, directory: directory, now: now, decodingPixels: semaphore.NewWeighted(decodingPixelBudget)}
 }
 
 // SaveImage validates content, strips its metadata and stores it in every variant. The image stays private until it
 // is attached to a published post or passed to PublishImages. uploaderID is nil for seeded content.
 func (s *Store) SaveImage(ctx context.Context, uploaderID *uuid.UUID, content []byte) (Image, error) {
-	if err := validateFile(content); err != nil {
+	pixelCount, err := validateFile(content)
+	if err != nil {
 		return Image{}, err
 	}
-	transcoded, err := s.transcodeExclusively(ctx, content)
+	transcoded, err := s.transcodeWithinBudget(ctx, content, pixelCount)
 	if err != nil {
 		return Image{}, err
 	}
@@ -82,11 +85,12 @@ func (s *Store) removeFiles(id uuid.UUID) error {
 	return nil
 }
 
-func (s *Store) transcodeExclusively(ctx context.Context, content []byte) (TranscodedImage, error) {
-	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
+func (s *Store) transcodeWithinBudget(ctx context.Context, content []byte, pixelCount int) (TranscodedImage, error) {
+	weight := int64(min(pixelCount, decodingPixelBudget))
+	if err := s.decodingPixels.Acquire(ctx, weight); err != nil {
 		return TranscodedImage{}, fmt.Errorf("wait for the image decoder: %w", err)
 	}
-	defer s.decodeSlots.Release(1)
+	defer s.decodingPixels.Release(weight)
 	return TranscodeImage(content)
 }
 

@@ -36,19 +36,20 @@ type TranscodedImage struct {
 	files            map[Variant][]byte
 }
 
-func validateFile(content []byte) error {
+func validateFile(content []byte) (pixelCount int, err error) {
 	if len(content) > MaxFileBytes {
-		return fmt.Errorf("%w: the limit is %d bytes", ErrFileTooLarge, MaxFileBytes)
+		return 0, fmt.Errorf("%w: the limit is %d bytes", ErrFileTooLarge, MaxFileBytes)
 	}
 	// imaging also registers GIF, BMP and TIFF decoders, so the format name is checked.
 	config, format, err := image.DecodeConfig(bytes.NewReader(content))
 	if err != nil || (format != "jpeg" && format != "png") || config.Width == 0 || config.Height == 0 {
-		return ErrUnsupportedFormat
+		return 0, ErrUnsupportedFormat
 	}
-	if config.Width*config.Height > maxPixelCount {
-		return fmt.Errorf("%w: the limit is %d, received %d × %d", ErrTooManyPixels, maxPixelCount, config.Width, config.Height)
+	pixelCount = config.Width * config.Height
+	if pixelCount > maxPixelCount {
+		return 0, fmt.Errorf("%w: the limit is %d, received %d × %d", ErrTooManyPixels, maxPixelCount, config.Width, config.Height)
 	}
-	return nil
+	return pixelCount, nil
 }
 
 // TranscodeImage re-encodes the pixels as upright, opaque JPEG files, which drops all metadata.
