@@ -34,6 +34,27 @@ async function drawPool(painter: Painter, palette: Palette): Promise<void> {
   await painter.drawStandingEmoji(EMOJI.palm, [160, 390], 260);
 }
 
+async function drawBalcony(painter: Painter, palette: Palette): Promise<void> {
+  drawSky(painter, palette);
+  drawSkyline(painter, [0, 150, 800, 160]);
+  painter.fillBox([0, 310, 800, 160], ['#8CCFE3', '#4FA3C7']);
+  drawGround(painter, 470, ['#D5AC7F', '#B98757']);
+  listOffsets(20, 40, 20).forEach((x) => painter.fillBox([x, 350, 6, 120], WHITE));
+  painter.fillBox([0, 340, 800, 14], WHITE);
+  listOffsets(0, 80, 10).forEach((x, index) =>
+    painter.fillBox([x, 0, 80, 64], index % 2 === 0 ? palette.main : CREAM, [0, 0, 40, 40]),
+  );
+  for (const x of [170, 470]) {
+    [x + 14, x + 116].forEach((legX) => painter.fillBox([legX, 500, 10, 50], DARK_WOOD, 4));
+    painter.fillBox([x, 380, 140, 130], [palette.main, palette.dark], [60, 60, 16, 16]);
+    painter.fillBox([x + 12, 466, 116, 32], palette.light, 14);
+  }
+  painter.strokeLine(DARK_WOOD, 9, [390, 470], [390, 536], [362, 552], [390, 536], [418, 552]);
+  painter.fillEllipse([390, 468], 64, 13, CREAM);
+  await painter.drawStandingEmoji(EMOJI.teapot, [390, 468], 70);
+  await painter.drawStandingEmoji(EMOJI.plant, [700, 540], 180);
+}
+
 async function drawTower(painter: Painter, palette: Palette): Promise<void> {
   drawSky(painter, palette);
   drawSkyline(painter, [0, 270, 800, 280]);
@@ -109,6 +130,7 @@ async function drawWarehouse(painter: Painter, palette: Palette): Promise<void> 
 }
 
 export const EXTERIOR_SCENES = {
+  balcony: drawBalcony,
   land: drawLand,
   pool: drawPool,
   shophouse: drawShophouse,

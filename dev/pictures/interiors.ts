@@ -157,6 +157,31 @@ async function drawDiningRoom(painter: Painter, palette: Palette): Promise<void>
   await painter.drawStandingEmoji(EMOJI.plant, [570, 422], 96);
 }
 
+async function drawPrivateRoom(painter: Painter, palette: Palette): Promise<void> {
+  drawRoom(painter, palette);
+  painter.fillBox([0, 0, 800, FLOOR_TOP], [palette.dark, palette.main]);
+  painter.fillCircle([400, 200], 148, GOLD);
+  painter.fillCircle([400, 200], 138, [CREAM, palette.pale]);
+  painter.fillCircle([452, 140], 26, '#F4A21E');
+  painter.fillPolygon(palette.light, [370, 280], [446, 186], [510, 280]);
+  painter.fillPolygon(palette.main, [290, 280], [366, 150], [446, 280]);
+  for (const x of [170, 630]) {
+    painter.strokeLine(GOLD, 3, [x, 0], [x, 110]);
+    painter.drawGlow([x, 160], 110, '#FFB070');
+    await painter.drawEmoji(EMOJI.lantern, [x, 160], 116);
+  }
+  for (const x of listOffsets(176, 120, 4)) {
+    painter.fillBox([x, 340, 88, 110], DARK_WOOD, [44, 44, 0, 0]);
+    painter.fillBox([x + 12, 352, 64, 90], palette.light, [32, 32, 0, 0]);
+  }
+  painter.fillEllipse([400, 548], 300, 36, SHADOW);
+  painter.fillEllipse([400, 520], 270, 50, '#E9DFCE');
+  painter.fillBox([130, 446, 540, 76], '#E9DFCE');
+  painter.fillEllipse([400, 446], 270, 54, WHITE);
+  painter.fillEllipse([400, 442], 170, 30, GLASS);
+  await painter.drawStandingEmoji(EMOJI.teapot, [400, 448], 110);
+}
+
 async function drawShopFloor(painter: Painter, palette: Palette): Promise<void> {
   drawRoom(painter, palette);
   const packageColors = [palette.main, GOLD, palette.light, WHITE, palette.dark];
@@ -187,5 +212,6 @@ export const INTERIOR_SCENES = {
   kitchen: drawKitchen,
   'living-room': drawLivingRoom,
   office: drawOffice,
+  'private-room': drawPrivateRoom,
   'shop-floor': drawShopFloor,
 };

@@ -183,6 +183,25 @@ async function drawHotelFront(painter: Painter, shop: Storefront): Promise<void>
   await painter.drawStandingEmoji(shop.emoji, [570, 580], 140);
 }
 
+async function drawResortFront(painter: Painter, shop: Storefront): Promise<void> {
+  const { palette } = shop;
+  drawSky(painter, PALETTES.plum);
+  drawHedge(painter, 450);
+  painter.fillBox([140, 180, 520, 290], [CREAM, palette.light]);
+  painter.fillPolygon(['#C8593A', '#8F3A26'], [90, 186], [230, 84], [570, 84], [710, 186]);
+  painter.strokeLine(GOLD, 7, [208, 60], [230, 84], [570, 84], [592, 60]);
+  drawSignText(painter, shop, 254, palette.dark, 'Serif');
+  for (const x of listOffsets(166, 98, 5)) {
+    painter.fillBox([x, 332, 76, 138], LAMPLIGHT, [38, 38, 0, 0]);
+    painter.strokeBox([x, 332, 76, 138], palette.dark, 7, [38, 38, 0, 0]);
+  }
+  drawGround(painter, 486, ['#5FC6D8', '#17739C']);
+  painter.fillBox([0, 464, 800, 24], CREAM);
+  listOffsets(176, 98, 5).forEach((x) => painter.fillBox([x, 496, 56, 90], ['#FFEDBE88', '#FFEDBE00']));
+  await painter.drawStandingEmoji(EMOJI.palm, [84, 478], 230);
+  await painter.drawStandingEmoji(EMOJI.palm, [716, 478], 230);
+}
+
 async function drawOfficeFront(painter: Painter, shop: Storefront): Promise<void> {
   const { palette } = shop;
   painter.fillBox(SCENE_BOX, ['#D9B48A', WOOD]);
@@ -274,6 +293,7 @@ export const STOREFRONT_STYLES = {
   market: drawMarketFront,
   neon: drawNeonFront,
   office: drawOfficeFront,
+  resort: drawResortFront,
   timber: drawTimberFront,
   workshop: drawWorkshopFront,
 };
