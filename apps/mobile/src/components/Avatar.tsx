@@ -6,8 +6,10 @@ import { cn } from '@/utils/cn';
 import { pickVariant } from '@/utils/text';
 
 const AVATAR_TONES = ['warning', 'primary', 'info', 'danger'] as const;
+/** Many nicknames share these prefixes, as in 小满, 老陈 and 阿杰. */
+const FAMILIAR_PREFIX_PATTERN = /^[小老阿](?=\S)/;
 
-/** The first character of the nickname, on a tint that the nickname determines. */
+/** The first distinctive character of the nickname, on a tint that the nickname determines. */
 export function Avatar({ nickname, size = 36 }: { nickname: string; size?: number }): ReactElement {
   const { background, color } = TONES[pickVariant(AVATAR_TONES, nickname)];
   return (
@@ -22,7 +24,7 @@ export function Avatar({ nickname, size = 36 }: { nickname: string; size?: numbe
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
-        {[...nickname][0]}
+        {[...nickname.replace(FAMILIAR_PREFIX_PATTERN, '')][0]}
       </Text>
     </View>
   );

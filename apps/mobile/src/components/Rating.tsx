@@ -4,11 +4,22 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '@/design-system';
 
+/** Draws `value` to the nearest half star. */
 export function Stars({ value, size = 13 }: { value: number; size?: number }): ReactElement {
+  const roundedValue = Math.round(value * 2) / 2;
   return (
     <View accessible role="img" aria-label={`${value} 星`} className="flex-row gap-px">
       {[1, 2, 3, 4, 5].map((star) => (
-        <Icon key={star} name="star" size={size} color={star <= Math.round(value) ? 'accent' : 'border'} />
+        <View key={star}>
+          <Icon name="star" size={size} color={star <= roundedValue ? 'accent' : 'border'} />
+          {star - 0.5 === roundedValue && (
+            <View className="absolute inset-y-0 left-0 w-1/2 overflow-hidden">
+              <View style={{ width: size }}>
+                <Icon name="star" size={size} color="accent" />
+              </View>
+            </View>
+          )}
+        </View>
       ))}
     </View>
   );

@@ -17,13 +17,21 @@ interface TileGridProps {
   columnCount?: number;
   /** Skeleton tiles shown before `tiles`. */
   pendingTileCount?: number;
+  /** False in a sheet, which is a surface already. */
+  hasCard?: boolean;
 }
 
 /** A card of round tiles. */
-export function TileGrid({ tiles, columnCount = 4, pendingTileCount = 0 }: TileGridProps): ReactElement {
+export function TileGrid({
+  tiles,
+  columnCount = 4,
+  pendingTileCount = 0,
+  hasCard = true,
+}: TileGridProps): ReactElement {
   const cellStyle = { width: `${Math.floor(1000 / columnCount) / 10}%` } as const;
+  const Container = hasCard ? Card : View;
   return (
-    <Card className="flex-row flex-wrap px-1.5 py-2">
+    <Container className="flex-row flex-wrap px-1.5 py-2">
       {Array.from({ length: pendingTileCount }, (_, index) => (
         <View key={index} className="items-center gap-2.5 py-2" style={cellStyle}>
           <Skeleton className="h-[54px] w-[54px]" />
@@ -48,6 +56,6 @@ export function TileGrid({ tiles, columnCount = 4, pendingTileCount = 0 }: TileG
           ) : null}
         </Touchable>
       ))}
-    </Card>
+    </Container>
   );
 }

@@ -7,6 +7,7 @@ export * from './ImageViewer';
 export * from './InfoRow';
 export * from './Photo';
 export * from './PhotoGrid';
+export * from './PriceText';
 export * from './Rating';
 export * from './StepList';
 export * from './TileGrid';

@@ -2,7 +2,7 @@ import { ApiError } from './api-error';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   // Any request
-  offline: '网络连接不上，请检查网络后重试',
+  offline: '连不上网，请检查 Wi-Fi 或流量',
   timeout: '网络不太稳定，请再试一次',
   rate_limited: '操作太频繁了，请稍后再试',
   validation_failed: '填写的内容有误，请检查后重试',

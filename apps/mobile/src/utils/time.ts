@@ -13,12 +13,12 @@ export function formatDate(time: string | number, nowMs: number): string {
   return formatFullDate(time).replace(`${new Date(nowMs).getFullYear()}年`, '');
 }
 
-/** Returns "刚刚", "10 分钟前", "2 小时前" or "3 天前", and the date from 7 days on. */
+/** Returns "刚刚", "10 分钟前", "2 小时前" or "3 天前", and the date from 30 days on. */
 export function formatRelativeTime(time: string | number, nowMs: number): string {
   const elapsedMs = nowMs - new Date(time).getTime();
   if (elapsedMs < MINUTE_MS) return '刚刚';
   if (elapsedMs < HOUR_MS) return `${Math.floor(elapsedMs / MINUTE_MS)} 分钟前`;
   if (elapsedMs < DAY_MS) return `${Math.floor(elapsedMs / HOUR_MS)} 小时前`;
-  if (elapsedMs < 7 * DAY_MS) return `${Math.floor(elapsedMs / DAY_MS)} 天前`;
+  if (elapsedMs < 30 * DAY_MS) return `${Math.floor(elapsedMs / DAY_MS)} 天前`;
   return formatDate(time, nowMs);
 }

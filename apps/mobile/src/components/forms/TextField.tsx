@@ -40,6 +40,15 @@ export function TextField<Values extends FieldValues, Output>({
   const value: string = field.value ?? '';
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(value);
+  const counter = maxCharacterCount !== undefined && (
+    <Text
+      variant="micro"
+      color={characterCount > maxCharacterCount ? 'danger' : 'foreground-muted'}
+      className={cn('text-right', inputProps.multiline && 'pb-2.5')}
+    >
+      {`${characterCount}/${maxCharacterCount}`}
+    </Text>
+  );
 
   return (
     <FieldFrame
@@ -71,17 +80,10 @@ export function TextField<Values extends FieldValues, Output>({
             className={cn('flex-1', inputProps.multiline ? 'min-h-32 py-3.5' : 'min-h-[52px]', className)}
             {...inputProps}
           />
+          {!inputProps.multiline && counter}
           {trailing}
         </View>
-        {maxCharacterCount !== undefined && (
-          <Text
-            variant="micro"
-            color={characterCount > maxCharacterCount ? 'danger' : 'foreground-muted'}
-            className="pb-2.5 text-right"
-          >
-            {`${characterCount}/${maxCharacterCount}`}
-          </Text>
-        )}
+        {inputProps.multiline && counter}
       </View>
     </FieldFrame>
   );

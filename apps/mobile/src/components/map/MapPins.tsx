@@ -19,9 +19,9 @@ export function MapPin({ art, label, isSelected }: MapPinProps): ReactElement {
     <View className="p-1">
       <View
         className={cn(
-          'min-h-9 min-w-9 flex-row items-center justify-center gap-1 rounded-full border-2 border-surface',
+          'min-h-9 min-w-9 flex-row items-center justify-center gap-1 rounded-full border-2 border-white',
           label && 'px-2',
-          isSelected ? 'bg-primary' : 'bg-surface',
+          isSelected ? 'bg-primary' : 'bg-surface-raised',
         )}
         style={PIN_SHADOW}
       >

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import type { IconName } from '@/design-system';
 import type { MapAppId } from '@/store/settings.store';
 import type { Coordinates } from '@/utils/geo';
 
@@ -14,6 +15,14 @@ export const MAP_APP_NAMES: Record<MapAppId, string> = {
   amap: '高德地图',
   baidu: '百度地图',
   waze: 'Waze',
+};
+
+export const MAP_APP_ICONS: Record<MapAppId, IconName> = {
+  apple: 'logo-apple',
+  google: 'logo-google',
+  amap: 'paper-plane',
+  baidu: 'paw',
+  waze: 'car-sport',
 };
 
 export function listMapApps(): MapAppId[] {

@@ -2,7 +2,7 @@ import { showActionSheet, showToast } from '@/design-system';
 import { useIntegrations } from '@/integrations';
 import { type MapAppId, useSettingsStore } from '@/store/settings.store';
 
-import { buildNavigationUrls, type Destination, listMapApps, MAP_APP_NAMES } from './map-apps';
+import { buildNavigationUrls, type Destination, listMapApps, MAP_APP_ICONS, MAP_APP_NAMES } from './map-apps';
 import { useSystemActions } from '../contact/use-system-actions';
 
 /** Opens the default map app; failing that, offers the installed ones; failing that, the web maps. */
@@ -29,7 +29,7 @@ export function useStartNavigation(): (destination: Destination) => Promise<void
         '选择导航地图',
         installedApps.map((mapApp) => ({
           title: MAP_APP_NAMES[mapApp],
-          icon: 'navigate-outline',
+          icon: MAP_APP_ICONS[mapApp],
           onPress: () => openApp(mapApp),
         })),
       );
@@ -38,7 +38,7 @@ export function useStartNavigation(): (destination: Destination) => Promise<void
         '用网页地图导航',
         mapApps.map((mapApp) => ({
           title: `${MAP_APP_NAMES[mapApp]}（网页版）`,
-          icon: 'globe-outline',
+          icon: MAP_APP_ICONS[mapApp],
           onPress: () => openWebsite(getUrls(mapApp).webUrl),
         })),
       );

@@ -15,7 +15,7 @@ type PostState = Schemas['PostState'];
 
 export const POST_KINDS: Record<Schemas['PostKind'], { label: string; art: ArtSource }> = {
   personal_listing: { label: '房源', art: houseArt },
-  wanted_listing: { label: '求租购', art: keyArt },
+  wanted_listing: { label: '求租求购', art: keyArt },
   guide: { label: '指南', art: bookArt },
   classified: { label: '分类信息', art: labelArt },
   merchant_review: { label: '商家评价', art: shopArt },

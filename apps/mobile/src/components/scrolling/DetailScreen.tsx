@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   BackButton,
+  DarkStatusBar,
   IconButton,
   type IconButtonProps,
   LightStatusBar,
@@ -23,7 +24,7 @@ import { useRefreshableScroll } from './use-refreshable-scroll';
 const COVER_HEIGHT = 216;
 const CARD_OVERLAP = 28;
 const HEADER_HEIGHT = 48;
-/** Keeps the white status bar readable over a pale cover. */
+/** Keeps the white status bar readable over a pale photo. */
 const STATUS_BAR_SCRIM = ['rgba(0, 0, 0, 0.35)', 'rgba(0, 0, 0, 0)'] as const;
 
 interface DetailQueryStateProps<Data> {
@@ -57,6 +58,8 @@ interface DetailScreenProps {
   title: string;
   /** Fills the cover area, such as a `CoverAlbum`. */
   cover: ReactNode;
+  /** True when `cover` shows an `ArtCover`, which takes a black status bar in place of the scrim. */
+  hasArtCover?: boolean;
   headerActions?: Omit<IconButtonProps, 'variant'>[];
   /** An `ActionBar`. */
   footer?: ReactNode;
@@ -70,6 +73,7 @@ export function DetailScreen({
   query,
   title,
   cover,
+  hasArtCover = false,
   headerActions = [],
   footer,
   onRefresh,
@@ -88,9 +92,9 @@ export function DetailScreen({
 
   return (
     <View className="flex-1 bg-canvas">
-      {!isHeaderSolid && <LightStatusBar />}
+      {!isHeaderSolid && (hasArtCover ? <DarkStatusBar /> : <LightStatusBar />)}
       <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
-        <LinearGradient colors={STATUS_BAR_SCRIM} style={StyleSheet.absoluteFill} />
+        {!hasArtCover && <LinearGradient colors={STATUS_BAR_SCRIM} style={StyleSheet.absoluteFill} />}
         <Animated.View style={[StyleSheet.absoluteFill, solidStyle]}>
           <View className="flex-1 border-b border-border bg-surface" />
         </Animated.View>

@@ -14,7 +14,7 @@ interface OfflineBannerProps {
 export function OfflineBanner({ updatedAtMs, className }: OfflineBannerProps): ReactElement | null {
   const nowMs = useNowMs();
   if (!useIsOffline()) return null;
-  const age = formatRelativeTime(updatedAtMs, nowMs).replace(/^\d/, ' $&');
+  const age = formatRelativeTime(updatedAtMs, nowMs).replace('刚刚', '刚才').replace(/^\d/, ' $&');
   return (
     <Notice tone="warning" icon="cloud-offline" className={className}>
       {updatedAtMs > 0 ? `当前离线，显示的是${age}的内容` : '当前离线'}

@@ -33,7 +33,7 @@ export function StateView({ art = magnifierArt, title, message, action }: StateV
           {message}
         </Text>
       ) : null}
-      {action && <Button variant="secondary" className="mt-2.5 min-h-11" {...action} />}
+      {action && <Button variant="secondary" className="mt-2.5 min-h-11 min-w-28" {...action} />}
     </View>
   );
 }
@@ -50,7 +50,7 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => v
       <StateView
         art={packageArt}
         title="内容已下架"
-        message="它可能已被删除，或暂时不再展示"
+        message="可能已被删除，或暂时不再展示"
         action={{ label: '看看别的', onPress: closeScreen }}
       />
     );

@@ -34,6 +34,11 @@ export function LightStatusBar(): ReactElement | null {
   return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
+/** Makes the status bar black while the screen, whose top is pale in both colour schemes, has focus. */
+export function DarkStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="dark" /> : null;
+}
+
 interface ScreenProps extends PropsWithChildren {
   /** Adds a header with a back button. Tab screens leave it out and draw their own. */
   title?: string;
@@ -57,7 +62,7 @@ export function Screen({ title, headerRight, footer, children }: ScreenProps): R
               </Text>
             </View>
           )}
-          <View className="flex-row items-center pr-1.5">{headerRight}</View>
+          <View className="flex-row items-center pr-2">{headerRight}</View>
         </View>
       )}
       <HasBottomBarContext value={hasBottomBar}>

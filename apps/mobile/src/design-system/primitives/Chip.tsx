@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   subtle: { resting: 'bg-surface-muted', selected: 'bg-primary-subtle', selectedColor: 'primary' },
   solid: { resting: 'bg-surface-muted', selected: 'bg-primary', selectedColor: 'on-primary' },
-  floating: { resting: 'bg-surface', selected: 'bg-primary', selectedColor: 'on-primary' },
+  floating: { resting: 'bg-surface-raised', selected: 'bg-primary', selectedColor: 'on-primary' },
 } as const;
 
 export type ChipVariant = keyof typeof VARIANTS;

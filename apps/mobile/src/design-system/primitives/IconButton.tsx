@@ -12,7 +12,7 @@ const VARIANTS = {
   plain: { className: 'h-11 w-11 bg-transparent', color: 'foreground', iconSize: 23 },
   tinted: { className: 'h-9 w-9 bg-primary-subtle', color: 'primary', iconSize: 18 },
   overlay: { className: 'h-9 w-9 bg-black/45', color: 'on-image', iconSize: 20 },
-  floating: { className: 'h-11 w-11 bg-surface', color: 'foreground', iconSize: 22 },
+  floating: { className: 'h-11 w-11 bg-surface-raised', color: 'foreground', iconSize: 22 },
 } as const;
 
 export type IconButtonVariant = keyof typeof VARIANTS;

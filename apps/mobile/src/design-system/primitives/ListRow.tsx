@@ -22,7 +22,7 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 py-2';
+const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 py-2.5';
 
 export function ListRow({
   title,
@@ -43,7 +43,7 @@ export function ListRow({
           <Icon name={icon} size={18} color={tone.color} />
         </View>
       )}
-      <View className={value ? 'max-w-[60%] grow' : 'flex-1'}>
+      <View className={cn('gap-0.5', value ? 'max-w-[60%]' : 'flex-1')}>
         <Text
           font={isSelected ? 'bold' : 'regular'}
           color={isSelected || isDestructive ? tone.color : 'foreground'}
@@ -57,7 +57,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1 text-right">
           {value}
         </Text>
       ) : null}

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   outlined: 'border border-primary bg-surface',
   filled: 'bg-surface-muted',
-  floating: 'bg-surface',
+  floating: 'bg-surface-raised',
 };
 
 interface SearchFieldProps extends TextInputProps {

@@ -29,9 +29,13 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactEleme
       <Text font="medium" className="shrink">
         {label}
       </Text>
-      <View
-        className={cn('w-[50px] items-start rounded-full p-0.5', isOn ? 'bg-primary' : 'bg-foreground-muted')}
-      >
+      <View className="w-[50px] items-start p-0.5">
+        <View
+          className={cn(
+            'absolute inset-0 rounded-full',
+            isOn ? 'bg-primary' : 'bg-foreground-muted opacity-40',
+          )}
+        />
         <Animated.View style={thumbStyle}>
           <View className="h-[26px] w-[26px] rounded-full bg-white" />
         </Animated.View>

@@ -2,6 +2,8 @@ const LIGHT_PALETTE = {
   canvas: '#FAF8F3',
   surface: '#FFFFFF',
   'surface-muted': '#F2F0E9',
+  /** Controls and pins over a map. */
+  'surface-raised': '#FFFFFF',
   border: '#E8E5DD',
   foreground: '#1B1A16',
   'foreground-secondary': '#55524B',
@@ -31,6 +33,7 @@ const DARK_PALETTE: Palette = {
   canvas: '#101311',
   surface: '#1A1E1C',
   'surface-muted': '#252A27',
+  'surface-raised': '#2B312E',
   border: '#2E3431',
   foreground: '#F2F1EC',
   'foreground-secondary': '#C2C1B9',

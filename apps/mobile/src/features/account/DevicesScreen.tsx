@@ -31,7 +31,7 @@ export function DevicesScreen(): ReactElement {
             )}
           </QueryState>
           <Text variant="caption" color="foreground-muted" className="px-1">
-            这些设备正登录着你的账号。发现不认识的设备，请立即移除，并到“账号与绑定”检查登录方式。
+            如果有不认识的设备，请立即移除，并到“账号与绑定”检查登录方式。
           </Text>
         </ScrollContent>
       </SignInGate>

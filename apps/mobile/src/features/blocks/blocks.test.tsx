@@ -29,6 +29,6 @@ it('keeps the user and says why when unblocking fails', async () => {
 
   await pressControl('解除屏蔽老陈');
 
-  expect(await screen.findByText('网络连接不上，请检查网络后重试')).toBeOnTheScreen();
+  expect(await screen.findByText('连不上网，请检查 Wi-Fi 或流量')).toBeOnTheScreen();
   expect(screen.getByText('老陈')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Photo } from '@/components';
+import { Photo, PriceText } from '@/components';
 import { Card, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { useNowMs } from '@/store/clock.store';
@@ -11,7 +11,6 @@ import { joinLabels } from '@/utils/text';
 import { formatRelativeTime } from '@/utils/time';
 
 import { CATEGORIES } from './categories';
-import { ClassifiedPrice } from './ClassifiedPrice';
 
 export function ClassifiedCard({ classified }: { classified: Schemas['ClassifiedSummary'] }): ReactElement {
   const { id, category, title, excerpt, cover, employer, priceText } = classified;
@@ -36,9 +35,9 @@ export function ClassifiedCard({ classified }: { classified: Schemas['Classified
             {joinLabels(city?.name, employer)}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <ClassifiedPrice priceText={priceText} variant="heading" />
-          <Text variant="micro" color="foreground-muted">
+        <View className="flex-row items-baseline gap-2">
+          <PriceText price={priceText} variant="title" numberOfLines={1} className="flex-1" />
+          <Text variant="caption" color="foreground-muted">
             {publicationTime}
           </Text>
         </View>

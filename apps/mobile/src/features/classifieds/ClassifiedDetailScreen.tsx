@@ -11,6 +11,7 @@ import {
   PosterContactBar,
   PosterContactCard,
   PostStatusNotice,
+  PriceText,
   type QuerySnapshot,
   useDeletePost,
   usePostMenu,
@@ -36,7 +37,6 @@ import { joinLabels } from '@/utils/text';
 import { formatDate, formatRelativeTime } from '@/utils/time';
 
 import { CATEGORIES } from './categories';
-import { ClassifiedPrice } from './ClassifiedPrice';
 import { useClassifiedQuery } from './queries';
 
 type Classified = Schemas['Classified'];
@@ -73,6 +73,7 @@ function ClassifiedDetail({ classified, query }: ClassifiedDetailProps): ReactEl
     <DetailScreen
       query={query}
       title={title}
+      hasArtCover={images.length === 0}
       cover={
         <CoverAlbum
           images={images}
@@ -123,7 +124,7 @@ function SummaryCard({
   return (
     <Card className="gap-1.5">
       <View className="flex-row items-center gap-3">
-        <ClassifiedPrice priceText={priceText} variant="display" />
+        <PriceText price={priceText} variant="display" className="flex-1" />
         <Tag label={CATEGORIES[category].label} tone={CATEGORIES[category].tone} />
       </View>
       <Text role="heading" variant="heading" selectable>

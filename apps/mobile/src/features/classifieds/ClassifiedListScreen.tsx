@@ -66,7 +66,7 @@ export function ClassifiedListScreen(): ReactElement {
             message={city ? '其他城市也许有你要找的' : '你也可以自己发一条，免费展示 30 天'}
             action={
               city
-                ? { label: '看全部城市', onPress: () => setCity(undefined) }
+                ? { label: '查看全部城市', onPress: () => setCity(undefined) }
                 : { label: '去发布', onPress: openEditor }
             }
           />

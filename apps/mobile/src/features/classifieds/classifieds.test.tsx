@@ -63,7 +63,7 @@ describe('list', () => {
   it('offers every city when the selected one has nothing', async () => {
     await app.launch('/classifieds');
 
-    await pressControl('看全部城市');
+    await pressControl('查看全部城市');
 
     expect(await screen.findByText('折叠自行车')).toBeOnTheScreen();
   });

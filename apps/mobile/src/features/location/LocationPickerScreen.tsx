@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { PointPicker } from '@/components';
-import { ActionBar, Button, Card, closeScreen, Screen, Sheet, Text, TextButton } from '@/design-system';
+import { ActionBar, Button, closeScreen, Screen, Sheet, TextButton } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { clearLocation, useSavedLocation } from '@/store/user-location.store';
 import { type Bounds, getBoundsAround, isNearCambodia } from '@/utils/geo';
@@ -49,17 +49,13 @@ export function LocationPickerScreen(): ReactElement {
       }
     >
       <PointPicker
+        title={isPointValid ? describePoint(catalog, point) : '这里不在柬埔寨'}
+        hint="拖动地图，把图钉对准你所在的位置"
         initialBounds={getBoundsAround(mapCenter, PICKER_RADIUS_KM)}
         focus={focus}
         fallbackAction={{ label: '按区域选择', onPress: () => setIsAreaSheetOpen(true) }}
         onChange={setPoint}
       >
-        <Card className="absolute inset-x-4 top-3 py-3">
-          <Text variant="heading">{isPointValid ? describePoint(catalog, point) : '这里不在柬埔寨'}</Text>
-          <Text variant="caption" color="foreground-muted">
-            拖动地图，把图钉对准你所在的位置
-          </Text>
-        </Card>
         <View className="absolute bottom-4 right-4">
           <LocateButton onLocate={(position) => setFocus(getBoundsAround(position, PICKER_RADIUS_KM))} />
         </View>

@@ -59,6 +59,7 @@ function MerchantDetail({
     <DetailScreen
       query={query}
       title={merchant.name}
+      hasArtCover={!cover && ambienceImages.length === 0}
       cover={
         <CoverAlbum
           images={cover ? [cover, ...ambienceImages] : ambienceImages}

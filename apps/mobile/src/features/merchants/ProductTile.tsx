@@ -2,7 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Photo } from '@/components';
+import { Photo, PriceText } from '@/components';
 import { Text, Touchable } from '@/design-system';
 
 import { MerchantArtCover } from './MerchantCard';
@@ -34,11 +34,7 @@ export function ProductTile({
       <Text variant="caption" numberOfLines={2}>
         {product.name}
       </Text>
-      {product.priceText ? (
-        <Text variant="caption" font="bold" color="price" numberOfLines={2}>
-          {product.priceText}
-        </Text>
-      ) : null}
+      {product.priceText ? <PriceText price={product.priceText} variant="caption" numberOfLines={2} /> : null}
       {caption ? (
         <Text variant="micro" color="foreground-muted" numberOfLines={1}>
           {caption}

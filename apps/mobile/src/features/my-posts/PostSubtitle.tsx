@@ -1,11 +1,8 @@
 import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
 
-import { Stars } from '@/components';
+import { PriceText, Stars } from '@/components';
 import { Text } from '@/design-system';
-
-/** The numeric font has no Chinese glyphs. */
-const ASCII_PATTERN = /^[ -~]*$/;
 
 interface PostSubtitleProps {
   kind: Schemas['PostKind'];
@@ -19,17 +16,7 @@ export function PostSubtitle({ kind, subtitle }: PostSubtitleProps): ReactElemen
     case 'attraction_review':
       return <Stars value={[...subtitle].filter((symbol) => symbol === '★').length} />;
     case 'classified':
-      return (
-        <Text
-          variant="heading"
-          font={ASCII_PATTERN.test(subtitle) ? 'numeric' : 'bold'}
-          color="price"
-          numberOfLines={1}
-          className="shrink"
-        >
-          {subtitle}
-        </Text>
-      );
+      return <PriceText price={subtitle} variant="heading" numberOfLines={1} className="shrink" />;
     default:
       return (
         <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">

@@ -54,7 +54,7 @@ export const MY_POSTS_TABS: [MyPostsTab, ...MyPostsTab[]] = [
     emptyAction: { label: '去发布', onPress: showPublishMenu },
   },
   buildKindTab('personal_listing', '有房出租或出售？让找房的人直接联系你', '发布房源', openListingEditor),
-  buildKindTab('wanted_listing', '写下区域和预算，等房东来找你', '发布求租购', openWantedEditor),
+  buildKindTab('wanted_listing', '写下区域和预算，等房东来找你', '发布需求', openWantedEditor),
   buildKindTab('guide', '你办过的事，也许正是别人在找的答案', '写经验或提问', openGuideEditor),
   buildKindTab('classified', '二手、招聘、求购，审核通过后展示 30 天', '发布分类信息', openClassifiedEditor),
   buildKindTab('merchant_review', '去过的店怎么样？给大家一个参考', '去看看商家', () =>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { listMapApps, MAP_APP_NAMES, ScrollContent } from '@/components';
+import { listMapApps, MAP_APP_ICONS, MAP_APP_NAMES, ScrollContent } from '@/components';
 import { ListCard, ListRow, Screen, Section, Text } from '@/design-system';
 import { type ThemePreference, useSettingsStore } from '@/store/settings.store';
 
@@ -39,6 +39,7 @@ export function PreferencesScreen(): ReactElement {
             {[null, ...listMapApps()].map((mapApp) => (
               <ListRow
                 key={mapApp ?? 'ask'}
+                icon={mapApp ? MAP_APP_ICONS[mapApp] : 'help-circle-outline'}
                 title={mapApp ? MAP_APP_NAMES[mapApp] : '每次询问'}
                 isSelected={settings.mapApp === mapApp}
                 onPress={() => useSettingsStore.setState({ mapApp })}
@@ -47,7 +48,7 @@ export function PreferencesScreen(): ReactElement {
           </ListCard>
         </Section>
         <Text variant="caption" color="foreground-muted" className="px-1">
-          没有安装所选地图时，会让你从已安装的地图里选，或改用网页地图。
+          没装所选地图时，可以改用其他地图或网页版。
         </Text>
       </ScrollContent>
     </Screen>

@@ -61,7 +61,7 @@ function describeViewer(
   if (account) return { title: account.nickname, subtitle: maskIdentifier(account) };
   return isSignedIn
     ? { title: '我的账号', subtitle: '已登录' }
-    : { title: '登录 / 注册', subtitle: '同步收藏、写评价、发布信息' };
+    : { title: '登录 / 注册', subtitle: '同步收藏，发布信息' };
 }
 
 function NotificationBell(): ReactElement {

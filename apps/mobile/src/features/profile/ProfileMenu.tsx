@@ -20,7 +20,7 @@ export function ProfileMenu(): ReactElement {
         <ListRow
           icon="pricetags-outline"
           title="分类信息"
-          value="二手 · 招聘 · 求购"
+          value="二手/招聘/求购"
           onPress={() => router.push('/classifieds')}
         />
         <ListRow

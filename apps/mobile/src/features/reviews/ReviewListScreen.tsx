@@ -39,7 +39,7 @@ export function ReviewListScreen(): ReactElement {
           ) : (
             <StateView
               title="还没有这类评价"
-              action={{ label: '看全部评价', onPress: () => setFilter('all') }}
+              action={{ label: '查看全部评价', onPress: () => setFilter('all') }}
             />
           )
         }

@@ -33,7 +33,7 @@ export function MapEntryCard(): ReactElement {
           <Art source={pinArt} size={52} />
         </View>
       </View>
-      <Text variant="heading">地图找商家</Text>
+      <Text variant="heading">地图找店</Text>
       <Text variant="caption" color="foreground-secondary">
         看看附近有哪些店
       </Text>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { create } from 'zustand';
 
 import { PointPicker } from '@/components';
-import { ActionBar, Button, Card, closeScreen, Screen, Text } from '@/design-system';
+import { ActionBar, Button, closeScreen, Screen } from '@/design-system';
 import { LocateButton, useLocationRequest } from '@/features/location';
 import { type Bounds, type Coordinates, getBoundsAround, isNearCambodia } from '@/utils/geo';
 
@@ -45,7 +45,7 @@ function PinPicker({ center, onConfirm }: PinRequest): ReactElement {
       footer={
         <ActionBar>
           <Button
-            label="就是这里"
+            label="确认位置"
             disabled={!point || isAbroad}
             className="flex-1"
             onPress={() => confirmPoint(point)}
@@ -54,6 +54,8 @@ function PinPicker({ center, onConfirm }: PinRequest): ReactElement {
       }
     >
       <PointPicker
+        title={isAbroad ? '这里不在柬埔寨' : '拖动地图，把图钉对准店门口'}
+        hint="这个位置会公开，顾客会按它导航到店"
         initialBounds={getBoundsAround(center, VISIBLE_RADIUS_KM)}
         focus={focus}
         fallbackAction={{
@@ -62,12 +64,6 @@ function PinPicker({ center, onConfirm }: PinRequest): ReactElement {
         }}
         onChange={setPoint}
       >
-        <Card className="absolute inset-x-4 top-3 py-3">
-          <Text variant="heading">{isAbroad ? '这里不在柬埔寨' : '拖动地图，把图钉对准店门口'}</Text>
-          <Text variant="caption" color="foreground-muted">
-            这个位置会公开，顾客会按它导航到店
-          </Text>
-        </Card>
         <View className="absolute bottom-4 right-4">
           <LocateButton onLocate={(position) => setFocus(getBoundsAround(position, VISIBLE_RADIUS_KM))} />
         </View>

@@ -231,7 +231,7 @@ describe('edit', () => {
   it('sets the pin to the centre of the map', async () => {
     await pressControl(/^地图位置/);
     fireEvent(screen.getByTestId('map'), 'boundsChange', { south: 11, west: 104, north: 12, east: 105 });
-    await pressControl('就是这里');
+    await pressControl('确认位置');
 
     expect((await submitProfile()).location).toEqual({ lat: 11.5, lng: 104.5 });
   });

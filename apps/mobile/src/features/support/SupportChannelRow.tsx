@@ -1,11 +1,11 @@
 import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { InfoRow, useSystemActions } from '@/components';
-import { IconButton, type IconName, showToast, Text } from '@/design-system';
+import { useSystemActions } from '@/components';
+import { Icon, IconButton, type IconName, showToast, Text } from '@/design-system';
 import { useIntegrations } from '@/integrations';
 import { formatPhone } from '@/utils/phone';
-import { joinLabels } from '@/utils/text';
 
 interface ChannelKind {
   label: string;
@@ -33,6 +33,7 @@ const CHANNEL_KINDS: Record<Schemas['SupportChannelKind'], ChannelKind> = {
   wechat: { label: '微信', icon: 'logo-wechat' },
 };
 
+/** The address has a line of its own, so that it does not break mid-word beside the buttons. */
 export function SupportChannelRow({
   channel: { kind, value, note },
 }: {
@@ -64,11 +65,22 @@ export function SupportChannelRow({
   );
 
   return (
-    <InfoRow icon={icon} trailing={actions}>
-      <Text font="medium">{kind === 'phone' ? formatPhone(value) : value}</Text>
-      <Text variant="caption" color="foreground-muted">
-        {joinLabels(label, note)}
+    <View className="pb-3 pt-1">
+      <View className="flex-row items-center">
+        <Icon name={icon} size={18} color="foreground-muted" />
+        <Text variant="caption" color="foreground-muted" className="flex-1 px-2">
+          {label}
+        </Text>
+        {actions}
+      </View>
+      <Text selectable variant="heading">
+        {kind === 'phone' ? formatPhone(value) : value}
       </Text>
-    </InfoRow>
+      {note ? (
+        <Text variant="caption" color="foreground-muted">
+          {note}
+        </Text>
+      ) : null}
+    </View>
   );
 }

@@ -38,7 +38,7 @@ export function SupportScreen(): ReactElement {
           }
         </QueryState>
         <Notice tone="warning" icon="warning">
-          客服不会索要密码、验证码或要求转账
+          客服不会索要密码、验证码或要求转账。
         </Notice>
         <Section title="常见问题">
           <CommonQuestions />

@@ -15,22 +15,26 @@ export function WebsiteRow({ website }: { website: Schemas['Website'] }): ReactE
       role="link"
       onPress={() => openWebsite(website.url)}
       onLongPress={() => copyText(website.url, '网址已复制')}
-      className="flex-row items-center gap-3 py-3"
+      className="flex-row items-center gap-2.5 py-3"
     >
-      <View className="h-11 w-11 items-center justify-center rounded-image bg-surface-muted">
-        <Art source={WEBSITE_ART[website.icon] ?? WEBSITE_ART.globe} size={28} />
+      <View className="h-10 w-10 items-center justify-center rounded-image bg-surface-muted">
+        <Art source={WEBSITE_ART[website.icon] ?? WEBSITE_ART.globe} size={26} />
       </View>
       <View className="flex-1">
-        <Text font="medium">{website.title}</Text>
+        <View className="flex-row items-center gap-2">
+          <Text font="medium" className="flex-1">
+            {website.title}
+          </Text>
+          <Icon name="open-outline" size={16} color="foreground-muted" />
+        </View>
         <Text variant="caption" color="primary">
           https://
-          <Text variant="caption" font="bold" color="primary">
+          <Text variant="caption" font="medium" color="primary">
             {website.url.replace(/^https:\/\/|\/$/g, '')}
           </Text>
         </Text>
         <Text variant="micro" color="foreground-muted">{`运营方：${website.operator}`}</Text>
       </View>
-      <Icon name="open-outline" size={18} color="foreground-muted" />
     </Touchable>
   );
 }

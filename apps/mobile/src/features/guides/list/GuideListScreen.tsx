@@ -94,7 +94,7 @@ function NoGuidesView({ filters, onChange }: FilterProps): ReactElement {
       art={POST_KINDS[isUnanswered ? 'comment' : 'guide'].art}
       title={isUnanswered ? '没有等待回答的问题' : '这里还没有内容'}
       message="换个条件看看，或者分享你的经验和问题"
-      action={{ label: '看全部指南', onPress: () => onChange({ sort: 'recommended' }) }}
+      action={{ label: '查看全部指南', onPress: () => onChange({ sort: 'recommended' }) }}
     />
   );
 }

@@ -21,6 +21,7 @@ const COMMON_TOPICS = [
   '电费',
   '报警',
 ];
+const RECOMMENDED_GUIDE_COUNT = 3;
 
 export function GuideSearchScreen(): ReactElement {
   const [text, setText] = useState('');
@@ -55,9 +56,24 @@ export function GuideSearchScreen(): ReactElement {
               ))}
             </ChipGroup>
           </Section>
+          <RecommendedGuides />
         </ScrollContent>
       )}
     </Screen>
+  );
+}
+
+function RecommendedGuides(): ReactElement | null {
+  const guides = useGuideListQuery({ sort: 'recommended' }).data?.pages[0]?.items ?? [];
+  if (guides.length === 0) return null;
+  return (
+    <Section title="推荐阅读">
+      <View className="gap-3">
+        {guides.slice(0, RECOMMENDED_GUIDE_COUNT).map((guide) => (
+          <GuideCard key={guide.id} guide={guide} />
+        ))}
+      </View>
+    </Section>
   );
 }
 

@@ -56,7 +56,7 @@ export function SectionTiles({ value, onChange }: SectionTilesProps): ReactEleme
         }
         onClose={() => setIsSheetOpen(false)}
       >
-        <TileGrid tiles={SECTION_IDS.map(buildTile)} />
+        <TileGrid hasCard={false} tiles={SECTION_IDS.map(buildTile)} />
       </Sheet>
     </>
   );

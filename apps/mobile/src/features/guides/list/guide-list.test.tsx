@@ -62,7 +62,7 @@ it('clears the filters from the empty state', async () => {
   await app.launch('/guides');
   await pressControl('驾照');
 
-  await pressControl('看全部指南');
+  await pressControl('查看全部指南');
 
   expect(await screen.findByText('签证续签')).toBeOnTheScreen();
 });
@@ -74,7 +74,9 @@ it('searches once, for the trimmed text, after typing pauses', async () => {
   await fillField('搜指南的标题和正文', ' 居住证明 ');
   await advanceTime(500);
 
-  expect(app.api.listCalls('GET /guides').map((call) => call.query.get('query'))).toEqual(['居住证明']);
+  expect(app.api.listCalls('GET /guides').flatMap((call) => call.query.getAll('query'))).toEqual([
+    '居住证明',
+  ]);
 });
 
 it('starts a question from a search without results', async () => {

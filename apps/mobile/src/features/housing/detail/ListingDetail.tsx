@@ -70,6 +70,7 @@ export function ListingDetail({
     <DetailScreen
       query={query}
       title={title}
+      hasArtCover={images.length === 0}
       cover={<CoverAlbum images={images} fallback={<ListingArtCover listing={summary} />} />}
       headerActions={[
         { icon: 'share-outline', label: '分享', onPress: shareListing },

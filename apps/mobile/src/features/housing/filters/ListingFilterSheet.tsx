@@ -13,7 +13,7 @@ import type { ListingFilterProps } from './use-listing-filters';
 export type FilterScope = 'area' | 'budget' | 'bedrooms';
 
 const SCOPES: Record<FilterScope, { title: string; cleared: Partial<ListingFilters> }> = {
-  area: { title: '区域', cleared: { areaIds: [] } },
+  area: { title: '选择区域', cleared: { areaIds: [] } },
   budget: { title: '预算', cleared: { minPriceUsd: undefined, maxPriceUsd: undefined } },
   bedrooms: { title: '卧室', cleared: { bedrooms: [] } },
 };
@@ -91,7 +91,7 @@ function AreaGroups({
           />
         </ChipGroup>
       </FilterGroup>
-      <FilterGroup title="城区" hint="可多选">
+      <FilterGroup title="区域" hint="可多选">
         <AreaChips
           areas={catalog.findCity(filters.city)?.areas ?? []}
           selectedIds={filters.areaIds}
@@ -107,7 +107,7 @@ function AreaGroups({
 function BudgetGroup({ deal, filters, onChange }: ListingFilterProps & { deal: Deal }): ReactElement {
   const budget = filters.deal === deal ? filters : {};
   return (
-    <FilterGroup title={deal === 'rent' ? '月租' : '总价'} hint="点两档可选中一个范围">
+    <FilterGroup title={deal === 'rent' ? '月租' : '总价'} hint="可以连选几档">
       <ChipGroup>
         {listBrackets(deal).map((bracket) => (
           <Chip

@@ -98,7 +98,7 @@ function AttractionActionBar({ attraction }: { attraction: Attraction }): ReactE
       <WriteReviewButton targetType="attraction" targetId={id} />
       <LabeledIconButton
         icon="flag-outline"
-        label="报错"
+        label="纠错"
         onPress={() => openReport({ targetType: 'attraction', targetId: id, title: name })}
       />
       {location ? (
