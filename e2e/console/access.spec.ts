@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { expect, test } from './console-test';
 import demoAccounts from '../../dev/data/accounts.json';
 import { createMember } from '../support/accounts';
 import { findButton, seedStorage } from '../support/app';
-import { expect, test } from './console-test';
 
 async function submitCredentials(
   page: Page,

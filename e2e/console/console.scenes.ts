@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { expect, test, uploadMerchantRows } from './console-test';
 import { findButton } from '../support/app';
 import { captureScene, type SceneVariant } from '../support/screenshots';
-import { expect, test, uploadMerchantRows } from './console-test';
 
 const DESKTOP_VARIANTS: SceneVariant[] = [
   { colorScheme: 'dark', width: 1024, height: 768 },

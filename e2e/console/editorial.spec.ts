@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import { buildUniqueName, expect, selectOption, test } from './console-test';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { findButton, findText } from '../support/app';
-import { buildUniqueName, expect, selectOption, test } from './console-test';
 
 test('an editorial guide becomes searchable', async ({ consolePage, page }) => {
   const keyword = buildUniqueName('检疫');

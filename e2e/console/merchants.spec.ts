@@ -1,9 +1,10 @@
-import type { Schemas } from '@jianlin/api-schema';
 import type { Page } from '@playwright/test';
 
+import type { Schemas } from '@jianlin/api-schema';
+
+import { buildUniqueName, expect, selectOption, test, uploadMerchantRows } from './console-test';
 import { createMember } from '../support/accounts';
 import { findButton } from '../support/app';
-import { buildUniqueName, expect, selectOption, test, uploadMerchantRows } from './console-test';
 
 /** Imports a new merchant, lists it in the console, and returns its name. */
 async function importMerchant(consolePage: Page): Promise<string> {

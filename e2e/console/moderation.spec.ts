@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { buildUniqueName, expect, test } from './console-test';
 import { createMember, seedSession } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { API_URL } from '../support/environment';
 import { approvePost, getLatestPost, submitGuide } from '../support/posts';
-import { buildUniqueName, expect, test } from './console-test';
 
 async function openPendingGuide(consolePage: Page, title: string): Promise<void> {
   await consolePage.goto('moderation?kind=guide');

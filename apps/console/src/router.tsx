@@ -1,7 +1,7 @@
 import { createBrowserRouter } from 'react-router';
 
-import { AuditPage } from '@/features/audit/AuditPage';
 import { AttractionsPage } from '@/features/attractions/AttractionsPage';
+import { AuditPage } from '@/features/audit/AuditPage';
 import { DashboardPage } from '@/features/dashboard/DashboardPage';
 import { FeedbackPage } from '@/features/feedback/FeedbackPage';
 import { GuidesPage } from '@/features/guides/GuidesPage';
