@@ -12,6 +12,7 @@ import { createQueryClient } from '@/services/query-client';
 import { createPersistOptions, type PersistOptions } from '@/services/query-persistence';
 import { type Services, ServicesContext } from '@/services/services-context';
 import { restoreSession } from '@/services/session';
+import { useRevocationRetry } from '@/services/token-revocation';
 import { updateClock } from '@/store/clock.store';
 import { connectPersistedStores } from '@/store/persisted-store';
 import { discardExpiredLocation } from '@/store/user-location.store';
@@ -56,6 +57,7 @@ function applyCurrentTime(): void {
 function BackgroundEffects(): null {
   useConnectivityMonitor();
   useLocationCacheCleanup();
+  useRevocationRetry();
 
   useEffect(() => {
     const timer = setInterval(applyCurrentTime, MINUTE_MS / 2);

@@ -1,5 +1,5 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { QUERY_CACHE_KEY } from '@/services/query-persistence';
 import { buildErrorResponse } from '@test/fake-api';
@@ -64,14 +64,40 @@ it('stays signed in after a launch without network', async () => {
   expect(await screen.findByText('+855 12 *** 118')).toBeOnTheScreen();
 });
 
-it('revokes the device on the server at sign-out', async () => {
-  await app.launch('/account');
+describe('token revocation', () => {
+  beforeEach(() => app.launch('/account'));
 
-  await signOut();
+  function listRevokedAuthorizations(): (string | null)[] {
+    return app.api.listCalls('DELETE /me/session').map(({ headers }) => headers.get('Authorization'));
+  }
 
-  expect(app.api.listCalls('DELETE /me/session')[0]?.headers.get('Authorization')).toBe(
-    'Bearer session-token',
-  );
+  it('happens at sign-out and is not repeated on the next launch', async () => {
+    await signOut();
+
+    await app.restart();
+
+    expect(listRevokedAuthorizations()).toEqual(['Bearer session-token']);
+  });
+
+  it('follows an offline sign-out once the API is reachable', async () => {
+    await signOutOffline();
+
+    app.api.isReachable = true;
+    await advanceTime(5000);
+
+    await waitFor(() => expect(listRevokedAuthorizations()).toEqual(['Bearer session-token']));
+  });
+
+  it('sends the old token when another session has started since', async () => {
+    await signOutOffline();
+    app.storeSessionToken('new-token');
+    screen.unmount();
+    app.api.isReachable = true;
+
+    await app.launch();
+
+    expect(listRevokedAuthorizations()).toEqual(['Bearer session-token']);
+  });
 });
 
 it.each([

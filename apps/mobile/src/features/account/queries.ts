@@ -8,12 +8,14 @@ import {
 } from '@tanstack/react-query';
 
 import { showToast } from '@/design-system';
+import { useIntegrations } from '@/integrations';
 import { ACCOUNT_QUERY_KEY } from '@/services/account';
 import { readData } from '@/services/api-client';
 import { isNotFound } from '@/services/api-error';
 import { getErrorMessage } from '@/services/error-messages';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient, useSession } from '@/services/services-context';
+import { revokeToken } from '@/services/token-revocation';
 import { useIsSignedIn, useSessionStore } from '@/store/session.store';
 
 const DEVICES_QUERY_KEY = ['account', 'devices'];
@@ -43,14 +45,14 @@ export function useRevokeDeviceMutation(): UseMutationResult<unknown, Error, str
   });
 }
 
-/** Returns the function that signs out at once, whether or not the server can be told. */
+/** Returns the function that signs out at once. Offline, the server is told when it is reachable again. */
 export function useSignOut(): () => void {
-  const api = useApiClient();
+  const integrations = useIntegrations();
   const session = useSession();
   return () => {
-    const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
+    const { token } = useSessionStore.getState();
+    if (token) revokeToken(integrations, token);
     session.end();
-    api.DELETE('/me/session', { headers }).catch(() => undefined);
   };
 }
 
