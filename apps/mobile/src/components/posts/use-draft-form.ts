@@ -6,6 +6,12 @@ import type { z } from 'zod';
 import { useIntegrations } from '@/integrations';
 import { deleteDraft, getDraft, saveDraft, useHasDraft } from '@/store/drafts.store';
 import { useSessionStore } from '@/store/session.store';
+import { pickChangedFields } from '@/utils/changed-fields';
+
+export interface DraftOptions {
+  /** Leaves untouched fields out of the draft, so that a later visit shows their current `defaultValues`. */
+  savesOnlyChanges?: boolean;
+}
 
 export interface DraftForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -25,6 +31,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
   draftKey: string,
   schema: z.ZodType<Output, Values>,
   defaultValues: Values,
+  { savesOnlyChanges }: DraftOptions = {},
 ): DraftForm<Values, Output> {
   const { system } = useIntegrations();
   const [initialDraft] = useState(() => getDraft(draftKey));
@@ -48,14 +55,15 @@ export function useDraftForm<Values extends FieldValues, Output>(
         callback({ values }) {
           const hasSessionEnded = isOpenedByMember && !useSessionStore.getState().token;
           if (isFinished.current || hasSessionEnded) return;
-          if (JSON.stringify(values) === JSON.stringify(form.formState.defaultValues)) {
+          const changes = pickChangedFields(values, form.formState.defaultValues as Values);
+          if (Object.keys(changes).length === 0) {
             deleteDraft(draftKey);
           } else {
-            saveDraft(draftKey, { postId: newPostId, values });
+            saveDraft(draftKey, { postId: newPostId, values: savesOnlyChanges ? changes : values });
           }
         },
       }),
-    [form, draftKey, newPostId, isOpenedByMember],
+    [form, draftKey, newPostId, isOpenedByMember, savesOnlyChanges],
   );
 
   return {

@@ -8,11 +8,11 @@ import type { z } from 'zod';
 import { closeScreen, confirmAction, showToast } from '@/design-system';
 import { dependsOnViewer } from '@/services/session';
 
-import { type DraftForm, useDraftForm } from './use-draft-form';
+import { type DraftForm, type DraftOptions, useDraftForm } from './use-draft-form';
 import type { FieldNames } from '../forms/server-errors';
 import { type FormSubmission, useFormSubmission } from '../forms/use-form-submission';
 
-interface PostEditorOptions<Values extends FieldValues, Output> {
+interface PostEditorOptions<Values extends FieldValues, Output> extends DraftOptions {
   /** Names the draft of a new post, such as `classified` or `review:<target id>`. */
   draftKey: string;
   /** The post being edited. Mount the editor once it has loaded. */
@@ -40,11 +40,12 @@ export function usePostEditor<Values extends FieldValues, Output>({
   defaultValues,
   submit,
   fieldNames,
+  savesOnlyChanges,
   onSubmitted = closeScreen,
 }: PostEditorOptions<Values, Output>): PostEditor<Values, Output> {
   const queryClient = useQueryClient();
   const navigation = useNavigation();
-  const draft = useDraftForm(post?.id ?? draftKey, schema, defaultValues);
+  const draft = useDraftForm(post?.id ?? draftKey, schema, defaultValues, { savesOnlyChanges });
   const postId = post?.id ?? draft.newPostId;
 
   // The editor may open on a cached revision. The current one replaces it unless the user has started editing.

@@ -1,17 +1,17 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { DetailQueryState, PostEditorScreen, SignInGate, usePostEditor } from '@/components';
 import { Notice } from '@/design-system';
-import { useApiClient } from '@/services/services-context';
+import { pickChangedFields } from '@/utils/changed-fields';
 
 import { BasicFields } from './forms/BasicFields';
 import { DetailFields } from './forms/DetailFields';
 import { profileSchema, toProfileValues } from './forms/profile-schema';
 import { returnToMyShops } from './navigation';
-import { useEditQuery } from './queries';
+import { useEditMutation, useEditQuery } from './queries';
 
 const TITLE = '修改店铺资料';
 
@@ -33,14 +33,17 @@ function EditLoader(): ReactElement {
 }
 
 function EditForm({ merchantId, edit }: { merchantId: string; edit: Schemas['ShopEdit'] }): ReactElement {
-  const api = useApiClient();
+  const editMutation = useEditMutation(merchantId);
+  // A refetch changes `edit` but not the values in the form.
+  const [opened] = useState(edit);
   const editor = usePostEditor({
     draftKey: `shop-edit:${merchantId}`,
     post: edit.state,
     schema: profileSchema,
-    defaultValues: toProfileValues(edit.profile, edit.images),
+    defaultValues: toProfileValues(opened.profile, opened.images),
+    savesOnlyChanges: true,
     fieldNames: { imageIds: 'ambienceImages' },
-    submit: (_, body) => api.PUT('/me/shops/{id}/edit', { params: { path: { id: merchantId } }, body }),
+    submit: (_, profile) => editMutation.mutateAsync(pickChangedFields(profile, opened.profile)),
     onSubmitted: returnToMyShops,
   });
 

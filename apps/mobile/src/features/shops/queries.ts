@@ -58,6 +58,20 @@ export function useEditQuery(id: string): UseQueryResult<Schemas['ShopEdit']> {
   });
 }
 
+/** The API takes a whole profile, so `changes` are applied to the current one, which staff may have corrected. */
+export function useEditMutation(
+  id: string,
+): UseMutationResult<unknown, Error, Partial<Schemas['ShopProfile']>> {
+  const api = useApiClient();
+  const params = { path: { id } };
+  return useMutation({
+    async mutationFn(changes) {
+      const { profile } = await readData(api.GET('/me/shops/{id}/edit', { params }));
+      return api.PUT('/me/shops/{id}/edit', { params, body: { ...profile, ...changes } });
+    },
+  });
+}
+
 export function useOnboardingQuery(id: string): UseQueryResult<Schemas['ShopOnboarding']> {
   const api = useApiClient();
   return useQuery({

@@ -236,6 +236,26 @@ describe('edit', () => {
     expect((await submitProfile()).location).toEqual({ lat: 11.5, lng: 104.5 });
   });
 
+  describe('after staff correct a field that the owner did not change', () => {
+    const correctedProfile = { ...PROFILE, address: '136 街 70 号' };
+
+    beforeEach(() => {
+      fireEvent.changeText(screen.getByDisplayValue(PROFILE.name), '蜀香居总店');
+      app.api.on(`GET ${path}`, { profile: correctedProfile, images: [IMAGE] });
+    });
+
+    it('shows the correction in the restored draft', async () => {
+      await app.restart(`/shops/edit?merchantId=${SHOP.id}`);
+
+      expect(await screen.findByDisplayValue('蜀香居总店')).toBeOnTheScreen();
+      expect(screen.getByDisplayValue(correctedProfile.address)).toBeOnTheScreen();
+    });
+
+    it('keeps the correction when the form stayed open', async () => {
+      expect(await submitProfile()).toEqual({ ...correctedProfile, name: '蜀香居总店' });
+    });
+  });
+
   it('restores an edited product list after a restart', async () => {
     await pressControl('管理商品 1');
     await pressControl('删除商品');
