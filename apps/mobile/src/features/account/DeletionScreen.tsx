@@ -54,7 +54,7 @@ function DeletionForm(): ReactElement {
       }
     >
       <Notice tone="danger" icon="warning" title="删除后无法恢复">
-        手机号和邮箱会被清除，之后可以重新注册。
+        手机号和邮箱会解绑，可以重新注册。
       </Notice>
       <QueryState query={summaryQuery} skeleton={<TextCardSkeletons count={2} />}>
         {(summary) => (

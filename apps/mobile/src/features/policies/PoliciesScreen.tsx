@@ -21,7 +21,7 @@ export function PoliciesScreen(): ReactElement {
             <ListRow
               icon="eye-off-outline"
               title="没有广告，不做追踪"
-              subtitle="不跨应用追踪，也不出售你的个人信息"
+              subtitle="不跨应用追踪，不出售个人信息"
             />
             <ListRow
               icon="trash-outline"

@@ -38,7 +38,7 @@ export function ConsentFields({ form: { control } }: { form: ConsentForm }): Rea
         isChecked={age.field.value}
         onChange={age.field.onChange}
       />
-      <View className="flex-row flex-wrap items-center pl-6">
+      <View className="-mr-3 flex-row flex-wrap items-center pl-6">
         <Checkbox
           size="caption"
           label="我已阅读并同意"

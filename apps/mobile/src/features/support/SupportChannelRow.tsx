@@ -65,7 +65,7 @@ export function SupportChannelRow({
   );
 
   return (
-    <View className="pb-3 pt-1">
+    <View className="pb-3.5 pt-2">
       <View className="flex-row items-center">
         <Icon name={icon} size={18} color="foreground-muted" />
         <Text variant="caption" color="foreground-muted" className="flex-1 px-2">

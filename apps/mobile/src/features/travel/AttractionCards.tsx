@@ -22,7 +22,6 @@ export function openAttraction({ id }: Attraction): void {
 
 export function FeaturedAttractionCard({ attraction }: { attraction: Attraction }): ReactElement {
   const city = useCatalog().findCity(attraction.city);
-  const distance = formatDistance(useSavedLocation(), attraction.location);
   return (
     <Card testID="attraction-card" className="overflow-hidden p-0" onPress={() => openAttraction(attraction)}>
       <AttractionCover attraction={attraction} size="display" className="aspect-[1.55]" />
@@ -33,19 +32,19 @@ export function FeaturedAttractionCard({ attraction }: { attraction: Attraction 
               {attraction.name}
             </Text>
             <Text variant="caption" color="on-image" numberOfLines={1}>
-              {joinLabels(city?.name, distance, ...attraction.tags)}
+              {joinLabels(city?.name, ...attraction.tags)}
             </Text>
           </View>
           <AverageRating rating={attraction.rating} color="on-image" />
         </View>
       </LinearGradient>
+      <DistanceBadge attraction={attraction} />
     </Card>
   );
 }
 
 export function AttractionTile({ attraction }: { attraction: Attraction }): ReactElement {
   const city = useCatalog().findCity(attraction.city);
-  const distance = formatDistance(useSavedLocation(), attraction.location);
   return (
     <Card testID="attraction-card" className="p-0" onPress={() => openAttraction(attraction)}>
       <AttractionCover attraction={attraction} className="aspect-[1.44] rounded-t-card" />
@@ -56,17 +55,11 @@ export function AttractionTile({ attraction }: { attraction: Attraction }): Reac
           </Text>
           <AverageRating rating={attraction.rating} color="warning" />
         </View>
-        <View className="flex-row items-center gap-1">
-          <Text variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1">
-            {joinLabels(city?.name, attraction.tags[0])}
-          </Text>
-          {distance ? (
-            <Text variant="micro" color="foreground-muted">
-              {distance}
-            </Text>
-          ) : null}
-        </View>
+        <Text variant="caption" color="foreground-muted" numberOfLines={1}>
+          {joinLabels(city?.name, attraction.tags[0])}
+        </Text>
       </View>
+      <DistanceBadge attraction={attraction} />
     </Card>
   );
 }
@@ -82,6 +75,18 @@ export function AttractionGridSkeleton(): ReactElement {
         </View>
       ))}
     </>
+  );
+}
+
+function DistanceBadge({ attraction }: { attraction: Attraction }): ReactElement | null {
+  const distance = formatDistance(useSavedLocation(), attraction.location);
+  if (!distance) return null;
+  return (
+    <View className="absolute left-2.5 top-2.5 rounded-full bg-black/60 px-2 py-0.5">
+      <Text variant="micro" color="on-image">
+        {distance}
+      </Text>
+    </View>
   );
 }
 

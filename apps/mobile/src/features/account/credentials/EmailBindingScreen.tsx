@@ -74,7 +74,7 @@ function NewEmailForm({ currentEmail, onSubmit }: NewEmailFormProps): ReactEleme
   });
   return (
     <>
-      <StepHeading stepNumber={2} title="填写新邮箱" description="我们会发一封验证邮件，验证后才会生效。" />
+      <StepHeading stepNumber={2} title="填写新邮箱" description="点开验证邮件里的链接后生效。" />
       <EmailField control={form.control} name="email" label="新邮箱" />
       {!currentEmail && (
         <PasswordField

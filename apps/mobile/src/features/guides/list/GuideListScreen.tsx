@@ -58,7 +58,7 @@ function FilterHeader({ filters, onChange }: FilterProps): ReactElement {
   return (
     <View className="gap-1.5 pb-1.5">
       <SectionTiles value={filters.section} onChange={(section) => onChange({ ...filters, section })} />
-      <View className="-ml-2 flex-row flex-wrap items-center justify-between">
+      <View className="-ml-2 flex-row items-center justify-between">
         <TextTabs
           options={SORT_OPTIONS}
           value={filters.sort ?? 'recommended'}
@@ -66,7 +66,7 @@ function FilterHeader({ filters, onChange }: FilterProps): ReactElement {
             onChange({ ...filters, sort, type: sort === 'unanswered' ? undefined : filters.type })
           }
         />
-        <View className="flex-row gap-2 py-1.5 pl-2">
+        <View className="flex-row gap-2 py-1.5">
           <SelectFilter
             label="城市"
             options={[ANY_OPTION, ...cityOptions]}

@@ -8,13 +8,14 @@ import { useCatalog } from '@/services/catalog';
 import { useNowMs } from '@/store/clock.store';
 import { useSavedLocation } from '@/store/user-location.store';
 import { formatDistance } from '@/utils/geo';
-import { joinLabels } from '@/utils/text';
 import { formatRelativeTime } from '@/utils/time';
 
 import { formatSize, type ListingSummary, PROPERTY_TYPES } from '../listing';
 import { PriceLabel } from '../PriceLabel';
 
 const MAX_TAG_COUNT = 3;
+/** Narrower than the dot of `joinLabels`, so that the area's name fits on a 320-point screen. */
+const FACT_SEPARATOR = ' | ';
 
 export function ListingArtCover({ listing }: { listing: ListingSummary }): ReactElement {
   return <ArtCover source={PROPERTY_TYPES[listing.property.type].art} variantKey={listing.id} />;
@@ -25,6 +26,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   const area = useCatalog().findArea(property.areaId);
   const distance = formatDistance(useSavedLocation(), listing.location);
   const nowMs = useNowMs();
+  const facts = [layout ?? PROPERTY_TYPES[property.type].label, formatSize(property), area?.name];
 
   return (
     <Card
@@ -35,14 +37,14 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
       <Photo
         image={listing.cover}
         fallback={<ListingArtCover listing={listing} />}
-        className="min-h-[104px] w-[36%] rounded-image bg-surface-muted"
+        className="min-h-[104px] w-1/3 rounded-image bg-surface-muted"
       />
       <View className="flex-1 justify-between gap-1">
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" color="foreground-muted" numberOfLines={1}>
-          {joinLabels(layout ?? PROPERTY_TYPES[property.type].label, formatSize(property), area?.name)}
+          {facts.filter(Boolean).join(FACT_SEPARATOR)}
         </Text>
         {tags.length > 0 && (
           <View className="flex-row flex-wrap gap-1">

@@ -42,7 +42,7 @@ export function AttractionArticle({ attraction: { name, location, details } }: S
   return (
     <>
       <SectionCard title="景点介绍">
-        <Text selectable variant="article" color="foreground-secondary">
+        <Text selectable color="foreground-secondary">
           {details.intro}
         </Text>
       </SectionCard>
@@ -50,7 +50,7 @@ export function AttractionArticle({ attraction: { name, location, details } }: S
         <SectionCard title="交通与建议">
           <View className="gap-3">
             {details.transport ? (
-              <Text selectable variant="article" color="foreground-secondary">
+              <Text selectable color="foreground-secondary">
                 {details.transport}
               </Text>
             ) : null}
