@@ -4,7 +4,6 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
-    <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="/src/logo.png" />
     <title>柬邻运营后台</title>
   </head>

@@ -10,7 +10,7 @@ test('an editorial guide becomes searchable', async ({ consolePage, page }) => {
   await findButton(consolePage, '写指南').click();
   await consolePage.getByLabel('标题').fill('带宠物入境怎么办');
   await consolePage.getByLabel('摘要').fill('出发前要准备的材料');
-  await selectOption(consolePage, '版块', '海关物流');
+  await selectOption(consolePage, '板块', '海关物流');
   await consolePage.getByLabel('文字').fill(`到达后出示${keyword}号表格。`);
 
   await findButton(consolePage, '发布').click();

@@ -1,3 +1,8 @@
+/* The build compiles light-dark() to variables that only this declaration defines. */
+:root {
+  color-scheme: light dark;
+}
+
 body {
   margin: 0;
 }

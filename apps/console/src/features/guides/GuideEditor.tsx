@@ -58,7 +58,7 @@ export function GuideEditor({
         placeholder="显示在列表里，4 到 80 个字"
       />
       <FieldRow>
-        <SelectField name="section" label="版块" isRequired options={toLabelOptions(SECTION_LABELS)} />
+        <SelectField name="section" label="板块" isRequired options={toLabelOptions(SECTION_LABELS)} />
         <SelectField name="city" label="城市" placeholder="全国适用" options={toEntryOptions(cities)} />
       </FieldRow>
       <ListField

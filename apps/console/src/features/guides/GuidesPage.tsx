@@ -31,7 +31,7 @@ export function GuidesPage(): ReactElement {
         columns={[
           { title: '指南', render: (_, { title, summary }) => <TitleCell title={title} detail={summary} /> },
           {
-            title: '版块',
+            title: '板块',
             width: 120,
             render: (_, { section }) => <ToneTag tone="primary">{SECTION_LABELS[section]}</ToneTag>,
           },
