@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -44,25 +45,26 @@ func newListingWriter(tx *gorm.DB, parser rowParser, run *Run) (*listingWriter, 
 	return writer, nil
 }
 
-// writePages reads the output of downloadPages.
+// writePages reads the output of downloadPages. PostgreSQL stores one page while the next is parsed.
 func (w *listingWriter) writePages(pages io.Reader) error {
+	var upserts errgroup.Group
+	upserts.SetLimit(1)
 	decoder := json.NewDecoder(pages)
 	for {
 		var rows []json.RawMessage
 		err := decoder.Decode(&rows)
 		if errors.Is(err, io.EOF) {
-			return nil
+			return upserts.Wait()
 		}
 		if err != nil {
-			return fmt.Errorf("read a stored page: %w", err)
+			return errors.Join(fmt.Errorf("read a stored page: %w", err), upserts.Wait())
 		}
-		if err := w.writeRows(rows); err != nil {
-			return err
-		}
+		changed := w.collectChangedListings(rows)
+		upserts.Go(func() error { return w.upsertListings(changed) })
 	}
 }
 
-func (w *listingWriter) writeRows(rows []json.RawMessage) error {
+func (w *listingWriter) collectChangedListings(rows []json.RawMessage) []housing.AgencyListing {
 	var changed []housing.AgencyListing
 	for _, encoded := range rows {
 		w.rowCount++
@@ -79,8 +81,12 @@ func (w *listingWriter) writeRows(rows []json.RawMessage) error {
 			changed = append(changed, row.buildIndexedListing())
 		}
 	}
-	if err := w.tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(changed, insertBatchSize).Error; err != nil {
-		return fmt.Errorf("write %d listings: %w", len(changed), err)
+	return changed
+}
+
+func (w *listingWriter) upsertListings(listings []housing.AgencyListing) error {
+	if err := w.tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(listings, insertBatchSize).Error; err != nil {
+		return fmt.Errorf("write %d listings: %w", len(listings), err)
 	}
 	return nil
 }
