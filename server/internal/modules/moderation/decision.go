@@ -46,9 +46,12 @@ func (s *Service) applyDecision(ctx context.Context, tx *gorm.DB, decision post.
 		return err
 	}
 	if decision.Event == post.EventApprove {
-		if err := s.applyApprovalEffect(ctx, tx, decided); err != nil {
-			return err
-		}
+		err = applyApprovalEffect(ctx, tx, decided)
+	} else {
+		err = incrementRejectionCount(tx, decided.AuthorID)
+	}
+	if err != nil {
+		return err
 	}
 	entry := audit.Entry{Action: "post." + string(decision.Event), TargetID: decided.ID.String(), Summary: decision.Reason}
 	if err := audit.Record(ctx, tx, entry); err != nil {
@@ -58,7 +61,7 @@ func (s *Service) applyDecision(ctx context.Context, tx *gorm.DB, decision post.
 }
 
 // applyApprovalEffect applies an approved change request. For the other kinds, the status is the whole effect.
-func (s *Service) applyApprovalEffect(ctx context.Context, tx *gorm.DB, approved post.Post) error {
+func applyApprovalEffect(ctx context.Context, tx *gorm.DB, approved post.Post) error {
 	switch approved.Kind {
 	case post.KindNickname:
 		return nickname.ApplyChange(tx, approved)

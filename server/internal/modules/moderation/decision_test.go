@@ -12,6 +12,7 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/apitest"
+	"jianlin/server/internal/modules/guide"
 	"jianlin/server/internal/modules/post"
 )
 
@@ -176,4 +177,14 @@ func TestDecisionOnPostDeletedAndRecreatedReturnsConflict(t *testing.T) {
 	response := f.moderator.ApprovePost(t, seen)
 
 	assert.Equal(t, http.StatusConflict, response.StatusCode)
+}
+
+func TestEditorialGuideCanBeRemoved(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	state := f.GetGuide(t, guide.DeriveLaunchID("visa-extension")).State
+
+	f.moderator.RemovePost(t, state, "内容过时").RequireSuccess(t)
+
+	assert.Equal(t, http.StatusNotFound, f.Get(t, "/guides/"+state.ID.String()).StatusCode)
 }

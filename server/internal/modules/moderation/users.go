@@ -19,9 +19,8 @@ import (
 
 // userRecordColumns selects the fields of api.UserRecord.
 const userRecordColumns = `
-	id, nickname, phone, email, role = 'moderator' AS is_moderator, created_at, suspended_at, suspension_reason,
+	id, nickname, phone, email, role = 'moderator' AS is_moderator, created_at, suspended_at, suspension_reason, rejection_count,
 	(SELECT count(*) FROM posts WHERE author_id = users.id AND status = 'published') AS published_post_count,
-	(SELECT count(*) FROM notifications WHERE user_id = users.id AND result <> 'approved') AS rejection_count,
 	(SELECT count(*) FROM reports WHERE poster_id = users.id AND status <> 'dismissed') AS report_count`
 
 // userRecords holds users by id.
@@ -71,6 +70,14 @@ func (s *Service) loadUserRecords(ctx context.Context, ids []*uuid.UUID) (userRe
 
 func (s *Service) queryUserRecords(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Table("users").Select(userRecordColumns)
+}
+
+// incrementRejectionCount changes nothing for editorial content, whose authorID is nil.
+func incrementRejectionCount(tx *gorm.DB, authorID *uuid.UUID) error {
+	if err := tx.Exec("UPDATE users SET rejection_count = rejection_count + 1 WHERE id = ?", authorID).Error; err != nil {
+		return fmt.Errorf("increment the author's rejection count: %w", err)
+	}
+	return nil
 }
 
 func (s *Service) suspendUser(ctx context.Context, id uuid.UUID, input string) error {

@@ -73,3 +73,14 @@ func TestSuspendingUnknownUserReturnsNotFound(t *testing.T) {
 
 	assert.Equal(t, http.StatusNotFound, newFixture(t).moderator.SuspendUser(t, uuid.New()).StatusCode)
 }
+
+func TestAuthorRecordKeepsRejectionOfDeletedPost(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	rejected := f.submitGuide(t)
+	f.moderator.RejectPost(t, rejected, "广告").RequireSuccess(t)
+
+	f.author.Delete(t, "/me/posts/"+rejected.ID.String()).RequireSuccess(t)
+
+	assert.Equal(t, 1, f.moderator.GetModeratedPost(t, f.submitGuide(t).ID).Author.RejectionCount)
+}
