@@ -85,7 +85,7 @@ func NewServices(dependencies Dependencies) *Services {
 	services := &Services{}
 
 	services.Policy = policy.NewService(db)
-	services.Account = account.NewService(db, now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
+	services.Account = account.NewService(db, limiter, now, dependencies.JWTSecret, dependencies.PublicURL, dependencies.Account)
 	services.Support = support.NewService(db, limiter)
 
 	services.ImageStore = media.NewStore(db, dependencies.MediaDirectory, now)

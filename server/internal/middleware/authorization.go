@@ -1,7 +1,6 @@
 package middleware
 
 import (
-	"context"
 	"strings"
 
 	"github.com/gofiber/fiber/v2"
@@ -10,12 +9,9 @@ import (
 	"jianlin/server/internal/platform/identity"
 )
 
-// AuthenticateFunc returns the user of a session token, or apierror.InvalidSession.
-type AuthenticateFunc func(ctx context.Context, token string) (identity.User, error)
-
 // authorizeRequest admits members to an OpenAPI path under /me and moderators to one under /admin. It identifies
 // the caller of a public path too, because blocks and contact masking depend on who is reading.
-func authorizeRequest(openAPIPath string, authenticate AuthenticateFunc) fiber.Handler {
+func authorizeRequest(openAPIPath string, authenticate identity.AuthenticateFunc) fiber.Handler {
 	firstSegment, _, _ := strings.Cut(strings.TrimPrefix(openAPIPath, "/"), "/")
 	requiresModerator := firstSegment == "admin"
 	requiresSession := requiresModerator || firstSegment == "me"

@@ -5,6 +5,8 @@ import (
 	"regexp"
 	"time"
 
+	"jianlin/server/internal/platform/identity"
+
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v2"
@@ -20,12 +22,12 @@ var fiberPathParameter = regexp.MustCompile(`:(\w+)`)
 type operationRouter struct {
 	fiber.Router
 	document     *openapi3.T
-	authenticate AuthenticateFunc
+	authenticate identity.AuthenticateFunc
 }
 
 // NewOperationRouter returns a router for the operations of openAPIDocument. Before each handler it sets the
 // deadline, authorizes the caller and validates the request, in that order.
-func NewOperationRouter(router fiber.Router, openAPIDocument []byte, authenticate AuthenticateFunc) (fiber.Router, error) {
+func NewOperationRouter(router fiber.Router, openAPIDocument []byte, authenticate identity.AuthenticateFunc) (fiber.Router, error) {
 	document, err := openapi3.NewLoader().LoadFromData(openAPIDocument)
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)

@@ -36,9 +36,11 @@ func (s *Service) AuthenticateEmail(ctx context.Context, emailInput, password st
 	if err := s.db.WithContext(ctx).Find(&user, "email = ?", email).Error; err != nil {
 		return User{}, err
 	}
-	if err := s.verifyPassword(ctx, email, user.PasswordHash, password); errors.Is(err, errWrongPassword) {
+	err = s.verifyPassword(ctx, email, user.PasswordHash, password)
+	if errors.Is(err, errWrongPassword) {
 		return User{}, newInvalidCredentialsError()
-	} else if err != nil {
+	}
+	if err != nil {
 		return User{}, err
 	}
 	return user, nil

@@ -4,18 +4,14 @@ package account
 import (
 	"context"
 	"errors"
-	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"jianlin/server/api"
 	"jianlin/server/internal/integrations/mail"
 	"jianlin/server/internal/integrations/sms"
-	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/policy"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/identity"
@@ -48,8 +44,7 @@ type Service struct {
 }
 
 // NewService returns a Service that signs tokens with secret and mails links under publicURL.
-func NewService(db *gorm.DB, now func() time.Time, secret []byte, publicURL string, settings Settings) *Service {
-	limiter := ratelimit.NewLimiter(db, now)
+func NewService(db *gorm.DB, limiter *ratelimit.Limiter, now func() time.Time, secret []byte, publicURL string, settings Settings) *Service {
 	return &Service{db: db, now: now, limiter: limiter, secret: secret, publicURL: publicURL, settings: settings}
 }
 
@@ -75,34 +70,6 @@ func (s *Service) GetCurrentUser(ctx context.Context) (User, error) {
 func (s *Service) HasAcceptedPolicy(ctx context.Context, user User) (bool, error) {
 	latestVersion, err := policy.GetLatestVersionNumber(s.db.WithContext(ctx))
 	return user.PolicyVersionAccepted >= latestVersion, err
-}
-
-// GrantRole gives role to the account with the email address or phone number identifier.
-func GrantRole(ctx context.Context, db *gorm.DB, identifier string, role identity.Role) (User, error) {
-	if role != identity.RoleMember && role != identity.RoleModerator {
-		return User{}, fmt.Errorf("role must be member or moderator, received %q", role)
-	}
-	normalize := normalizePhone
-	if strings.Contains(identifier, "@") {
-		normalize = NormalizeEmail
-	}
-	normalized, err := normalize(identifier)
-	if err != nil {
-		return User{}, fmt.Errorf("account must be an email address or a phone number, received %q", identifier)
-	}
-
-	var user User
-	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		result := tx.Model(&user).Clauses(clause.Returning{}).Where("? IN (email, phone)", normalized).Update("role", role)
-		if result.Error != nil {
-			return result.Error
-		}
-		if result.RowsAffected == 0 {
-			return fmt.Errorf("no account has %s; sign up in the app first", normalized)
-		}
-		return audit.Record(ctx, tx, audit.Entry{Action: "user.grant_role", TargetID: user.ID.String(), Summary: string(role)})
-	})
-	return user, err
 }
 
 // DeleteUser removes user, to which no other row may refer, and the codes and links that hold its identifiers.

@@ -40,7 +40,8 @@ func (s *Service) CreateSession(ctx context.Context, user User, registration api
 			Take(&User{}, "id = ? AND password_hash IS NOT DISTINCT FROM ?", user.ID, user.PasswordHash).Error
 		if errors.Is(err, gorm.ErrRecordNotFound) {
 			return newInvalidCredentialsError()
-		} else if err != nil {
+		}
+		if err != nil {
 			return err
 		}
 		err = tx.Delete(&Device{}, "user_id = ? AND installation_id = ?", user.ID, device.InstallationID).Error

@@ -123,7 +123,7 @@ func (h *Handler) buildSummaries(ctx context.Context, attractions ...Attraction)
 }
 
 func toAPISummary(attraction Attraction, rating *api.Rating) api.AttractionSummary {
-	summary := api.AttractionSummary{
+	return api.AttractionSummary{
 		ID:       attraction.ID,
 		City:     api.CityID(attraction.CityID),
 		Name:     attraction.Name,
@@ -132,11 +132,8 @@ func toAPISummary(attraction Attraction, rating *api.Rating) api.AttractionSumma
 		Lighting: api.AttractionLighting(attraction.Lighting),
 		Location: attraction.ToCoordinates(),
 		Rating:   rating,
+		Cover:    attraction.listImages().ToAPICover(),
 	}
-	if len(attraction.Photos) > 0 {
-		summary.Cover = new(attraction.Photos[0].Image.ToAPI())
-	}
-	return summary
 }
 
 func toAPIPhoto(photo Photo) api.AttractionPhoto {

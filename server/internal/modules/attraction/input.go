@@ -19,9 +19,9 @@ import (
 
 // buildAttraction checks and trims input and returns the row to store, still without photos.
 func buildAttraction(tx *gorm.DB, id uuid.UUID, input api.AttractionInput) (Attraction, error) {
-	var city catalog.City
-	if err := tx.Preload("Areas").Take(&city, "id = ?", input.City).Error; err != nil {
-		return Attraction{}, fmt.Errorf("load city %q: %w", input.City, err)
+	city, err := catalog.LoadCity(tx, input.City)
+	if err != nil {
+		return Attraction{}, err
 	}
 	name, nameErr := textlimit.TrimRequired("name", input.Name)
 	details, detailsErr := normalizeDetails(Details(input.Details), city)

@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"jianlin/server/api"
 	"jianlin/server/internal/platform/apierror"
 )
 
@@ -37,6 +38,15 @@ func (s *Service) ListCategories(ctx context.Context) ([]Category, error) {
 		return nil, fmt.Errorf("list categories: %w", err)
 	}
 	return categories, nil
+}
+
+// LoadCity returns one city with its areas.
+func LoadCity(db *gorm.DB, cityID api.CityID) (City, error) {
+	var city City
+	if err := db.Preload("Areas", orderForDisplay).Take(&city, "id = ?", cityID).Error; err != nil {
+		return City{}, fmt.Errorf("load city %q: %w", cityID, err)
+	}
+	return city, nil
 }
 
 // ResolveArea returns the area that a request's areaId field names, or a violation of that field.

@@ -69,7 +69,7 @@ func (h *Handler) SubmitClassified(ctx context.Context, request api.SubmitClassi
 }
 
 func toAPISummary(row Classified) api.ClassifiedSummary {
-	summary := api.ClassifiedSummary{
+	return api.ClassifiedSummary{
 		ID:         row.ID,
 		Category:   row.Category,
 		City:       row.CityID,
@@ -78,9 +78,6 @@ func toAPISummary(row Classified) api.ClassifiedSummary {
 		PriceText:  api.OmitZero(row.PriceText),
 		Employer:   api.OmitZero(row.Employer),
 		ApprovedAt: *row.ApprovedAt,
+		Cover:      row.Images.ToAPICover(),
 	}
-	if len(row.Images) > 0 {
-		summary.Cover = new(row.Images[0].ToAPI())
-	}
-	return summary
 }

@@ -3,9 +3,7 @@ package classified
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"regexp"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -16,7 +14,6 @@ import (
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/contact"
-	"jianlin/server/internal/platform/phone"
 	"jianlin/server/internal/platform/searchtext"
 	"jianlin/server/internal/platform/textlimit"
 )
@@ -32,9 +29,9 @@ func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.Classified
 	if err := cmp.Or(titleErr, bodyErr, detailErr); err != nil {
 		return post.Post{}, err
 	}
-	var city catalog.City
-	if err := s.db.WithContext(ctx).Take(&city, "id = ?", input.City).Error; err != nil {
-		return post.Post{}, fmt.Errorf("load city %s: %w", input.City, err)
+	city, err := catalog.LoadCity(s.db.WithContext(ctx), input.City)
+	if err != nil {
+		return post.Post{}, err
 	}
 	detail.Tokens = searchtext.NewTokens(searchtext.Document{
 		Names:    []string{title},
@@ -76,15 +73,10 @@ func normalizePrice(text string) string {
 }
 
 func parseContact(phoneText, telegramText string) (number, username string, err error) {
-	if strings.TrimSpace(phoneText) != "" {
-		if number, err = phone.Normalize(phoneText); err != nil {
-			return "", "", apierror.InvalidField("phone", "format")
-		}
-	}
-	if strings.TrimSpace(telegramText) != "" {
-		if username, err = contact.NormalizeTelegram(telegramText); err != nil {
-			return "", "", apierror.InvalidField("telegram", "format")
-		}
+	number, phoneErr := contact.ParseOptionalPhone("phone", phoneText)
+	username, telegramErr := contact.ParseOptionalTelegram("telegram", telegramText)
+	if err := cmp.Or(phoneErr, telegramErr); err != nil {
+		return "", "", err
 	}
 	if number == "" && username == "" {
 		return "", "", apierror.InvalidField("phone", "required")
@@ -94,7 +86,7 @@ func parseContact(phoneText, telegramText string) (number, username string, err 
 
 func buildFields(detail Detail, cityName string) []post.Field {
 	labels := categoryLabels[detail.Category]
-	fields := []post.Field{
+	return post.OmitEmptyFields([]post.Field{
 		{Label: "类别", Value: labels.name},
 		{Label: "城市", Value: cityName},
 		{Label: "招聘单位", Value: detail.Employer},
@@ -102,6 +94,5 @@ func buildFields(detail Detail, cityName string) []post.Field {
 		{Label: labels.price, Value: detail.PriceText},
 		{Label: "电话", Value: detail.Phone},
 		{Label: "Telegram", Value: detail.Telegram},
-	}
-	return slices.DeleteFunc(fields, func(field post.Field) bool { return field.Value == "" })
+	})
 }

@@ -131,9 +131,7 @@ func toAPISummary(row guideRow, commentCount int, query searchtext.Query) api.Gu
 		UsefulCount:  row.UsefulCount,
 		CommentCount: commentCount,
 		UpdatedAt:    row.SavedAt,
-	}
-	if len(row.Images) > 0 {
-		summary.Cover = new(row.Images[0].ToAPI())
+		Cover:        row.Images.ToAPICover(),
 	}
 	if highlights := query.FindHighlights(row.Title); len(highlights) > 0 {
 		summary.TitleHighlights = new(api.MapItems(highlights, func(highlight searchtext.Range) api.TextRange {

@@ -146,7 +146,6 @@ func (s *Service) loadCityName(ctx context.Context, cityID *api.CityID) (string,
 	if cityID == nil {
 		return "全国", nil
 	}
-	var city catalog.City
-	err := s.db.WithContext(ctx).Take(&city, "id = ?", *cityID).Error
+	city, err := catalog.LoadCity(s.db.WithContext(ctx), *cityID)
 	return city.Name, err
 }

@@ -3,7 +3,6 @@ package housing
 import (
 	"cmp"
 	"context"
-	"slices"
 	"strconv"
 	"strings"
 
@@ -14,7 +13,6 @@ import (
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/contact"
-	"jianlin/server/internal/platform/phone"
 	"jianlin/server/internal/platform/searchtext"
 	"jianlin/server/internal/platform/textlimit"
 )
@@ -67,24 +65,14 @@ func (s *Service) SubmitUserListing(ctx context.Context, id uuid.UUID, input api
 }
 
 func normalizeInput(input api.UserListingInput) (api.UserListingInput, error) {
-	var titleErr, descriptionErr, nameErr, err error
+	var titleErr, descriptionErr, nameErr, phoneErr error
 	input.Title, titleErr = textlimit.Trim("title", input.Title, 4, 40)
 	input.Description, descriptionErr = textlimit.Trim("description", input.Description, 10, 2000)
 	input.ContactName, nameErr = textlimit.Trim("contactName", input.ContactName, 1, 20)
-	if err := cmp.Or(titleErr, descriptionErr, nameErr); err != nil {
-		return input, err
-	}
-	if input.Phone, err = phone.Normalize(input.Phone); err != nil {
-		return input, apierror.InvalidField("phone", "format")
-	}
-	if text := strings.TrimSpace(api.GetValue(input.Telegram)); text == "" {
-		input.Telegram = nil
-	} else if username, err := contact.NormalizeTelegram(text); err == nil {
-		input.Telegram = &username
-	} else {
-		return input, apierror.InvalidField("telegram", "format")
-	}
-	return input, nil
+	input.Phone, phoneErr = contact.ParsePhone("phone", input.Phone)
+	username, telegramErr := contact.ParseOptionalTelegram("telegram", api.GetValue(input.Telegram))
+	input.Telegram = api.OmitZero(username)
+	return input, cmp.Or(titleErr, descriptionErr, nameErr, phoneErr, telegramErr)
 }
 
 func buildModerationFields(intentLabel string, detail UserListingDetail, area catalog.Area) []post.Field {
@@ -92,7 +80,7 @@ func buildModerationFields(intentLabel string, detail UserListingDetail, area ca
 	if detail.SizeM2 != nil {
 		size = strconv.FormatFloat(*detail.SizeM2, 'f', -1, 64) + "㎡"
 	}
-	fields := []post.Field{
+	return post.OmitEmptyFields([]post.Field{
 		{Label: "供求", Value: intentLabel},
 		{Label: "类型", Value: propertyTypeLabels[detail.PropertyType]},
 		{Label: "区域", Value: area.City.Name + " · " + area.Name},
@@ -102,6 +90,5 @@ func buildModerationFields(intentLabel string, detail UserListingDetail, area ca
 		{Label: "联系人", Value: detail.ContactName},
 		{Label: "电话", Value: detail.Phone},
 		{Label: "Telegram", Value: detail.Telegram},
-	}
-	return slices.DeleteFunc(fields, func(field post.Field) bool { return field.Value == "" })
+	})
 }

@@ -25,6 +25,14 @@ func (images Images) ToAPI() []api.Image {
 	return api.MapItems(images, Image.ToAPI)
 }
 
+// ToAPICover maps the first image, or returns nil if there is none.
+func (images Images) ToAPICover() *api.Image {
+	if len(images) == 0 {
+		return nil
+	}
+	return new(images[0].ToAPI())
+}
+
 // ToOptionalAPI maps an image that may be absent.
 func ToOptionalAPI(image *Image) *api.Image {
 	if image == nil {

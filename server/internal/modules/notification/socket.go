@@ -22,18 +22,15 @@ const (
 	pingInterval = 25 * time.Second
 )
 
-// Authenticate returns the user of a session token, or apierror.InvalidSession.
-type Authenticate = func(ctx context.Context, token string) (identity.User, error)
-
 // SocketHandler sends the unread count over websockets.
 type SocketHandler struct {
 	service      *Service
 	hub          *Hub
-	authenticate Authenticate
+	authenticate identity.AuthenticateFunc
 }
 
 // NewSocketHandler returns a SocketHandler.
-func NewSocketHandler(service *Service, hub *Hub, authenticate Authenticate) *SocketHandler {
+func NewSocketHandler(service *Service, hub *Hub, authenticate identity.AuthenticateFunc) *SocketHandler {
 	return &SocketHandler{service: service, hub: hub, authenticate: authenticate}
 }
 

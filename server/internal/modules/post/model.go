@@ -2,6 +2,7 @@
 package post
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -44,6 +45,11 @@ type Field struct {
 	// ImageIDs selects the post's images that belong to this field.
 	ImageIDs       []uuid.UUID  `json:"imageIds,omitempty"`
 	PreviousImages media.Images `json:"previousImages,omitempty"`
+}
+
+// OmitEmptyFields removes the fields that have neither a value nor images.
+func OmitEmptyFields(fields []Field) []Field {
+	return slices.DeleteFunc(fields, func(field Field) bool { return field.Value == "" && len(field.ImageIDs) == 0 })
 }
 
 // IsExpired reports whether a published post has outlived its validity.

@@ -50,13 +50,9 @@ func loadCatalogNames(ctx context.Context, db *gorm.DB) (catalogNames, error) {
 
 // buildProfileFields lists the fields that have a value.
 func buildProfileFields(profile api.ShopProfile, names catalogNames) []post.Field {
-	var fields []post.Field
-	for _, field := range describeProfile(profile, names) {
-		if field.value != "" || len(field.imageIDs) > 0 {
-			fields = append(fields, post.Field{Label: field.label, Value: field.value, ImageIDs: field.imageIDs})
-		}
-	}
-	return fields
+	return post.OmitEmptyFields(api.MapItems(describeProfile(profile, names), func(field profileField) post.Field {
+		return post.Field{Label: field.label, Value: field.value, ImageIDs: field.imageIDs}
+	}))
 }
 
 // buildEditFields lists each changed field with its live value.

@@ -8,8 +8,8 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/contact"
 	"jianlin/server/internal/platform/geo"
-	"jianlin/server/internal/platform/phone"
 	"jianlin/server/internal/platform/textlimit"
 )
 
@@ -42,16 +42,16 @@ func normalizeProfile(profile api.ShopProfile, names catalogNames) (api.ShopProf
 		trimField("intro", &profile.Intro, 0, merchant.MaxIntroLength),
 		trimField("scope", &profile.Scope, 0, merchant.MaxScopeLength),
 		trimProducts(profile.Products),
-		validatePlacement(profile, names),
+		validateCategoryAndLocation(profile, names),
 		phonesErr,
 	)
 	return profile, err
 }
 
 func normalizeEvidence(evidence api.ShopEvidence) (api.ShopEvidence, error) {
-	number, err := phone.Normalize(evidence.ContactPhone)
+	number, err := contact.ParsePhone("contactPhone", evidence.ContactPhone)
 	if err != nil {
-		return evidence, apierror.InvalidField("contactPhone", "format")
+		return evidence, err
 	}
 	evidence.ContactPhone = number
 	err = cmp.Or(trimField("contactName", &evidence.ContactName, 1, 30), trimField("note", &evidence.Note, 0, 300))
@@ -79,9 +79,9 @@ func trimProducts(products []api.ShopProduct) error {
 func normalizePhones(texts []string) ([]string, error) {
 	numbers := []string{}
 	for index, text := range texts {
-		number, err := phone.Normalize(text)
+		number, err := contact.ParsePhone(fmt.Sprintf("phones.%d", index), text)
 		if err != nil {
-			return nil, apierror.InvalidField(fmt.Sprintf("phones.%d", index), "format")
+			return nil, err
 		}
 		if !slices.Contains(numbers, number) {
 			numbers = append(numbers, number)
@@ -90,7 +90,7 @@ func normalizePhones(texts []string) ([]string, error) {
 	return numbers, nil
 }
 
-func validatePlacement(profile api.ShopProfile, names catalogNames) error {
+func validateCategoryAndLocation(profile api.ShopProfile, names catalogNames) error {
 	switch {
 	case names.byCategoryID[profile.CategoryID] == "":
 		return apierror.InvalidField("categoryId", "enum")

@@ -1,4 +1,4 @@
-// Package contact normalizes Telegram usernames and masks a poster's contact details for visitors.
+// Package contact parses a poster's contact details and masks them for visitors.
 package contact
 
 import (
@@ -7,28 +7,16 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
-)
+	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/phone"
 
-const (
-	mask                   = "***"
-	visiblePhonePrefixSize = 3
+	"golang.org/x/text/unicode/norm"
 )
 
 // ErrInvalidTelegram reports text that is neither a Telegram username nor a link to one.
 var ErrInvalidTelegram = errors.New("telegram must be a username of 4 to 32 letters, digits or underscores")
 
-var (
-	telegramPattern       = regexp.MustCompile(`^(?i:(?:https?://)?(?:t|telegram)\.me/)?@?([A-Za-z]\w{3,31})/?$`)
-	telegramInTextPattern = regexp.MustCompile(`(?i)([@＠]|\b(?:t|telegram)\.me/)\+?\w{4,}`)
-	// 飞机 and 电报 are what posters call Telegram.
-	labelledTelegramPattern = regexp.MustCompile(`(?i)((?:\b(?:telegram|tg)\b|飞机|电报)号?[:：\p{Zs}]*)[a-z]\w{3,}`)
-
-	// Eight or more digits count as a phone number, unless they form dates or a range of round prices.
-	digitRunPattern   = regexp.MustCompile(`[+＋]?\p{Nd}(?:[\p{Zs}\p{Pd}\p{Cf}().（）]{0,3}\p{Nd}){7,}`)
-	datesPattern      = regexp.MustCompile(`^(?:20\d\d[-.]\d\d?[-.]\d\d?[ \p{Pd}]*){1,2}$`)
-	priceRangePattern = regexp.MustCompile(`^[1-9]\d{1,5}0 ?\p{Pd} ?[1-9]\d{1,5}0$`)
-)
+var telegramPattern = regexp.MustCompile(`^(?i:(?:https?://)?(?:t|telegram)\.me/)?@?([A-Za-z]\w{3,31})/?$`)
 
 // NormalizeTelegram returns the bare username in text, which may be `name`, `@name` or a t.me link.
 func NormalizeTelegram(text string) (string, error) {
@@ -42,31 +30,31 @@ func NormalizeTelegram(text string) (string, error) {
 	return match[1], nil
 }
 
-// MaskPhone keeps only the carrier prefix of a Cambodian E.164 number, or the first characters of a foreign one.
-func MaskPhone(number string) string {
-	if national, isCambodian := strings.CutPrefix(number, "+855"); isCambodian {
-		number = "0" + national
+// ParsePhone returns the number in a request's field in E.164 form.
+func ParsePhone(field, text string) (string, error) {
+	number, err := phone.Normalize(text)
+	if err != nil {
+		return "", apierror.InvalidField(field, "format")
 	}
-	return number[:min(visiblePhonePrefixSize, len(number))] + " " + mask + " " + mask
+	return number, nil
 }
 
-// MaskTelegram keeps only the first letter of username.
-func MaskTelegram(username string) string {
-	return username[:min(1, len(username))] + mask
+// ParseOptionalPhone is ParsePhone, except that it returns "" for blank text.
+func ParseOptionalPhone(field, text string) (string, error) {
+	if strings.TrimSpace(text) == "" {
+		return "", nil
+	}
+	return ParsePhone(field, text)
 }
 
-// MaskText hides the contact details that a poster repeats in prose: phone numbers, @names, t.me links, names
-// labelled as Telegram, and telegramUsername, which may be empty.
-func MaskText(text, telegramUsername string) string {
-	text = telegramInTextPattern.ReplaceAllString(text, "${1}"+mask)
-	text = labelledTelegramPattern.ReplaceAllString(text, "${1}"+mask)
-	if telegramUsername != "" {
-		text = regexp.MustCompile("(?i)"+regexp.QuoteMeta(telegramUsername)).ReplaceAllString(text, mask)
+// ParseOptionalTelegram returns the bare username in a request's field, or "" for blank text.
+func ParseOptionalTelegram(field, text string) (string, error) {
+	if strings.TrimSpace(text) == "" {
+		return "", nil
 	}
-	return digitRunPattern.ReplaceAllStringFunc(text, func(digitRun string) string {
-		if datesPattern.MatchString(digitRun) || priceRangePattern.MatchString(digitRun) {
-			return digitRun
-		}
-		return mask
-	})
+	username, err := NormalizeTelegram(text)
+	if err != nil {
+		return "", apierror.InvalidField(field, "format")
+	}
+	return username, nil
 }

@@ -25,6 +25,9 @@ type User struct {
 	HasAcceptedPolicy bool
 }
 
+// AuthenticateFunc returns the user of a session token, or apierror.InvalidSession.
+type AuthenticateFunc func(ctx context.Context, token string) (User, error)
+
 type (
 	userKey     struct{}
 	clientIPKey struct{}
