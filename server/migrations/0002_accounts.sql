@@ -21,7 +21,7 @@ CREATE TABLE users (
     created_at              timestamptz NOT NULL DEFAULT now()
 );
 
-CREATE INDEX users_suspended_idx ON users (id) WHERE suspended_at IS NOT NULL;
+CREATE INDEX users_suspended_index ON users (id) WHERE suspended_at IS NOT NULL;
 
 -- A session token is valid while its device row exists, so revocation deletes the row.
 CREATE TABLE devices (
@@ -64,7 +64,7 @@ CREATE TABLE email_tokens (
     used_at        timestamptz
 );
 
-CREATE INDEX email_tokens_user_idx ON email_tokens (user_id);
+CREATE INDEX email_tokens_user_index ON email_tokens (user_id);
 
 CREATE TABLE rate_limit_counters (
     rule         text NOT NULL,

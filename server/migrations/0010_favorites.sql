@@ -11,5 +11,5 @@ CREATE TABLE favorites (
     PRIMARY KEY (user_id, target_type, target_id)
 );
 
-CREATE INDEX favorites_merchant_idx ON favorites (merchant_id) WHERE merchant_id IS NOT NULL;
-CREATE INDEX favorites_guide_idx ON favorites (guide_id) WHERE guide_id IS NOT NULL;
+CREATE INDEX favorites_merchant_index ON favorites (merchant_id) WHERE merchant_id IS NOT NULL;
+CREATE INDEX favorites_guide_index ON favorites (guide_id) WHERE guide_id IS NOT NULL;

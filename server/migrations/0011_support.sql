@@ -8,8 +8,8 @@ CREATE TABLE feedback (
     created_at timestamptz NOT NULL
 );
 
-CREATE INDEX feedback_created_idx ON feedback (created_at DESC, id DESC);
-CREATE INDEX feedback_user_idx ON feedback (user_id);
+CREATE INDEX feedback_created_index ON feedback (created_at DESC, id DESC);
+CREATE INDEX feedback_user_index ON feedback (user_id);
 
 CREATE TABLE support_channels (
     sort_order integer PRIMARY KEY,

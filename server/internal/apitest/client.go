@@ -57,12 +57,6 @@ func (c *Client) Put(t testing.TB, path string, body any) Response {
 	return c.SendJSON(t, http.MethodPut, path, body)
 }
 
-// Patch sends body as JSON in a PATCH request.
-func (c *Client) Patch(t testing.TB, path string, body any) Response {
-	t.Helper()
-	return c.SendJSON(t, http.MethodPatch, path, body)
-}
-
 // Delete sends a DELETE request.
 func (c *Client) Delete(t testing.TB, path string) Response {
 	t.Helper()

@@ -15,9 +15,9 @@ import (
 
 const reauthenticationLifetime = 10 * time.Minute
 
-// Reauthenticate checks the caller's password or SMS code, after which the calling device may change credentials.
-func (s *Service) Reauthenticate(ctx context.Context, proof api.Reauthentication) error {
-	user, err := s.GetCurrentUser(ctx)
+// reauthenticate checks the caller's password or SMS code, after which the calling device may change credentials.
+func (s *Service) reauthenticate(ctx context.Context, proof api.Reauthentication) error {
+	user, err := s.getCurrentUser(ctx)
 	if err != nil {
 		return err
 	}
@@ -36,8 +36,8 @@ func (s *Service) Reauthenticate(ctx context.Context, proof api.Reauthentication
 	return s.db.WithContext(ctx).Model(&device).Update("reauthenticated_at", s.now()).Error
 }
 
-// BindPhone gives the caller the number to which the code was sent.
-func (s *Service) BindPhone(ctx context.Context, binding api.PhoneBinding) error {
+// bindPhone gives the caller the number to which the code was sent.
+func (s *Service) bindPhone(ctx context.Context, binding api.PhoneBinding) error {
 	user, err := s.getReauthenticatedUser(ctx)
 	if err != nil {
 		return err
@@ -53,8 +53,8 @@ func (s *Service) BindPhone(ctx context.Context, binding api.PhoneBinding) error
 	return err
 }
 
-// RequestEmailBinding mails a link that gives the caller the address. One that has an account is told so by mail only.
-func (s *Service) RequestEmailBinding(ctx context.Context, binding api.EmailBinding) error {
+// requestEmailBinding mails a link that gives the caller the address. One that has an account is told so by mail only.
+func (s *Service) requestEmailBinding(ctx context.Context, binding api.EmailBinding) error {
 	user, err := s.getReauthenticatedUser(ctx)
 	if err != nil {
 		return err
@@ -80,8 +80,8 @@ func (s *Service) RequestEmailBinding(ctx context.Context, binding api.EmailBind
 	})
 }
 
-// ChangePassword sets the caller's password and signs out their other devices.
-func (s *Service) ChangePassword(ctx context.Context, password string) error {
+// changePassword sets the caller's password and signs out their other devices.
+func (s *Service) changePassword(ctx context.Context, password string) error {
 	user, err := s.getReauthenticatedUser(ctx)
 	if err != nil {
 		return err
@@ -110,5 +110,5 @@ func (s *Service) getReauthenticatedUser(ctx context.Context) (User, error) {
 		message := fmt.Sprintf("this device has not reauthenticated within %s", reauthenticationLifetime)
 		return User{}, apierror.Forbidden("reauthentication_required", message)
 	}
-	return s.GetCurrentUser(ctx)
+	return s.getCurrentUser(ctx)
 }

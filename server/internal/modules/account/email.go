@@ -24,8 +24,8 @@ func NormalizeEmail(emailInput string) (string, error) {
 	return email, nil
 }
 
-// SignUpWithEmail mails a link that creates the account. An address that has one is told so by mail only.
-func (s *Service) SignUpWithEmail(ctx context.Context, request api.EmailSignUp) error {
+// signUpWithEmail mails a link that creates the account. An address that has one is told so by mail only.
+func (s *Service) signUpWithEmail(ctx context.Context, request api.EmailSignUp) error {
 	if err := requireConsent(request.Consent); err != nil {
 		return err
 	}

@@ -32,7 +32,7 @@ func (h *Handler) SendSmsCode(ctx context.Context, request api.SendSmsCodeReques
 
 // SignInWithPhone implements POST /auth/phone-sessions.
 func (h *Handler) SignInWithPhone(ctx context.Context, request api.SignInWithPhoneRequestObject) (api.SignInWithPhoneResponseObject, error) {
-	session, err := h.service.SignInWithPhone(ctx, *request.Body)
+	session, err := h.service.signInWithPhone(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -56,17 +56,17 @@ func (h *Handler) SignInWithEmail(ctx context.Context, request api.SignInWithEma
 
 // SignUpWithEmail implements POST /auth/sign-ups.
 func (h *Handler) SignUpWithEmail(ctx context.Context, request api.SignUpWithEmailRequestObject) (api.SignUpWithEmailResponseObject, error) {
-	return api.SignUpWithEmail204Response{}, h.service.SignUpWithEmail(ctx, *request.Body)
+	return api.SignUpWithEmail204Response{}, h.service.signUpWithEmail(ctx, *request.Body)
 }
 
 // RequestPasswordReset implements POST /auth/password-resets.
 func (h *Handler) RequestPasswordReset(ctx context.Context, request api.RequestPasswordResetRequestObject) (api.RequestPasswordResetResponseObject, error) {
-	return api.RequestPasswordReset204Response{}, h.service.RequestPasswordReset(ctx, request.Body.Email)
+	return api.RequestPasswordReset204Response{}, h.service.requestPasswordReset(ctx, request.Body.Email)
 }
 
 // GetAccount implements GET /me/account.
 func (h *Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) (api.GetAccountResponseObject, error) {
-	user, err := h.service.GetCurrentUser(ctx)
+	user, err := h.service.getCurrentUser(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -76,32 +76,32 @@ func (h *Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject)
 
 // SignOut implements DELETE /me/session.
 func (h *Handler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
-	return api.SignOut204Response{}, h.service.RevokeDevice(ctx, identity.MustGetUser(ctx).DeviceID)
+	return api.SignOut204Response{}, h.service.revokeDevice(ctx, identity.MustGetUser(ctx).DeviceID)
 }
 
 // Reauthenticate implements POST /me/reauthentication.
 func (h *Handler) Reauthenticate(ctx context.Context, request api.ReauthenticateRequestObject) (api.ReauthenticateResponseObject, error) {
-	return api.Reauthenticate204Response{}, h.service.Reauthenticate(ctx, *request.Body)
+	return api.Reauthenticate204Response{}, h.service.reauthenticate(ctx, *request.Body)
 }
 
 // BindPhone implements PUT /me/phone.
 func (h *Handler) BindPhone(ctx context.Context, request api.BindPhoneRequestObject) (api.BindPhoneResponseObject, error) {
-	return api.BindPhone204Response{}, h.service.BindPhone(ctx, *request.Body)
+	return api.BindPhone204Response{}, h.service.bindPhone(ctx, *request.Body)
 }
 
 // RequestEmailBinding implements POST /me/email-bindings.
 func (h *Handler) RequestEmailBinding(ctx context.Context, request api.RequestEmailBindingRequestObject) (api.RequestEmailBindingResponseObject, error) {
-	return api.RequestEmailBinding204Response{}, h.service.RequestEmailBinding(ctx, *request.Body)
+	return api.RequestEmailBinding204Response{}, h.service.requestEmailBinding(ctx, *request.Body)
 }
 
 // ChangePassword implements PUT /me/password.
 func (h *Handler) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
-	return api.ChangePassword204Response{}, h.service.ChangePassword(ctx, request.Body.Password)
+	return api.ChangePassword204Response{}, h.service.changePassword(ctx, request.Body.Password)
 }
 
 // ListDevices implements GET /me/devices.
 func (h *Handler) ListDevices(ctx context.Context, _ api.ListDevicesRequestObject) (api.ListDevicesResponseObject, error) {
-	devices, err := h.service.ListDevices(ctx)
+	devices, err := h.service.listDevices(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -120,11 +120,11 @@ func (h *Handler) ListDevices(ctx context.Context, _ api.ListDevicesRequestObjec
 
 // RevokeDevice implements DELETE /me/devices/{id}.
 func (h *Handler) RevokeDevice(ctx context.Context, request api.RevokeDeviceRequestObject) (api.RevokeDeviceResponseObject, error) {
-	return api.RevokeDevice204Response{}, h.service.RevokeDevice(ctx, request.ID)
+	return api.RevokeDevice204Response{}, h.service.revokeDevice(ctx, request.ID)
 }
 
 func (h *Handler) buildAccount(ctx context.Context, user User) (api.Account, error) {
-	hasAcceptedPolicy, err := h.service.HasAcceptedPolicy(ctx, user)
+	hasAcceptedPolicy, err := h.service.hasAcceptedPolicy(ctx, user)
 	return api.Account{
 		ID:               user.ID,
 		Nickname:         user.Nickname,

@@ -46,8 +46,8 @@ func (s *Service) AuthenticateEmail(ctx context.Context, emailInput, password st
 	return user, nil
 }
 
-// RequestPasswordReset mails a reset link if the address has an account, and succeeds either way.
-func (s *Service) RequestPasswordReset(ctx context.Context, emailInput string) error {
+// requestPasswordReset mails a reset link if the address has an account, and succeeds either way.
+func (s *Service) requestPasswordReset(ctx context.Context, emailInput string) error {
 	email, user, err := s.prepareMailRequest(ctx, emailInput)
 	if err != nil || user == nil {
 		return err

@@ -102,8 +102,8 @@ func (s *Service) VerifySMSCode(ctx context.Context, phoneInput, code string) (s
 	return number, s.limiter.Reset(ctx, codeAttemptLimit, number)
 }
 
-// SignInWithPhone verifies the code and signs in the number's account, creating it if needed.
-func (s *Service) SignInWithPhone(ctx context.Context, request api.PhoneSignIn) (Session, error) {
+// signInWithPhone verifies the code and signs in the number's account, creating it if needed.
+func (s *Service) signInWithPhone(ctx context.Context, request api.PhoneSignIn) (Session, error) {
 	if err := requireConsent(request.Consent); err != nil {
 		return Session{}, err
 	}

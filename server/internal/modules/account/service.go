@@ -59,15 +59,15 @@ func NewUser(policyVersion int) User {
 	}
 }
 
-// GetCurrentUser returns the caller's account.
-func (s *Service) GetCurrentUser(ctx context.Context) (User, error) {
+// getCurrentUser returns the caller's account.
+func (s *Service) getCurrentUser(ctx context.Context) (User, error) {
 	var user User
 	err := s.db.WithContext(ctx).Take(&user, "id = ?", identity.MustGetUser(ctx).ID).Error
 	return user, err
 }
 
-// HasAcceptedPolicy reports whether user has accepted the latest policy version.
-func (s *Service) HasAcceptedPolicy(ctx context.Context, user User) (bool, error) {
+// hasAcceptedPolicy reports whether user has accepted the latest policy version.
+func (s *Service) hasAcceptedPolicy(ctx context.Context, user User) (bool, error) {
 	latestVersion, err := policy.GetLatestVersionNumber(s.db.WithContext(ctx))
 	return user.PolicyVersionAccepted >= latestVersion, err
 }

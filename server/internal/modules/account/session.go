@@ -91,8 +91,8 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (identity
 	return caller.User, err
 }
 
-// ListDevices returns the caller's devices: the calling one, then the most recently used.
-func (s *Service) ListDevices(ctx context.Context) ([]Device, error) {
+// listDevices returns the caller's devices: the calling one, then the most recently used.
+func (s *Service) listDevices(ctx context.Context) ([]Device, error) {
 	caller := identity.MustGetUser(ctx)
 	var devices []Device
 	err := s.db.WithContext(ctx).Select("*, id = ? AS is_current", caller.DeviceID).
@@ -100,8 +100,8 @@ func (s *Service) ListDevices(ctx context.Context) ([]Device, error) {
 	return devices, err
 }
 
-// RevokeDevice ends the session of one of the caller's devices.
-func (s *Service) RevokeDevice(ctx context.Context, deviceID uuid.UUID) error {
+// revokeDevice ends the session of one of the caller's devices.
+func (s *Service) revokeDevice(ctx context.Context, deviceID uuid.UUID) error {
 	result := s.db.WithContext(ctx).Delete(&Device{}, "id = ? AND user_id = ?", deviceID, identity.MustGetUser(ctx).ID)
 	if result.Error == nil && result.RowsAffected == 0 {
 		return apierror.NotFound("device")

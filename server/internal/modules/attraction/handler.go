@@ -3,8 +3,6 @@ package attraction
 import (
 	"context"
 
-	"github.com/google/uuid"
-
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/review"
@@ -28,7 +26,7 @@ func NewHandler(service *Service, reviews *review.Service, signer *media.Signer)
 func (h *Handler) ListAttractions(ctx context.Context, request api.ListAttractionsRequestObject) (api.ListAttractionsResponseObject, error) {
 	params := request.Params
 	filter := Filter{City: api.GetValue(params.City), Query: searchtext.ParseOptionalQuery(params.Query)}
-	page, err := h.service.ListAttractions(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
+	page, err := h.service.listAttractions(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}
@@ -41,7 +39,7 @@ func (h *Handler) ListAttractions(ctx context.Context, request api.ListAttractio
 
 // ListAttractionMarkers implements GET /attractions/markers.
 func (h *Handler) ListAttractionMarkers(ctx context.Context, request api.ListAttractionMarkersRequestObject) (api.ListAttractionMarkersResponseObject, error) {
-	attractions, err := h.service.ListCityAttractions(ctx, request.Params.City)
+	attractions, err := h.service.listCityAttractions(ctx, request.Params.City)
 	if err != nil {
 		return nil, err
 	}
@@ -62,7 +60,7 @@ func (h *Handler) ListAttractionMarkers(ctx context.Context, request api.ListAtt
 
 // GetAttraction implements GET /attractions/{id}.
 func (h *Handler) GetAttraction(ctx context.Context, request api.GetAttractionRequestObject) (api.GetAttractionResponseObject, error) {
-	attraction, err := h.service.GetAttraction(ctx, request.ID)
+	attraction, err := h.service.getAttraction(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -90,7 +88,7 @@ func (h *Handler) GetAttraction(ctx context.Context, request api.GetAttractionRe
 func (h *Handler) ListAdminAttractions(ctx context.Context, request api.ListAdminAttractionsRequestObject) (api.ListAdminAttractionsResponseObject, error) {
 	params := request.Params
 	filter := Filter{City: api.GetValue(params.City), Query: searchtext.ParseOptionalQuery(params.Query), IncludesHidden: true}
-	page, err := h.service.ListAttractions(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
+	page, err := h.service.listAttractions(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}
@@ -99,7 +97,7 @@ func (h *Handler) ListAdminAttractions(ctx context.Context, request api.ListAdmi
 
 // CreateAttraction implements POST /admin/attractions.
 func (h *Handler) CreateAttraction(ctx context.Context, request api.CreateAttractionRequestObject) (api.CreateAttractionResponseObject, error) {
-	attraction, err := h.service.CreateAttraction(ctx, *request.Body)
+	attraction, err := h.service.createAttraction(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -108,56 +106,9 @@ func (h *Handler) CreateAttraction(ctx context.Context, request api.CreateAttrac
 
 // UpdateAttraction implements PUT /admin/attractions/{id}.
 func (h *Handler) UpdateAttraction(ctx context.Context, request api.UpdateAttractionRequestObject) (api.UpdateAttractionResponseObject, error) {
-	attraction, err := h.service.UpdateAttraction(ctx, request.ID, *request.Body)
+	attraction, err := h.service.updateAttraction(ctx, request.ID, *request.Body)
 	if err != nil {
 		return nil, err
 	}
 	return api.UpdateAttraction200JSONResponse(h.toAPIAdminAttraction(attraction)), nil
-}
-
-func (h *Handler) buildSummaries(ctx context.Context, attractions ...Attraction) ([]api.AttractionSummary, error) {
-	ratings, err := h.reviews.LoadRatings(ctx, api.MapItems(attractions, func(attraction Attraction) uuid.UUID { return attraction.ID }))
-	return api.MapItems(attractions, func(attraction Attraction) api.AttractionSummary {
-		return toAPISummary(attraction, ratings[attraction.ID])
-	}), err
-}
-
-func toAPISummary(attraction Attraction, rating *api.Rating) api.AttractionSummary {
-	return api.AttractionSummary{
-		ID:       attraction.ID,
-		City:     api.CityID(attraction.CityID),
-		Name:     attraction.Name,
-		Tags:     attraction.Tags,
-		Scene:    api.AttractionScene(attraction.Scene),
-		Lighting: api.AttractionLighting(attraction.Lighting),
-		Location: attraction.ToCoordinates(),
-		Rating:   rating,
-		Cover:    attraction.listImages().ToAPICover(),
-	}
-}
-
-func toAPIPhoto(photo Photo) api.AttractionPhoto {
-	return api.AttractionPhoto{Image: photo.Image.ToAPI(), Credit: photo.Credit}
-}
-
-func (h *Handler) toAPIAdminAttraction(attraction Attraction) api.AdminAttraction {
-	return api.AdminAttraction{
-		ID:        attraction.ID,
-		City:      api.CityID(attraction.CityID),
-		Name:      attraction.Name,
-		Aliases:   attraction.Aliases,
-		Tags:      attraction.Tags,
-		Scene:     api.AttractionScene(attraction.Scene),
-		Lighting:  api.AttractionLighting(attraction.Lighting),
-		Location:  attraction.ToCoordinates(),
-		Details:   api.AttractionDetails(attraction.Details),
-		Photos:    api.MapItems(attraction.Photos, h.toAPISignedPhoto),
-		SortOrder: attraction.SortOrder,
-		Hidden:    attraction.IsHidden,
-	}
-}
-
-// toAPISignedPhoto returns URLs that also load while the attraction is hidden.
-func (h *Handler) toAPISignedPhoto(photo Photo) api.AttractionPhoto {
-	return api.AttractionPhoto{Image: h.signer.SignImage(photo.Image), Credit: photo.Credit}
 }

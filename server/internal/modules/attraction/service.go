@@ -33,41 +33,41 @@ type Filter struct {
 	IncludesHidden bool
 }
 
-// ListAttractions returns one page in the editors' order. With a query, name matches come before the others.
-func (s *Service) ListAttractions(ctx context.Context, filter Filter, request cursor.Request) (cursor.Page[Attraction], error) {
+// listAttractions returns one page in the editors' order. With a query, name matches come before the others.
+func (s *Service) listAttractions(ctx context.Context, filter Filter, request cursor.Request) (cursor.Page[Attraction], error) {
 	if filter.Query.IsBlank() {
-		return cursor.Fetch(request, orderForDisplay(s.selectAttractions(ctx, filter)))
+		return cursor.Fetch(request, orderForDisplay(s.queryAttractions(ctx, filter)))
 	}
 	return cursor.Fetch(request,
-		orderForDisplay(s.selectAttractions(ctx, filter).Scopes(filter.Query.MatchName(tableName))),
-		orderForDisplay(s.selectAttractions(ctx, filter).Scopes(filter.Query.MatchOutsideName(tableName))),
+		orderForDisplay(s.queryAttractions(ctx, filter).Scopes(filter.Query.MatchName(tableName))),
+		orderForDisplay(s.queryAttractions(ctx, filter).Scopes(filter.Query.MatchOutsideName(tableName))),
 	)
 }
 
 // SearchContent returns the best matches for the main search.
 func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error) {
-	page, err := s.ListAttractions(ctx, Filter{Query: query}, cursor.Request{Limit: &limit})
+	page, err := s.listAttractions(ctx, Filter{Query: query}, cursor.Request{Limit: &limit})
 	return api.MapItems(page.Rows, func(attraction Attraction) api.ContentMatch {
 		return api.ContentMatch{Type: api.ContentTypeAttraction, ID: attraction.ID, Title: attraction.Name}
 	}), err
 }
 
-// ListCityAttractions returns every visible attraction of city.
-func (s *Service) ListCityAttractions(ctx context.Context, city api.CityID) ([]Attraction, error) {
+// listCityAttractions returns every visible attraction of city.
+func (s *Service) listCityAttractions(ctx context.Context, city api.CityID) ([]Attraction, error) {
 	var attractions []Attraction
-	err := s.selectAttractions(ctx, Filter{City: city}).Order("sort_order, id").Find(&attractions).Error
+	err := s.queryAttractions(ctx, Filter{City: city}).Order("sort_order, id").Find(&attractions).Error
 	return attractions, err
 }
 
-// GetAttraction returns a visible attraction.
-func (s *Service) GetAttraction(ctx context.Context, id uuid.UUID) (Attraction, error) {
+// getAttraction returns a visible attraction.
+func (s *Service) getAttraction(ctx context.Context, id uuid.UUID) (Attraction, error) {
 	var attraction Attraction
-	err := s.selectAttractions(ctx, Filter{}).Take(&attraction, "id = ?", id).Error
+	err := s.queryAttractions(ctx, Filter{}).Take(&attraction, "id = ?", id).Error
 	return attraction, err
 }
 
-// CreateAttraction adds an attraction for the staff member in ctx.
-func (s *Service) CreateAttraction(ctx context.Context, input api.AttractionInput) (created Attraction, err error) {
+// createAttraction adds an attraction for the staff member in ctx.
+func (s *Service) createAttraction(ctx context.Context, input api.AttractionInput) (created Attraction, err error) {
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		created, err = saveAttraction(ctx, tx, Attraction{ID: uuid.New()}, input, "attraction.create")
 		return err
@@ -75,8 +75,8 @@ func (s *Service) CreateAttraction(ctx context.Context, input api.AttractionInpu
 	return created, err
 }
 
-// UpdateAttraction replaces an attraction for the staff member in ctx.
-func (s *Service) UpdateAttraction(ctx context.Context, id uuid.UUID, input api.AttractionInput) (updated Attraction, err error) {
+// updateAttraction replaces an attraction for the staff member in ctx.
+func (s *Service) updateAttraction(ctx context.Context, id uuid.UUID, input api.AttractionInput) (updated Attraction, err error) {
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var current Attraction
 		if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&current, "id = ?", id).Error; err != nil {
@@ -106,7 +106,7 @@ func saveAttraction(ctx context.Context, tx *gorm.DB, current Attraction, input 
 	return attraction, audit.Record(ctx, tx, audit.Entry{Action: auditAction, TargetID: attraction.ID.String(), Summary: attraction.Name})
 }
 
-func (s *Service) selectAttractions(ctx context.Context, filter Filter) *gorm.DB {
+func (s *Service) queryAttractions(ctx context.Context, filter Filter) *gorm.DB {
 	query := s.db.WithContext(ctx).Model(&Attraction{}).Omit("name_tokens", "text_tokens")
 	if filter.City != "" {
 		query = query.Where("city_id = ?", filter.City)

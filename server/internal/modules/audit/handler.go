@@ -16,7 +16,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// ListAuditEntries returns one page of staff actions, newest first.
+// ListAuditEntries implements GET /admin/audit-entries.
 func (h *Handler) ListAuditEntries(ctx context.Context, request api.ListAuditEntriesRequestObject) (api.ListAuditEntriesResponseObject, error) {
 	page, err := h.service.listEntries(ctx, request.Params)
 	if err != nil {

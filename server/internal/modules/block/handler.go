@@ -17,7 +17,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// ListBlockedUsers returns one page of the users whom the member blocks.
+// ListBlockedUsers implements GET /me/blocks.
 func (h *Handler) ListBlockedUsers(ctx context.Context, request api.ListBlockedUsersRequestObject) (api.ListBlockedUsersResponseObject, error) {
 	page, err := h.service.listBlocks(ctx, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	if err != nil {
@@ -30,12 +30,12 @@ func (h *Handler) ListBlockedUsers(ctx context.Context, request api.ListBlockedU
 	return api.ListBlockedUsers200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-// BlockUser adds a user to the list. Repeating it changes nothing.
+// BlockUser implements PUT /me/blocks/{id}.
 func (h *Handler) BlockUser(ctx context.Context, request api.BlockUserRequestObject) (api.BlockUserResponseObject, error) {
 	return api.BlockUser204Response{}, h.service.blockUser(ctx, request.ID)
 }
 
-// UnblockUser removes a user from the list. Repeating it changes nothing.
+// UnblockUser implements DELETE /me/blocks/{id}.
 func (h *Handler) UnblockUser(ctx context.Context, request api.UnblockUserRequestObject) (api.UnblockUserResponseObject, error) {
 	return api.UnblockUser204Response{}, h.service.unblockUser(ctx, request.ID)
 }

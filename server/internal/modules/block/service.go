@@ -1,4 +1,3 @@
-// Package block keeps each member's list of blocked users. Package post applies the list to every query.
 package block
 
 import (
@@ -15,14 +14,6 @@ import (
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/identity"
 )
-
-// Block hides BlockedUserID's content from UserID.
-type Block struct {
-	UserID          uuid.UUID `gorm:"primaryKey"`
-	BlockedUserID   uuid.UUID `gorm:"primaryKey"`
-	BlockedNickname string    `gorm:"->"`
-	CreatedAt       time.Time
-}
 
 // Service changes and lists the signed-in member's blocks.
 type Service struct {

@@ -26,7 +26,7 @@ func (h *Handler) GetCatalog(ctx context.Context, _ api.GetCatalogRequestObject)
 	if err != nil {
 		return nil, err
 	}
-	merchantCounts, err := h.service.CountMerchants(ctx)
+	merchantCounts, err := h.service.countMerchants(ctx)
 	if err != nil {
 		return nil, err
 	}

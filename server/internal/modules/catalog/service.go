@@ -59,9 +59,9 @@ func (s *Service) ResolveArea(ctx context.Context, areaID string) (Area, error) 
 	return area, err
 }
 
-// CountMerchants returns the number of active merchants by category id and then by city id.
+// countMerchants returns the number of active merchants by category id and then by city id.
 // A top-level category includes the merchants of its subcategories.
-func (s *Service) CountMerchants(ctx context.Context) (map[string]map[string]int, error) {
+func (s *Service) countMerchants(ctx context.Context) (map[string]map[string]int, error) {
 	var rows []struct {
 		CategoryID    string
 		CityID        string

@@ -21,7 +21,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// ListClassifieds returns one page of the public list.
+// ListClassifieds implements GET /classifieds.
 func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifiedsRequestObject) (api.ListClassifiedsResponseObject, error) {
 	params := request.Params
 	filter := Filter{
@@ -29,16 +29,16 @@ func (h *Handler) ListClassifieds(ctx context.Context, request api.ListClassifie
 		CityID:   api.GetValue(params.City),
 		Query:    searchtext.ParseOptionalQuery(params.Query),
 	}
-	page, err := h.service.ListPage(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
+	page, err := h.service.listPage(ctx, filter, cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err
 	}
 	return api.ListClassifieds200JSONResponse{Items: api.MapItems(page.Rows, toAPISummary), NextCursor: page.NextCursor}, nil
 }
 
-// GetClassified returns one classified.
+// GetClassified implements GET /classifieds/{id}.
 func (h *Handler) GetClassified(ctx context.Context, request api.GetClassifiedRequestObject) (api.GetClassifiedResponseObject, error) {
-	row, err := h.service.GetClassified(ctx, request.ID)
+	row, err := h.service.getClassified(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -59,7 +59,7 @@ func (h *Handler) GetClassified(ctx context.Context, request api.GetClassifiedRe
 	}, nil
 }
 
-// SubmitClassified creates, edits or resubmits a classified.
+// SubmitClassified implements PUT /me/classifieds/{id}.
 func (h *Handler) SubmitClassified(ctx context.Context, request api.SubmitClassifiedRequestObject) (api.SubmitClassifiedResponseObject, error) {
 	submitted, err := h.service.Submit(ctx, request.ID, *request.Body)
 	if err != nil {

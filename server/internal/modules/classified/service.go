@@ -32,9 +32,9 @@ func NewService(db *gorm.DB, posts *post.Service) *Service {
 	return &Service{db: db, posts: posts}
 }
 
-// ListPage returns one page of the visible classifieds that match filter, last approved first.
-func (s *Service) ListPage(ctx context.Context, filter Filter, request cursor.Request) (cursor.Page[Classified], error) {
-	query := s.selectClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), filter.Query.Match(tableName))
+// listPage returns one page of the visible classifieds that match filter, last approved first.
+func (s *Service) listPage(ctx context.Context, filter Filter, request cursor.Request) (cursor.Page[Classified], error) {
+	query := s.queryClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), filter.Query.Match(tableName))
 	if filter.Category != "" {
 		query = query.Where("classifieds.category = ?", filter.Category)
 	}
@@ -47,17 +47,17 @@ func (s *Service) ListPage(ctx context.Context, filter Filter, request cursor.Re
 	))
 }
 
-// GetClassified returns a visible classified, or the caller's own in any status.
-func (s *Service) GetClassified(ctx context.Context, id uuid.UUID) (Classified, error) {
+// getClassified returns a visible classified, or the caller's own in any status.
+func (s *Service) getClassified(ctx context.Context, id uuid.UUID) (Classified, error) {
 	var row Classified
-	err := s.selectClassifieds(ctx).Scopes(s.posts.VisibleOrOwn(ctx)).Take(&row, "posts.id = ?", id).Error
+	err := s.queryClassifieds(ctx).Scopes(s.posts.VisibleOrOwn(ctx)).Take(&row, "posts.id = ?", id).Error
 	return row, err
 }
 
 // SearchContent returns the visible classifieds that best match query, for the main search.
 func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error) {
 	var rows []Classified
-	matches := s.selectClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), query.Match(tableName), query.OrderByRelevance(tableName))
+	matches := s.queryClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), query.Match(tableName), query.OrderByRelevance(tableName))
 	if err := matches.Limit(limit).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("search classifieds: %w", err)
 	}
@@ -66,6 +66,6 @@ func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, lim
 	}), nil
 }
 
-func (s *Service) selectClassifieds(ctx context.Context) *gorm.DB {
+func (s *Service) queryClassifieds(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Scopes(post.WithDetail(tableName)).Where("posts.kind = ?", post.KindClassified)
 }

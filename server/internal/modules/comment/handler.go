@@ -19,13 +19,13 @@ func NewHandler(service *Service) *Handler {
 
 // ListComments implements GET /guides/{id}/comments.
 func (h *Handler) ListComments(ctx context.Context, request api.ListCommentsRequestObject) (api.ListCommentsResponseObject, error) {
-	page, err := h.service.ListPage(ctx, request.ID, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	page, err := h.service.listPage(ctx, request.ID, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	return api.ListComments200JSONResponse(page), err
 }
 
 // GetMyComment implements GET /me/comments/{id}.
 func (h *Handler) GetMyComment(ctx context.Context, request api.GetMyCommentRequestObject) (api.GetMyCommentResponseObject, error) {
-	comment, err := h.service.GetOwn(ctx, request.ID)
+	comment, err := h.service.getOwn(ctx, request.ID)
 	return api.GetMyComment200JSONResponse(comment), err
 }
 

@@ -44,8 +44,8 @@ func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.CommentInp
 	return s.posts.Submit(ctx, post.Submission{ID: id, Kind: post.KindComment, ParentID: &input.GuideID, Title: guideTitle, Body: text})
 }
 
-// ListPage returns one page of a visible guide's comments: the viewer's unpublished ones, then the visible ones.
-func (s *Service) ListPage(ctx context.Context, guideID uuid.UUID, request cursor.Request) (api.CommentPage, error) {
+// listPage returns one page of a visible guide's comments: the viewer's unpublished ones, then the visible ones.
+func (s *Service) listPage(ctx context.Context, guideID uuid.UUID, request cursor.Request) (api.CommentPage, error) {
 	if _, err := s.guides.GetTitle(ctx, guideID); err != nil {
 		return api.CommentPage{}, err
 	}
@@ -65,8 +65,8 @@ func (s *Service) ListPage(ctx context.Context, guideID uuid.UUID, request curso
 	return api.CommentPage{Items: api.MapItems(page.Rows, s.toAPIComment), NextCursor: page.NextCursor}, err
 }
 
-// GetOwn returns one of the member's comments in any status.
-func (s *Service) GetOwn(ctx context.Context, id uuid.UUID) (api.Comment, error) {
+// getOwn returns one of the member's comments in any status.
+func (s *Service) getOwn(ctx context.Context, id uuid.UUID) (api.Comment, error) {
 	var comment post.Post
 	err := s.queryComments(ctx).Take(&comment, "posts.id = ? AND posts.author_id = ?", id, identity.MustGetUser(ctx).ID).Error
 	if err != nil {

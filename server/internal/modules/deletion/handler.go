@@ -19,7 +19,7 @@ func NewHandler(service *Service) *Handler {
 
 // GetDeletionSummary implements GET /me/deletion.
 func (h *Handler) GetDeletionSummary(ctx context.Context, _ api.GetDeletionSummaryRequestObject) (api.GetDeletionSummaryResponseObject, error) {
-	summary, err := h.service.GetSummary(ctx, identity.MustGetUser(ctx).ID)
+	summary, err := h.service.getSummary(ctx, identity.MustGetUser(ctx).ID)
 	return api.GetDeletionSummary200JSONResponse(summary), err
 }
 

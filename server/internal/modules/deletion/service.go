@@ -40,8 +40,8 @@ func CheckConfirmation(confirmation string) error {
 	return nil
 }
 
-// GetSummary counts what DeleteAccount would remove.
-func (s *Service) GetSummary(ctx context.Context, userID uuid.UUID) (api.DeletionSummary, error) {
+// getSummary counts what DeleteAccount would remove.
+func (s *Service) getSummary(ctx context.Context, userID uuid.UUID) (api.DeletionSummary, error) {
 	var summary api.DeletionSummary
 	err := s.db.WithContext(ctx).Raw(`
 		SELECT

@@ -18,13 +18,13 @@ func NewHandler(service *Service) *Handler {
 
 // ListFavorites implements GET /me/favorites.
 func (h *Handler) ListFavorites(ctx context.Context, _ api.ListFavoritesRequestObject) (api.ListFavoritesResponseObject, error) {
-	favorites, err := h.service.ListFavorites(ctx)
+	favorites, err := h.service.listFavorites(ctx)
 	return api.ListFavorites200JSONResponse{Items: favorites}, err
 }
 
 // MergeFavorites implements POST /me/favorites.
 func (h *Handler) MergeFavorites(ctx context.Context, request api.MergeFavoritesRequestObject) (api.MergeFavoritesResponseObject, error) {
-	overflowIDs, err := h.service.MergeFavorites(ctx, request.Body.Items)
+	overflowIDs, err := h.service.mergeFavorites(ctx, request.Body.Items)
 	return api.MergeFavorites200JSONResponse{OverflowIds: overflowIDs}, err
 }
 
@@ -35,5 +35,5 @@ func (h *Handler) AddFavorite(ctx context.Context, request api.AddFavoriteReques
 
 // RemoveFavorite implements DELETE /me/favorites/{targetType}/{id}.
 func (h *Handler) RemoveFavorite(ctx context.Context, request api.RemoveFavoriteRequestObject) (api.RemoveFavoriteResponseObject, error) {
-	return api.RemoveFavorite204Response{}, h.service.RemoveFavorite(ctx, request.TargetType, request.ID)
+	return api.RemoveFavorite204Response{}, h.service.removeFavorite(ctx, request.TargetType, request.ID)
 }

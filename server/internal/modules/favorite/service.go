@@ -1,4 +1,3 @@
-// Package favorite keeps the merchants and guides that a member has saved.
 package favorite
 
 import (
@@ -21,14 +20,6 @@ import (
 // MaxCount bounds an account's favorites, so that one response holds them all.
 const MaxCount = 500
 
-// Favorite is one saved target.
-type Favorite struct {
-	UserID     uuid.UUID
-	TargetType api.FavoriteTargetType
-	TargetID   uuid.UUID
-	CreatedAt  time.Time
-}
-
 // Service holds the favorite rules.
 type Service struct {
 	db        *gorm.DB
@@ -42,8 +33,8 @@ func NewService(db *gorm.DB, merchants *merchant.Service, guides *guide.Service,
 	return &Service{db: db, merchants: merchants, guides: guides, now: now}
 }
 
-// ListFavorites returns the caller's visible favorites, newest first. A hidden one returns with its target.
-func (s *Service) ListFavorites(ctx context.Context) ([]api.Favorite, error) {
+// listFavorites returns the caller's visible favorites, newest first. A hidden one returns with its target.
+func (s *Service) listFavorites(ctx context.Context) ([]api.Favorite, error) {
 	var references []api.FavoriteReference
 	err := s.db.WithContext(ctx).Model(&Favorite{}).
 		Order("created_at DESC, target_id").Find(&references, "user_id = ?", identity.MustGetUser(ctx).ID).Error
@@ -70,8 +61,8 @@ func (s *Service) AddFavorite(ctx context.Context, targetType api.FavoriteTarget
 	return err
 }
 
-// MergeFavorites saves the visible targets among references, and returns those that exceed MaxCount.
-func (s *Service) MergeFavorites(ctx context.Context, references []api.FavoriteReference) ([]uuid.UUID, error) {
+// mergeFavorites saves the visible targets among references, and returns those that exceed MaxCount.
+func (s *Service) mergeFavorites(ctx context.Context, references []api.FavoriteReference) ([]uuid.UUID, error) {
 	favorites, err := s.loadVisibleTargets(ctx, references)
 	if err != nil {
 		return nil, err
@@ -79,8 +70,8 @@ func (s *Service) MergeFavorites(ctx context.Context, references []api.FavoriteR
 	return s.insertFavorites(ctx, favorites)
 }
 
-// RemoveFavorite succeeds whether or not the target was saved.
-func (s *Service) RemoveFavorite(ctx context.Context, targetType api.FavoriteTargetType, targetID uuid.UUID) error {
+// removeFavorite succeeds whether or not the target was saved.
+func (s *Service) removeFavorite(ctx context.Context, targetType api.FavoriteTargetType, targetID uuid.UUID) error {
 	return s.db.WithContext(ctx).
 		Delete(&Favorite{}, "user_id = ? AND target_type = ? AND target_id = ?", identity.MustGetUser(ctx).ID, targetType, targetID).
 		Error

@@ -7,8 +7,8 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/platform/apierror"
-	"jianlin/server/internal/platform/network"
 	"jianlin/server/internal/platform/textlimit"
+	"jianlin/server/internal/platform/weblink"
 )
 
 const (
@@ -75,7 +75,7 @@ func normalizeLink(field string, link api.GuideLink) (api.GuideLink, error) {
 	if err != nil {
 		return api.GuideLink{}, err
 	}
-	linkURL, err := network.ParseLink(field+".url", link.URL)
+	linkURL, err := weblink.Parse(field+".url", link.URL)
 	if err != nil {
 		return api.GuideLink{}, err
 	}

@@ -29,14 +29,14 @@ func (s *Service) ListEditorial(ctx context.Context, query searchtext.Query, req
 	return api.EditorialGuidePage{Items: api.MapItems(page.Rows, toAPIEditorial), NextCursor: page.NextCursor}, err
 }
 
-// GetEditorial returns an editorial guide. A member's guide is not found.
-func (s *Service) GetEditorial(ctx context.Context, id uuid.UUID) (api.EditorialGuide, error) {
+// getEditorial returns an editorial guide. A member's guide is not found.
+func (s *Service) getEditorial(ctx context.Context, id uuid.UUID) (api.EditorialGuide, error) {
 	row, err := s.loadGuide(ctx, id, keepEditorial, detailColumns)
 	return toAPIEditorial(row), err
 }
 
-// SaveEditorial creates or replaces an editorial guide and publishes it. Its votes and comments stay.
-func (s *Service) SaveEditorial(ctx context.Context, id uuid.UUID, input api.EditorialGuideInput) (api.EditorialGuide, error) {
+// saveEditorial creates or replaces an editorial guide and publishes it. Its votes and comments stay.
+func (s *Service) saveEditorial(ctx context.Context, id uuid.UUID, input api.EditorialGuideInput) (api.EditorialGuide, error) {
 	submission, err := buildEditorialSubmission(id, input)
 	if err != nil {
 		return api.EditorialGuide{}, err
@@ -50,12 +50,12 @@ func (s *Service) SaveEditorial(ctx context.Context, id uuid.UUID, input api.Edi
 	if err != nil {
 		return api.EditorialGuide{}, err
 	}
-	return s.GetEditorial(ctx, id)
+	return s.getEditorial(ctx, id)
 }
 
-// DeleteEditorial deletes an editorial guide. Its comments, votes and favorites follow by cascade.
-func (s *Service) DeleteEditorial(ctx context.Context, id uuid.UUID) error {
-	guide, err := s.GetEditorial(ctx, id)
+// deleteEditorial deletes an editorial guide. Its comments, votes and favorites follow by cascade.
+func (s *Service) deleteEditorial(ctx context.Context, id uuid.UUID) error {
+	guide, err := s.getEditorial(ctx, id)
 	if err != nil {
 		return err
 	}

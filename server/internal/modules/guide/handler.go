@@ -20,13 +20,13 @@ func NewHandler(service *Service) *Handler {
 
 // ListGuides implements GET /guides.
 func (h *Handler) ListGuides(ctx context.Context, request api.ListGuidesRequestObject) (api.ListGuidesResponseObject, error) {
-	page, err := h.service.ListPage(ctx, request.Params)
+	page, err := h.service.listPage(ctx, request.Params)
 	return api.ListGuides200JSONResponse(page), err
 }
 
 // GetGuide implements GET /guides/{id}.
 func (h *Handler) GetGuide(ctx context.Context, request api.GetGuideRequestObject) (api.GetGuideResponseObject, error) {
-	guide, err := h.service.GetDetail(ctx, request.ID)
+	guide, err := h.service.getDetail(ctx, request.ID)
 	return api.GetGuide200JSONResponse(guide), err
 }
 
@@ -50,17 +50,17 @@ func (h *Handler) ListEditorialGuides(ctx context.Context, request api.ListEdito
 
 // GetEditorialGuide implements GET /admin/guides/{id}.
 func (h *Handler) GetEditorialGuide(ctx context.Context, request api.GetEditorialGuideRequestObject) (api.GetEditorialGuideResponseObject, error) {
-	guide, err := h.service.GetEditorial(ctx, request.ID)
+	guide, err := h.service.getEditorial(ctx, request.ID)
 	return api.GetEditorialGuide200JSONResponse(guide), err
 }
 
 // SaveEditorialGuide implements PUT /admin/guides/{id}.
 func (h *Handler) SaveEditorialGuide(ctx context.Context, request api.SaveEditorialGuideRequestObject) (api.SaveEditorialGuideResponseObject, error) {
-	guide, err := h.service.SaveEditorial(ctx, request.ID, *request.Body)
+	guide, err := h.service.saveEditorial(ctx, request.ID, *request.Body)
 	return api.SaveEditorialGuide200JSONResponse(guide), err
 }
 
 // DeleteEditorialGuide implements DELETE /admin/guides/{id}.
 func (h *Handler) DeleteEditorialGuide(ctx context.Context, request api.DeleteEditorialGuideRequestObject) (api.DeleteEditorialGuideResponseObject, error) {
-	return api.DeleteEditorialGuide204Response{}, h.service.DeleteEditorial(ctx, request.ID)
+	return api.DeleteEditorialGuide204Response{}, h.service.deleteEditorial(ctx, request.ID)
 }

@@ -25,8 +25,8 @@ var (
 	newestKeys      = []cursor.Key[guideRow]{savedAtKey, idKey}
 )
 
-// ListPage returns one page of the visible guides that match params. In a search, title matches come first.
-func (s *Service) ListPage(ctx context.Context, params api.ListGuidesParams) (api.GuidePage, error) {
+// listPage returns one page of the visible guides that match params. In a search, title matches come first.
+func (s *Service) listPage(ctx context.Context, params api.ListGuidesParams) (api.GuidePage, error) {
 	keys := newestKeys
 	if params.Sort == nil || *params.Sort == api.GuideSortRecommended {
 		keys = recommendedKeys

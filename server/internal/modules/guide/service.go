@@ -70,8 +70,8 @@ func (s *Service) Submit(ctx context.Context, id uuid.UUID, input api.GuideInput
 	})
 }
 
-// GetDetail returns a visible guide, or one of the viewer's in any status.
-func (s *Service) GetDetail(ctx context.Context, id uuid.UUID) (api.Guide, error) {
+// getDetail returns a visible guide, or one of the viewer's in any status.
+func (s *Service) getDetail(ctx context.Context, id uuid.UUID) (api.Guide, error) {
 	row, err := s.loadGuide(ctx, id, s.posts.VisibleOrOwn(ctx), detailColumns)
 	if err != nil {
 		return api.Guide{}, err

@@ -20,8 +20,8 @@ import (
 const agencySummaryColumns = `id, title, deal, property_type, area_id, price_usd, bedrooms, living_rooms, bathrooms,
 	size_m2, lat, lng, tags, listed_at, jsonb_path_query_array(photos, '$[0]') AS photos`
 
-// ListAgencyListings returns one page of agency listings with their summary columns.
-func (s *Service) ListAgencyListings(ctx context.Context, request ListRequest) (cursor.Page[AgencyListing], error) {
+// listAgencyListings returns one page of agency listings with their summary columns.
+func (s *Service) listAgencyListings(ctx context.Context, request ListRequest) (cursor.Page[AgencyListing], error) {
 	query := s.queryAgencyListings(ctx, request.Filter).Select(agencySummaryColumns).Scopes(geo.WithinBounds(request.Bounds))
 	if request.Sort != api.ListingSortNearest {
 		return cursor.Fetch(request.Page, agencySortKeys.buildSegments(query, request.Sort)...)
@@ -33,13 +33,13 @@ func (s *Service) ListAgencyListings(ctx context.Context, request ListRequest) (
 	return cursor.Fetch(request.Page, geo.OrderByDistance(query, *request.Origin, 0, getID)...)
 }
 
-// LoadMarkers returns the pins and clusters of the agency listings in viewport that match filter.
-func (s *Service) LoadMarkers(ctx context.Context, filter Filter, viewport *geo.Bounds) (geo.Markers[AgencyListing], error) {
+// loadMarkers returns the pins and clusters of the agency listings in viewport that match filter.
+func (s *Service) loadMarkers(ctx context.Context, filter Filter, viewport *geo.Bounds) (geo.Markers[AgencyListing], error) {
 	return geo.LoadMarkers[AgencyListing](s.queryAgencyListings(ctx, filter).Select(agencySummaryColumns), viewport)
 }
 
-// GetAgencyListing returns one agency listing that is not hidden.
-func (s *Service) GetAgencyListing(ctx context.Context, id uuid.UUID) (AgencyListing, error) {
+// getAgencyListing returns one agency listing that is not hidden.
+func (s *Service) getAgencyListing(ctx context.Context, id uuid.UUID) (AgencyListing, error) {
 	var listing AgencyListing
 	if err := s.queryAgencyListings(ctx, Filter{}).Take(&listing, "id = ?", id).Error; err != nil {
 		return AgencyListing{}, fmt.Errorf("load agency listing %s: %w", id, err)
@@ -47,8 +47,8 @@ func (s *Service) GetAgencyListing(ctx context.Context, id uuid.UUID) (AgencyLis
 	return listing, nil
 }
 
-// HideAgencyListing removes a listing from every public response. Hiding it again changes nothing.
-func (s *Service) HideAgencyListing(ctx context.Context, id uuid.UUID) error {
+// hideAgencyListing removes a listing from every public response. Hiding it again changes nothing.
+func (s *Service) hideAgencyListing(ctx context.Context, id uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var listing AgencyListing
 		if err := tx.Select("title").Take(&listing, "id = ?", id).Error; err != nil {
@@ -62,8 +62,8 @@ func (s *Service) HideAgencyListing(ctx context.Context, id uuid.UUID) error {
 	})
 }
 
-// RestoreAgencyListing undoes HideAgencyListing. Restoring a listing that is not hidden changes nothing.
-func (s *Service) RestoreAgencyListing(ctx context.Context, id uuid.UUID) error {
+// restoreAgencyListing undoes hideAgencyListing. Restoring a listing that is not hidden changes nothing.
+func (s *Service) restoreAgencyListing(ctx context.Context, id uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var hidden HiddenListing
 		result := tx.Clauses(clause.Returning{}).Delete(&hidden, "listing_id = ?", id)
@@ -74,8 +74,8 @@ func (s *Service) RestoreAgencyListing(ctx context.Context, id uuid.UUID) error 
 	})
 }
 
-// ListHiddenListings returns one page of the hidden agency listings, latest first.
-func (s *Service) ListHiddenListings(ctx context.Context, request cursor.Request) (cursor.Page[HiddenListing], error) {
+// listHiddenListings returns one page of the hidden agency listings, latest first.
+func (s *Service) listHiddenListings(ctx context.Context, request cursor.Request) (cursor.Page[HiddenListing], error) {
 	return cursor.Fetch(request, cursor.Descending(s.db.WithContext(ctx).Model(&HiddenListing{}),
 		cursor.NewKey("created_at", func(row HiddenListing) time.Time { return row.CreatedAt }),
 		cursor.NewKey("listing_id", func(row HiddenListing) uuid.UUID { return row.ListingID }),

@@ -28,17 +28,17 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 		return nil, err
 	}
 	if request.Params.Source == api.ListingSourceAgency {
-		page, err := h.service.ListAgencyListings(ctx, listRequest)
-		return api.ListListings200JSONResponse{Items: api.MapItems(page.Rows, toAgencySummary), NextCursor: page.NextCursor}, err
+		page, err := h.service.listAgencyListings(ctx, listRequest)
+		return api.ListListings200JSONResponse{Items: api.MapItems(page.Rows, toAPIAgencySummary), NextCursor: page.NextCursor}, err
 	}
-	page, err := h.service.ListUserListings(ctx, request.Params.Source, listRequest)
-	return api.ListListings200JSONResponse{Items: api.MapItems(page.Rows, toUserSummary), NextCursor: page.NextCursor}, err
+	page, err := h.service.listUserListings(ctx, request.Params.Source, listRequest)
+	return api.ListListings200JSONResponse{Items: api.MapItems(page.Rows, toAPIUserSummary), NextCursor: page.NextCursor}, err
 }
 
 // CountListings implements GET /housing/listings/counts.
 func (h *Handler) CountListings(ctx context.Context, request api.CountListingsRequestObject) (api.CountListingsResponseObject, error) {
 	params := request.Params
-	counts, err := h.service.CountByArea(ctx, params.Source, Filter{
+	counts, err := h.service.countByArea(ctx, params.Source, Filter{
 		Query:        searchtext.ParseOptionalQuery(params.Query),
 		Deal:         api.GetValue(params.Deal),
 		PropertyType: api.GetValue(params.PropertyType),
@@ -60,22 +60,22 @@ func (h *Handler) ListListingMarkers(ctx context.Context, request api.ListListin
 	if err != nil {
 		return nil, err
 	}
-	markers, err := h.service.LoadMarkers(ctx, listRequest.Filter, listRequest.Bounds)
-	return api.ListListingMarkers200JSONResponse{Listings: api.MapItems(markers.Rows, toAgencySummary), Clusters: markers.Clusters}, err
+	markers, err := h.service.loadMarkers(ctx, listRequest.Filter, listRequest.Bounds)
+	return api.ListListingMarkers200JSONResponse{Listings: api.MapItems(markers.Rows, toAPIAgencySummary), Clusters: markers.Clusters}, err
 }
 
 // GetAgencyListing implements GET /housing/agency-listings/{id}.
 func (h *Handler) GetAgencyListing(ctx context.Context, request api.GetAgencyListingRequestObject) (api.GetAgencyListingResponseObject, error) {
-	listing, err := h.service.GetAgencyListing(ctx, request.ID)
+	listing, err := h.service.getAgencyListing(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	rentReference, err := h.service.ComputeRentReference(ctx, listing.Property)
+	rentReference, err := h.service.computeRentReference(ctx, listing.Property)
 	if err != nil {
 		return nil, err
 	}
 	return api.GetAgencyListing200JSONResponse{
-		Summary:       toAgencySummary(listing),
+		Summary:       toAPIAgencySummary(listing),
 		Description:   listing.Description,
 		Photos:        listing.Photos,
 		BuildingName:  api.OmitZero(listing.BuildingName),
@@ -89,12 +89,12 @@ func (h *Handler) GetAgencyListing(ctx context.Context, request api.GetAgencyLis
 
 // GetUserListing implements GET /housing/user-listings/{id}.
 func (h *Handler) GetUserListing(ctx context.Context, request api.GetUserListingRequestObject) (api.GetUserListingResponseObject, error) {
-	listing, err := h.service.GetUserListing(ctx, request.ID)
+	listing, err := h.service.getUserListing(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
 	response := api.GetUserListing200JSONResponse{
-		Summary:     toUserSummary(listing),
+		Summary:     toAPIUserSummary(listing),
 		Description: listing.Body,
 		Images:      h.service.posts.MapImages(ctx, listing.Post),
 		Author:      *listing.ToAPIAuthor(),
@@ -107,7 +107,7 @@ func (h *Handler) GetUserListing(ctx context.Context, request api.GetUserListing
 		},
 	}
 	if listing.Kind == post.KindPersonalListing {
-		response.RentReference, err = h.service.ComputeRentReference(ctx, listing.Property)
+		response.RentReference, err = h.service.computeRentReference(ctx, listing.Property)
 	}
 	return response, err
 }
@@ -123,18 +123,18 @@ func (h *Handler) SubmitUserListing(ctx context.Context, request api.SubmitUserL
 
 // ListHiddenListings implements GET /admin/housing/hidden-listings.
 func (h *Handler) ListHiddenListings(ctx context.Context, request api.ListHiddenListingsRequestObject) (api.ListHiddenListingsResponseObject, error) {
-	page, err := h.service.ListHiddenListings(ctx, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	page, err := h.service.listHiddenListings(ctx, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	return api.ListHiddenListings200JSONResponse{Items: api.MapItems(page.Rows, toAPIHiddenListing), NextCursor: page.NextCursor}, err
 }
 
 // HideAgencyListing implements PUT /admin/housing/hidden-listings/{id}.
 func (h *Handler) HideAgencyListing(ctx context.Context, request api.HideAgencyListingRequestObject) (api.HideAgencyListingResponseObject, error) {
-	return api.HideAgencyListing204Response{}, h.service.HideAgencyListing(ctx, request.ID)
+	return api.HideAgencyListing204Response{}, h.service.hideAgencyListing(ctx, request.ID)
 }
 
 // RestoreAgencyListing implements DELETE /admin/housing/hidden-listings/{id}.
 func (h *Handler) RestoreAgencyListing(ctx context.Context, request api.RestoreAgencyListingRequestObject) (api.RestoreAgencyListingResponseObject, error) {
-	return api.RestoreAgencyListing204Response{}, h.service.RestoreAgencyListing(ctx, request.ID)
+	return api.RestoreAgencyListing204Response{}, h.service.restoreAgencyListing(ctx, request.ID)
 }
 
 func parseListRequest(params api.ListListingsParams) (ListRequest, error) {

@@ -19,8 +19,8 @@ import (
 const userSummaryColumns = `posts.id, kind, status, title, body, images, submitted_at, approved_at,
 	deal, property_type, area_id, price_usd, bedrooms, living_rooms, bathrooms, size_m2, telegram`
 
-// ListUserListings returns one page of personal listings or of wanted posts with their summary columns.
-func (s *Service) ListUserListings(ctx context.Context, source api.ListingSource, request ListRequest) (cursor.Page[UserListing], error) {
+// listUserListings returns one page of personal listings or of wanted posts with their summary columns.
+func (s *Service) listUserListings(ctx context.Context, source api.ListingSource, request ListRequest) (cursor.Page[UserListing], error) {
 	if request.Sort == api.ListingSortNearest || request.Bounds != nil {
 		return cursor.Page[UserListing]{}, apierror.BadRequest("validation_failed", "sort=nearest and bounds require source=agency")
 	}
@@ -30,8 +30,8 @@ func (s *Service) ListUserListings(ctx context.Context, source api.ListingSource
 	return page, err
 }
 
-// GetUserListing returns a visible listing, or the caller's own in any status.
-func (s *Service) GetUserListing(ctx context.Context, id uuid.UUID) (UserListing, error) {
+// getUserListing returns a visible listing, or the caller's own in any status.
+func (s *Service) getUserListing(ctx context.Context, id uuid.UUID) (UserListing, error) {
 	var listing UserListing
 	err := s.db.WithContext(ctx).Scopes(post.WithDetail("user_listings"), s.posts.VisibleOrOwn(ctx)).
 		Take(&listing, "posts.id = ?", id).Error

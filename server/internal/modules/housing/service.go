@@ -26,8 +26,8 @@ func NewService(db *gorm.DB, catalog *catalog.Service, posts *post.Service) *Ser
 	return &Service{db: db, catalog: catalog, posts: posts}
 }
 
-// CountByArea returns the number of source's listings that match filter, by area id.
-func (s *Service) CountByArea(ctx context.Context, source api.ListingSource, filter Filter) (map[string]int, error) {
+// countByArea returns the number of source's listings that match filter, by area id.
+func (s *Service) countByArea(ctx context.Context, source api.ListingSource, filter Filter) (map[string]int, error) {
 	var rows []struct {
 		AreaID       string
 		ListingCount int
@@ -43,9 +43,9 @@ func (s *Service) CountByArea(ctx context.Context, source api.ListingSource, fil
 	return counts, nil
 }
 
-// ComputeRentReference returns the quartiles of the agency and personal rents with property's area and bedroom
+// computeRentReference returns the quartiles of the agency and personal rents with property's area and bedroom
 // count. It returns nil unless property is a home for rent and at least minComparableCount rents exist.
-func (s *Service) ComputeRentReference(ctx context.Context, property Property) (*api.RentReference, error) {
+func (s *Service) computeRentReference(ctx context.Context, property Property) (*api.RentReference, error) {
 	if property.Deal != api.DealRent || property.Bedrooms == nil {
 		return nil, nil
 	}

@@ -18,11 +18,11 @@ func NewHandler(service *Service) *Handler {
 
 // ListListingSyncRuns implements GET /admin/housing/sync-runs.
 func (h *Handler) ListListingSyncRuns(ctx context.Context, _ api.ListListingSyncRunsRequestObject) (api.ListListingSyncRunsResponseObject, error) {
-	runs, err := h.service.ListRuns(ctx)
+	runs, err := h.service.listRuns(ctx)
 	if err != nil {
 		return nil, err
 	}
-	return api.ListListingSyncRuns200JSONResponse{IsConfigured: h.service.IsConfigured(), Items: api.MapItems(runs, toAPIRun)}, nil
+	return api.ListListingSyncRuns200JSONResponse{IsConfigured: h.service.isConfigured(), Items: api.MapItems(runs, toAPIRun)}, nil
 }
 
 // RunListingSync implements POST /admin/housing/sync-runs.

@@ -43,14 +43,14 @@ func NewService(db *gorm.DB, catalog *catalog.Service, feed partnerfeed.Feed, no
 	return &Service{db: db, catalog: catalog, feed: feed, now: now}
 }
 
-// IsConfigured reports whether the server has a partner feed.
-func (s *Service) IsConfigured() bool {
+// isConfigured reports whether the server has a partner feed.
+func (s *Service) isConfigured() bool {
 	return s.feed != nil
 }
 
 // SyncIfDue syncs unless some replica is syncing or has completed a run within syncInterval.
 func (s *Service) SyncIfDue(ctx context.Context) error {
-	if !s.IsConfigured() {
+	if !s.isConfigured() {
 		return nil
 	}
 	var recentRunCount int64
@@ -86,7 +86,7 @@ func (s *Service) SyncOnRequest(ctx context.Context) (Run, error) {
 // SyncListings runs one sync and stores its report, which also tells whether it failed.
 // It returns database.ErrLocked while another sync runs.
 func (s *Service) SyncListings(ctx context.Context) (Run, error) {
-	if !s.IsConfigured() {
+	if !s.isConfigured() {
 		return Run{}, apierror.Unavailable("partner_feed_unavailable", "PARTNER_FEED_URL is not set")
 	}
 	// Version 7 ids keep runs with the same start time in order.
@@ -102,8 +102,8 @@ func (s *Service) SyncListings(ctx context.Context) (Run, error) {
 	return run, err
 }
 
-// ListRuns returns the retained reports, newest first.
-func (s *Service) ListRuns(ctx context.Context) ([]Run, error) {
+// listRuns returns the retained reports, newest first.
+func (s *Service) listRuns(ctx context.Context) ([]Run, error) {
 	var runs []Run
 	if err := s.db.WithContext(ctx).Order(newestRunsFirst).Find(&runs).Error; err != nil {
 		return nil, fmt.Errorf("list sync runs: %w", err)

@@ -1,9 +1,7 @@
-// Package moderation is the staff side of user content: the queue, decisions, reports and suspensions.
 package moderation
 
 import (
 	"context"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -16,17 +14,6 @@ import (
 )
 
 const maxReasonLength = 200
-
-// Service performs the signed-in moderator's actions.
-type Service struct {
-	db  *gorm.DB
-	now func() time.Time
-}
-
-// NewService returns a Service.
-func NewService(db *gorm.DB, now func() time.Time) *Service {
-	return &Service{db: db, now: now}
-}
 
 // DecidePost commits the new status, the approval's effect, the audit entry and the notification together.
 func (s *Service) DecidePost(ctx context.Context, decision post.Decision) (err error) {

@@ -21,29 +21,29 @@ func NewHandler(service *Service, signer *media.Signer) *Handler {
 	return &Handler{service: service, signer: signer}
 }
 
-// GetModerationSummary returns the counts of pending posts and open reports.
+// GetModerationSummary implements GET /admin/moderation/summary.
 func (h *Handler) GetModerationSummary(ctx context.Context, _ api.GetModerationSummaryRequestObject) (api.GetModerationSummaryResponseObject, error) {
 	summary, err := h.service.loadSummary(ctx)
 	return api.GetModerationSummary200JSONResponse(summary), err
 }
 
-// ListModerationQueue returns one page of pending posts, oldest first.
+// ListModerationQueue implements GET /admin/moderation/queue.
 func (h *Handler) ListModerationQueue(ctx context.Context, request api.ListModerationQueueRequestObject) (api.ListModerationQueueResponseObject, error) {
 	page, err := h.service.listQueue(ctx, request.Params.Kind, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	if err != nil {
 		return nil, err
 	}
-	response, err := h.mapPostPage(ctx, page)
+	response, err := h.toAPIPostPage(ctx, page)
 	return api.ListModerationQueue200JSONResponse(response), err
 }
 
-// GetModeratedPost returns one post in any status.
+// GetModeratedPost implements GET /admin/posts/{id}.
 func (h *Handler) GetModeratedPost(ctx context.Context, request api.GetModeratedPostRequestObject) (api.GetModeratedPostResponseObject, error) {
 	posts, err := h.service.loadPosts(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	items, err := h.mapPosts(ctx, posts)
+	items, err := h.toAPIPosts(ctx, posts)
 	if err != nil {
 		return nil, err
 	}
@@ -53,61 +53,61 @@ func (h *Handler) GetModeratedPost(ctx context.Context, request api.GetModerated
 	return api.GetModeratedPost200JSONResponse(items[0]), nil
 }
 
-// ApprovePost publishes a pending post.
+// ApprovePost implements POST /admin/posts/{id}/approve.
 func (h *Handler) ApprovePost(ctx context.Context, request api.ApprovePostRequestObject) (api.ApprovePostResponseObject, error) {
 	decision := post.Decision{PostID: request.ID, Revision: request.Body.Revision, Event: post.EventApprove}
 	return api.ApprovePost204Response{}, h.service.DecidePost(ctx, decision)
 }
 
-// RejectPost rejects a pending post.
+// RejectPost implements POST /admin/posts/{id}/reject.
 func (h *Handler) RejectPost(ctx context.Context, request api.RejectPostRequestObject) (api.RejectPostResponseObject, error) {
 	decision := post.Decision{PostID: request.ID, Revision: request.Body.Revision, Event: post.EventReject, Reason: request.Body.Reason}
 	return api.RejectPost204Response{}, h.service.DecidePost(ctx, decision)
 }
 
-// RemovePost takes down a published post.
+// RemovePost implements POST /admin/posts/{id}/remove.
 func (h *Handler) RemovePost(ctx context.Context, request api.RemovePostRequestObject) (api.RemovePostResponseObject, error) {
 	decision := post.Decision{PostID: request.ID, Revision: request.Body.Revision, Event: post.EventRemove, Reason: request.Body.Reason}
 	return api.RemovePost204Response{}, h.service.DecidePost(ctx, decision)
 }
 
-// ListReports returns one page of open or resolved reports.
+// ListReports implements GET /admin/reports.
 func (h *Handler) ListReports(ctx context.Context, request api.ListReportsRequestObject) (api.ListReportsResponseObject, error) {
 	page, err := h.service.listReports(ctx, request.Params)
 	if err != nil {
 		return nil, err
 	}
-	items, err := h.mapReports(ctx, page.Rows)
+	items, err := h.toAPIReports(ctx, page.Rows)
 	return api.ListReports200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
 }
 
-// ResolveReport dismisses a report, removes its post or suspends its poster.
+// ResolveReport implements POST /admin/reports/{id}/resolve.
 func (h *Handler) ResolveReport(ctx context.Context, request api.ResolveReportRequestObject) (api.ResolveReportResponseObject, error) {
 	return api.ResolveReport204Response{}, h.service.resolveReport(ctx, request.ID, *request.Body)
 }
 
-// ListUsers returns one page of the users that match the filters.
+// ListUsers implements GET /admin/users.
 func (h *Handler) ListUsers(ctx context.Context, request api.ListUsersRequestObject) (api.ListUsersResponseObject, error) {
 	page, err := h.service.listUsers(ctx, request.Params)
 	return api.ListUsers200JSONResponse{Items: page.Rows, NextCursor: page.NextCursor}, err
 }
 
-// ListUserPosts returns one page of a user's posts in every status.
+// ListUserPosts implements GET /admin/users/{id}/posts.
 func (h *Handler) ListUserPosts(ctx context.Context, request api.ListUserPostsRequestObject) (api.ListUserPostsResponseObject, error) {
 	page, err := h.service.listPostsByAuthor(ctx, request.ID, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	if err != nil {
 		return nil, err
 	}
-	response, err := h.mapPostPage(ctx, page)
+	response, err := h.toAPIPostPage(ctx, page)
 	return api.ListUserPosts200JSONResponse(response), err
 }
 
-// SuspendUser hides a member's posts and stops the member from posting.
+// SuspendUser implements PUT /admin/users/{id}/suspension.
 func (h *Handler) SuspendUser(ctx context.Context, request api.SuspendUserRequestObject) (api.SuspendUserResponseObject, error) {
 	return api.SuspendUser204Response{}, h.service.suspendUser(ctx, request.ID, request.Body.Reason)
 }
 
-// RestoreUser ends a suspension.
+// RestoreUser implements DELETE /admin/users/{id}/suspension.
 func (h *Handler) RestoreUser(ctx context.Context, request api.RestoreUserRequestObject) (api.RestoreUserResponseObject, error) {
 	return api.RestoreUser204Response{}, h.service.restoreUser(ctx, request.ID)
 }

@@ -13,12 +13,12 @@ import (
 	"jianlin/server/internal/platform/cursor"
 )
 
-func (h *Handler) mapPostPage(ctx context.Context, page cursor.Page[post.Post]) (api.ModeratedPostPage, error) {
-	items, err := h.mapPosts(ctx, page.Rows)
+func (h *Handler) toAPIPostPage(ctx context.Context, page cursor.Page[post.Post]) (api.ModeratedPostPage, error) {
+	items, err := h.toAPIPosts(ctx, page.Rows)
 	return api.ModeratedPostPage{Items: items, NextCursor: page.NextCursor}, err
 }
 
-func (h *Handler) mapPosts(ctx context.Context, posts []post.Post) ([]api.ModeratedPost, error) {
+func (h *Handler) toAPIPosts(ctx context.Context, posts []post.Post) ([]api.ModeratedPost, error) {
 	authorIDs := make([]*uuid.UUID, len(posts))
 	for index, row := range posts {
 		authorIDs[index] = row.AuthorID
@@ -29,20 +29,20 @@ func (h *Handler) mapPosts(ctx context.Context, posts []post.Post) ([]api.Modera
 	}
 	items := make([]api.ModeratedPost, len(posts))
 	for index, row := range posts {
-		items[index] = h.mapPost(row, authors)
+		items[index] = h.toAPIPost(row, authors)
 	}
 	return items, nil
 }
 
-func (h *Handler) mapPost(row post.Post, authors userRecords) api.ModeratedPost {
+func (h *Handler) toAPIPost(row post.Post, authors userRecords) api.ModeratedPost {
 	return api.ModeratedPost{
 		State:   row.ToAPIState(h.service.now()),
-		Content: h.mapContent(report.BuildSnapshot(row)),
+		Content: h.toAPIContent(report.BuildSnapshot(row)),
 		Author:  authors.findRecord(row.AuthorID),
 	}
 }
 
-func (h *Handler) mapReports(ctx context.Context, reports []report.Report) ([]api.Report, error) {
+func (h *Handler) toAPIReports(ctx context.Context, reports []report.Report) ([]api.Report, error) {
 	targetIDs, posterIDs := make([]uuid.UUID, len(reports)), make([]*uuid.UUID, len(reports))
 	for index, row := range reports {
 		targetIDs[index], posterIDs[index] = row.TargetID, row.PosterID
@@ -57,12 +57,12 @@ func (h *Handler) mapReports(ctx context.Context, reports []report.Report) ([]ap
 	}
 	items := make([]api.Report, len(reports))
 	for index, row := range reports {
-		items[index] = h.mapReport(row, posts, posters)
+		items[index] = h.toAPIReport(row, posts, posters)
 	}
 	return items, nil
 }
 
-func (h *Handler) mapReport(row report.Report, posts []post.Post, posters userRecords) api.Report {
+func (h *Handler) toAPIReport(row report.Report, posts []post.Post, posters userRecords) api.Report {
 	item := api.Report{
 		ID:               row.ID,
 		TargetType:       row.TargetType,
@@ -70,7 +70,7 @@ func (h *Handler) mapReport(row report.Report, posts []post.Post, posters userRe
 		Reason:           row.Reason,
 		IsUrgent:         row.Priority == report.UrgentPriority,
 		Note:             row.Note,
-		Snapshot:         h.mapContent(row.Snapshot),
+		Snapshot:         h.toAPIContent(row.Snapshot),
 		SnapshotRevision: row.Snapshot.Revision,
 		Poster:           posters.findRecord(row.PosterID),
 		CreatedAt:        row.CreatedAt,
@@ -82,13 +82,13 @@ func (h *Handler) mapReport(row report.Report, posts []post.Post, posters userRe
 	// A client chooses a post's id, so it can equal the id of a target of another type.
 	index := slices.IndexFunc(posts, func(candidate post.Post) bool { return candidate.ID == row.TargetID })
 	if index >= 0 && row.TargetType == api.ReportTargetTypePost {
-		item.CurrentPost = new(h.mapPost(posts[index], posters))
+		item.CurrentPost = new(h.toAPIPost(posts[index], posters))
 	}
 	return item
 }
 
-// mapContent lists each image under its field, and the remaining images on their own.
-func (h *Handler) mapContent(snapshot report.Snapshot) api.PostContent {
+// toAPIContent lists each image under its field, and the remaining images on their own.
+func (h *Handler) toAPIContent(snapshot report.Snapshot) api.PostContent {
 	fields := make([]api.PostField, len(snapshot.Fields))
 	remaining := slices.Clone(snapshot.Images)
 	for index, field := range snapshot.Fields {

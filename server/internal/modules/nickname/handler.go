@@ -17,24 +17,24 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// GetNicknameChange returns the member's pending or rejected change, if any.
+// GetNicknameChange implements GET /me/nickname-change.
 func (h *Handler) GetNicknameChange(ctx context.Context, _ api.GetNicknameChangeRequestObject) (api.GetNicknameChangeResponseObject, error) {
 	change, exists, err := h.service.findOpenChange(ctx)
 	if err != nil || !exists {
 		return api.GetNicknameChange200JSONResponse{}, err
 	}
-	return api.GetNicknameChange200JSONResponse{Change: new(h.mapChange(change))}, nil
+	return api.GetNicknameChange200JSONResponse{Change: new(h.toAPIChange(change))}, nil
 }
 
-// SubmitNicknameChange submits a nickname for moderation.
+// SubmitNicknameChange implements PUT /me/nickname-change.
 func (h *Handler) SubmitNicknameChange(ctx context.Context, request api.SubmitNicknameChangeRequestObject) (api.SubmitNicknameChangeResponseObject, error) {
 	change, err := h.service.submitChange(ctx, request.Body.Nickname)
 	if err != nil {
 		return nil, err
 	}
-	return api.SubmitNicknameChange200JSONResponse(h.mapChange(change)), nil
+	return api.SubmitNicknameChange200JSONResponse(h.toAPIChange(change)), nil
 }
 
-func (h *Handler) mapChange(change post.Post) api.NicknameChange {
+func (h *Handler) toAPIChange(change post.Post) api.NicknameChange {
 	return api.NicknameChange{Nickname: change.Title, State: h.service.posts.MapState(change)}
 }

@@ -20,7 +20,7 @@ func NewHandler(service *Service, posts *post.Service) *Handler {
 	return &Handler{service: service, posts: posts}
 }
 
-// ListNotifications returns one page of moderation results, newest first.
+// ListNotifications implements GET /me/notifications.
 func (h *Handler) ListNotifications(ctx context.Context, request api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {
 	pageRequest := cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
 	page, err := h.service.listNotifications(ctx, identity.MustGetUser(ctx).ID, pageRequest)
@@ -42,13 +42,13 @@ func (h *Handler) ListNotifications(ctx context.Context, request api.ListNotific
 	return api.ListNotifications200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-// CountUnreadNotifications returns the member's unread count.
+// CountUnreadNotifications implements GET /me/notifications/unread-count.
 func (h *Handler) CountUnreadNotifications(ctx context.Context, _ api.CountUnreadNotificationsRequestObject) (api.CountUnreadNotificationsResponseObject, error) {
 	unread, err := h.service.countUnread(ctx, identity.MustGetUser(ctx).ID)
 	return api.CountUnreadNotifications200JSONResponse(unread), err
 }
 
-// MarkNotificationsRead marks notifications as read and returns the remaining count.
+// MarkNotificationsRead implements POST /me/notifications/read.
 func (h *Handler) MarkNotificationsRead(ctx context.Context, request api.MarkNotificationsReadRequestObject) (api.MarkNotificationsReadResponseObject, error) {
 	userID := identity.MustGetUser(ctx).ID
 	if err := h.service.markRead(ctx, userID, request.Body.Ids); err != nil {

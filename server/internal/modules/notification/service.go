@@ -1,4 +1,3 @@
-// Package notification tells authors the results of moderation, in a list and as a live unread count.
 package notification
 
 import (
@@ -19,19 +18,6 @@ var resultsByEvent = map[post.Event]api.ModerationResult{
 	post.EventApprove: api.ModerationResultApproved,
 	post.EventReject:  api.ModerationResultRejected,
 	post.EventRemove:  api.ModerationResultRemoved,
-}
-
-// Notification is one moderation result, addressed to the post's author.
-type Notification struct {
-	ID        uuid.UUID
-	UserID    uuid.UUID
-	PostID    uuid.UUID
-	Post      post.Post
-	PostTitle string
-	Result    api.ModerationResult
-	Reason    string
-	IsRead    bool
-	CreatedAt time.Time
 }
 
 // NotifyAuthor records that event happened to decided. Editorial content has nobody to notify.

@@ -18,18 +18,18 @@ func NewHandler(service *Service) *Handler {
 
 // GetPolicy implements GET /policy.
 func (h *Handler) GetPolicy(ctx context.Context, _ api.GetPolicyRequestObject) (api.GetPolicyResponseObject, error) {
-	version, err := h.service.GetLatestVersion(ctx)
+	version, err := h.service.getLatestVersion(ctx)
 	return api.GetPolicy200JSONResponse(toAPIPolicy(version)), err
 }
 
 // AcceptPolicy implements PUT /me/policy-acceptance.
 func (h *Handler) AcceptPolicy(ctx context.Context, request api.AcceptPolicyRequestObject) (api.AcceptPolicyResponseObject, error) {
-	return api.AcceptPolicy204Response{}, h.service.AcceptVersion(ctx, request.Body.Version)
+	return api.AcceptPolicy204Response{}, h.service.acceptVersion(ctx, request.Body.Version)
 }
 
 // PublishPolicy implements POST /admin/policy-versions.
 func (h *Handler) PublishPolicy(ctx context.Context, request api.PublishPolicyRequestObject) (api.PublishPolicyResponseObject, error) {
-	version, err := h.service.PublishVersion(ctx, *request.Body)
+	version, err := h.service.publishVersion(ctx, *request.Body)
 	return api.PublishPolicy200JSONResponse(toAPIPolicy(version)), err
 }
 

@@ -25,15 +25,15 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-// GetLatestVersion returns the version in force.
-func (s *Service) GetLatestVersion(ctx context.Context) (Version, error) {
+// getLatestVersion returns the version in force.
+func (s *Service) getLatestVersion(ctx context.Context) (Version, error) {
 	var version Version
 	err := s.db.WithContext(ctx).Order("version DESC").Take(&version).Error
 	return version, err
 }
 
-// AcceptVersion records the caller's acceptance, unless a later version replaced the one that they read.
-func (s *Service) AcceptVersion(ctx context.Context, number int) error {
+// acceptVersion records the caller's acceptance, unless a later version replaced the one that they read.
+func (s *Service) acceptVersion(ctx context.Context, number int) error {
 	db := s.db.WithContext(ctx)
 	latestNumber, err := GetLatestVersionNumber(db)
 	if err != nil {
@@ -45,8 +45,8 @@ func (s *Service) AcceptVersion(ctx context.Context, number int) error {
 	return db.Table("users").Where("id = ?", identity.MustGetUser(ctx).ID).Update("policy_version_accepted", number).Error
 }
 
-// PublishVersion adds the next version, which every member must accept before posting again.
-func (s *Service) PublishVersion(ctx context.Context, publication api.PolicyPublication) (Version, error) {
+// publishVersion adds the next version, which every member must accept before posting again.
+func (s *Service) publishVersion(ctx context.Context, publication api.PolicyPublication) (Version, error) {
 	version := Version{
 		Number:        publication.Version,
 		Agreement:     publication.Agreement,

@@ -20,7 +20,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// ListMyPosts returns one page of the member's posts in every status.
+// ListMyPosts implements GET /me/posts.
 func (h *Handler) ListMyPosts(ctx context.Context, request api.ListMyPostsRequestObject) (api.ListMyPostsResponseObject, error) {
 	kinds := publicKinds
 	if request.Params.Kind != nil {
@@ -30,15 +30,15 @@ func (h *Handler) ListMyPosts(ctx context.Context, request api.ListMyPostsReques
 	if err != nil {
 		return nil, err
 	}
-	return api.ListMyPosts200JSONResponse{Items: api.MapItems(page.Rows, h.mapOwnPost), NextCursor: page.NextCursor}, nil
+	return api.ListMyPosts200JSONResponse{Items: api.MapItems(page.Rows, h.toAPIOwnPost), NextCursor: page.NextCursor}, nil
 }
 
-// DeleteMyPost deletes one of the member's posts.
+// DeleteMyPost implements DELETE /me/posts/{id}.
 func (h *Handler) DeleteMyPost(ctx context.Context, request api.DeleteMyPostRequestObject) (api.DeleteMyPostResponseObject, error) {
 	return api.DeleteMyPost204Response{}, h.service.Delete(ctx, request.ID)
 }
 
-func (h *Handler) mapOwnPost(post Post) api.MyPost {
+func (h *Handler) toAPIOwnPost(post Post) api.MyPost {
 	item := api.MyPost{
 		ID:       post.ID,
 		State:    h.service.MapState(post),

@@ -52,13 +52,13 @@ func OmitEmptyFields(fields []Field) []Field {
 	return slices.DeleteFunc(fields, func(field Field) bool { return field.Value == "" && len(field.ImageIDs) == 0 })
 }
 
-// IsExpired reports whether a published post has outlived its validity.
-func (p Post) IsExpired(now time.Time) bool {
+// isExpired reports whether a published post has outlived its validity.
+func (p Post) isExpired(now time.Time) bool {
 	return p.ExpiresAt != nil && now.After(*p.ExpiresAt)
 }
 
-// IsAuthoredBy reports whether userID wrote the post.
-func (p Post) IsAuthoredBy(userID uuid.UUID) bool {
+// isAuthoredBy reports whether userID wrote the post.
+func (p Post) isAuthoredBy(userID uuid.UUID) bool {
 	return p.AuthorID != nil && *p.AuthorID == userID
 }
 
@@ -74,7 +74,7 @@ func (p Post) ToAPIState(now time.Time) api.PostState {
 		ApprovedAt:  p.ApprovedAt,
 		ExpiresAt:   p.ExpiresAt,
 	}
-	if p.IsExpired(now) {
+	if p.isExpired(now) {
 		state.Status = api.PostStatusExpired
 	}
 	if p.Status == StatusRejected {

@@ -34,18 +34,14 @@ func VisibleTo(viewerID uuid.UUID, now time.Time) Scope {
 	return buildViewerScope(visibleCondition, viewerID, now)
 }
 
-// Visible is VisibleTo for the request's user.
-func (s *Service) Visible(ctx context.Context) Scope {
-	return VisibleTo(getViewerID(ctx), s.now())
-}
-
-// VisibleIgnoringParent is Visible for posts that have no parent, or whose parent is known to be visible.
-// PostgreSQL plans it in a fraction of the time.
+// VisibleIgnoringParent is VisibleTo for the request's user and for posts that have no parent, or whose parent is
+// known to be visible. PostgreSQL plans it in a fraction of the time.
 func (s *Service) VisibleIgnoringParent(ctx context.Context) Scope {
 	return buildViewerScope(postCondition, getViewerID(ctx), s.now())
 }
 
-// VisibleOrOwn also keeps the viewer's own posts in every status. Use it to load single posts: its OR makes lists slow.
+// VisibleOrOwn is VisibleTo for the request's user, plus that user's own posts in every status.
+// Use it to load single posts: its OR makes lists slow.
 func (s *Service) VisibleOrOwn(ctx context.Context) Scope {
 	return buildViewerScope("(posts.author_id = @viewerID OR ("+visibleCondition+"))", getViewerID(ctx), s.now())
 }

@@ -75,7 +75,7 @@ func (s *Service) Delete(ctx context.Context, id uuid.UUID) error {
 
 // MapImages returns the post's images, signed if the request's user is its author, who sees them in every status.
 func (s *Service) MapImages(ctx context.Context, post Post) []api.Image {
-	if post.IsAuthoredBy(getViewerID(ctx)) {
+	if post.isAuthoredBy(getViewerID(ctx)) {
 		return s.signer.SignImages(post.Images)
 	}
 	return post.Images.ToAPI()

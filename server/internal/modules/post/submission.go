@@ -48,7 +48,7 @@ func Save(tx *gorm.DB, authorID uuid.UUID, submission Submission, now time.Time)
 	if err != nil {
 		return Post{}, err
 	}
-	if post.ContentDigest == digest && post.Status != StatusRejected && !post.IsExpired(now) {
+	if post.ContentDigest == digest && post.Status != StatusRejected && !post.isExpired(now) {
 		return post, nil
 	}
 	if err := post.applyEvent(eventSubmit, now); err != nil {

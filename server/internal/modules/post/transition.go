@@ -12,7 +12,7 @@ import (
 	"jianlin/server/internal/platform/apierror"
 )
 
-// Status is the stored moderation state. "Expired" is computed on read; see Post.IsExpired.
+// Status is the stored moderation state. "Expired" is computed on read; see Post.isExpired.
 type Status string
 
 // The stored statuses.
@@ -82,14 +82,14 @@ func FindForUpdate(tx *gorm.DB, id uuid.UUID) (post Post, exists bool, err error
 	return post, result.RowsAffected > 0, nil
 }
 
-// IsApplied reports whether the post is a change request that has taken effect. No event applies to it any more.
-func (p Post) IsApplied() bool {
+// isApplied reports whether the post is a change request that has taken effect. No event applies to it any more.
+func (p Post) isApplied() bool {
 	return p.Status == StatusPublished && !slices.Contains(publicKinds, p.Kind)
 }
 
 func (p *Post) applyEvent(event Event, now time.Time) error {
 	next, isAllowed := transitions[p.Status][event]
-	if !isAllowed || p.IsApplied() {
+	if !isAllowed || p.isApplied() {
 		return apierror.Conflict("invalid_transition", fmt.Sprintf("cannot %s a %s post with status %s", event, p.Kind, p.Status))
 	}
 	p.Status, p.RejectionReason, p.ExpiresAt = next, "", nil

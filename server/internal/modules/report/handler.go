@@ -16,7 +16,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// CreateReport records a report.
+// CreateReport implements POST /reports.
 func (h *Handler) CreateReport(ctx context.Context, request api.CreateReportRequestObject) (api.CreateReportResponseObject, error) {
 	return api.CreateReport204Response{}, h.service.CreateReport(ctx, *request.Body)
 }

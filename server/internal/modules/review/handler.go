@@ -21,13 +21,13 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListReviews(ctx context.Context, request api.ListReviewsRequestObject) (api.ListReviewsResponseObject, error) {
 	params := request.Params
 	target := Target{Type: params.TargetType, ID: params.TargetID}
-	page, err := h.service.ListPage(ctx, target, api.GetValue(params.Filter), cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
+	page, err := h.service.listPage(ctx, target, api.GetValue(params.Filter), cursor.Request{Cursor: params.Cursor, Limit: params.Limit})
 	return api.ListReviews200JSONResponse(page), err
 }
 
 // GetReviewSummary implements GET /reviews/summary.
 func (h *Handler) GetReviewSummary(ctx context.Context, request api.GetReviewSummaryRequestObject) (api.GetReviewSummaryResponseObject, error) {
-	summary, err := h.service.GetSummary(ctx, Target{Type: request.Params.TargetType, ID: request.Params.TargetID})
+	summary, err := h.service.getSummary(ctx, Target{Type: request.Params.TargetType, ID: request.Params.TargetID})
 	return api.GetReviewSummary200JSONResponse(summary), err
 }
 

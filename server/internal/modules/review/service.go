@@ -75,8 +75,8 @@ func (s *Service) Submit(ctx context.Context, newID uuid.UUID, input api.ReviewI
 	})
 }
 
-// ListPage returns one page of the target's visible reviews, newest first.
-func (s *Service) ListPage(ctx context.Context, target Target, filter api.ReviewFilter, request cursor.Request) (api.ReviewPage, error) {
+// listPage returns one page of the target's visible reviews, newest first.
+func (s *Service) listPage(ctx context.Context, target Target, filter api.ReviewFilter, request cursor.Request) (api.ReviewPage, error) {
 	if _, err := s.loadTarget(ctx, target); err != nil {
 		return api.ReviewPage{}, err
 	}
@@ -92,8 +92,8 @@ func (s *Service) ListPage(ctx context.Context, target Target, filter api.Review
 	return api.ReviewPage{Items: items, NextCursor: page.NextCursor}, err
 }
 
-// GetSummary returns the target's rating and distribution, and the viewer's own review in any status.
-func (s *Service) GetSummary(ctx context.Context, target Target) (api.ReviewSummary, error) {
+// getSummary returns the target's rating and distribution, and the viewer's own review in any status.
+func (s *Service) getSummary(ctx context.Context, target Target) (api.ReviewSummary, error) {
 	reviewed, err := s.loadTarget(ctx, target)
 	if err != nil {
 		return api.ReviewSummary{}, err

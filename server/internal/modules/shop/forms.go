@@ -12,8 +12,8 @@ import (
 	"jianlin/server/internal/modules/post"
 )
 
-// GetClaim returns the content of the member's claim form for the merchant.
-func (s *Service) GetClaim(ctx context.Context, merchantID uuid.UUID) (api.ShopClaim, error) {
+// getClaim returns the content of the member's claim form for the merchant.
+func (s *Service) getClaim(ctx context.Context, merchantID uuid.UUID) (api.ShopClaim, error) {
 	shop, err := s.getActiveShop(ctx, merchantID)
 	if err != nil {
 		return api.ShopClaim{}, err
@@ -24,7 +24,7 @@ func (s *Service) GetClaim(ctx context.Context, merchantID uuid.UUID) (api.ShopC
 	}
 	return api.ShopClaim{
 		Shop:     s.toAPIShop(ctx, shop),
-		State:    s.mapOptionalState(open),
+		State:    s.toAPIOptionalState(open),
 		Evidence: open.Evidence,
 		Images:   s.posts.MapImages(ctx, open.Post),
 	}, nil
@@ -46,13 +46,13 @@ func (s *Service) GetEdit(ctx context.Context, merchantID uuid.UUID) (api.ShopEd
 	}
 	images := api.MapItems(shop.ListImages(), func(image media.Image) api.Image { return s.toAPIImage(shop, image) })
 	images = append(images, s.posts.MapImages(ctx, open.Post)...)
-	return api.ShopEdit{State: s.mapOptionalState(open), Profile: profile, Images: images}, nil
+	return api.ShopEdit{State: s.toAPIOptionalState(open), Profile: profile, Images: images}, nil
 }
 
-// GetOnboarding returns the content of one of the member's onboarding applications.
-func (s *Service) GetOnboarding(ctx context.Context, id uuid.UUID) (api.ShopOnboarding, error) {
+// getOnboarding returns the content of one of the member's onboarding applications.
+func (s *Service) getOnboarding(ctx context.Context, id uuid.UUID) (api.ShopOnboarding, error) {
 	var found application
-	if err := s.selectOwnApplications(ctx, post.KindShopOnboarding).Take(&found, "posts.id = ?", id).Error; err != nil {
+	if err := s.queryOwnApplications(ctx, post.KindShopOnboarding).Take(&found, "posts.id = ?", id).Error; err != nil {
 		return api.ShopOnboarding{}, fmt.Errorf("load onboarding %s: %w", id, err)
 	}
 	profile, err := applyChanges(ReadProfile(&merchant.Merchant{}), found.ProfileChanges)
@@ -67,7 +67,7 @@ func (s *Service) GetOnboarding(ctx context.Context, id uuid.UUID) (api.ShopOnbo
 	}, nil
 }
 
-func (s *Service) mapOptionalState(open application) *api.PostState {
+func (s *Service) toAPIOptionalState(open application) *api.PostState {
 	if open.ID == uuid.Nil {
 		return nil
 	}

@@ -20,7 +20,7 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
-// ListMyShops returns the merchants that the member owns.
+// ListMyShops implements GET /me/shops.
 func (h *Handler) ListMyShops(ctx context.Context, _ api.ListMyShopsRequestObject) (api.ListMyShopsResponseObject, error) {
 	shops, err := h.service.listOwnedShops(ctx)
 	if err != nil {
@@ -29,7 +29,7 @@ func (h *Handler) ListMyShops(ctx context.Context, _ api.ListMyShopsRequestObjec
 	return api.ListMyShops200JSONResponse(h.service.toAPIShopList(ctx, shops)), nil
 }
 
-// ListSimilarShops returns the likely duplicates of a shop that is about to be onboarded.
+// ListSimilarShops implements GET /me/similar-shops.
 func (h *Handler) ListSimilarShops(ctx context.Context, request api.ListSimilarShopsRequestObject) (api.ListSimilarShopsResponseObject, error) {
 	name, err := textlimit.Trim("name", request.Params.Name, 1, 200)
 	if err != nil {
@@ -43,7 +43,7 @@ func (h *Handler) ListSimilarShops(ctx context.Context, request api.ListSimilarS
 	return api.ListSimilarShops200JSONResponse(h.service.toAPIShopList(ctx, shops)), nil
 }
 
-// ListShopApplications returns one page of the member's applications.
+// ListShopApplications implements GET /me/shop-applications.
 func (h *Handler) ListShopApplications(ctx context.Context, request api.ListShopApplicationsRequestObject) (api.ListShopApplicationsResponseObject, error) {
 	page, err := h.service.listApplications(ctx, cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	if err != nil {
@@ -55,37 +55,37 @@ func (h *Handler) ListShopApplications(ctx context.Context, request api.ListShop
 	return api.ListShopApplications200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-// GetShopClaim returns the content of the claim form.
+// GetShopClaim implements GET /me/shops/{id}/claim.
 func (h *Handler) GetShopClaim(ctx context.Context, request api.GetShopClaimRequestObject) (api.GetShopClaimResponseObject, error) {
-	form, err := h.service.GetClaim(ctx, request.ID)
+	form, err := h.service.getClaim(ctx, request.ID)
 	return api.GetShopClaim200JSONResponse(form), err
 }
 
-// SubmitShopClaim applies for ownership of a merchant.
+// SubmitShopClaim implements PUT /me/shops/{id}/claim.
 func (h *Handler) SubmitShopClaim(ctx context.Context, request api.SubmitShopClaimRequestObject) (api.SubmitShopClaimResponseObject, error) {
 	submitted, err := h.service.SubmitClaim(ctx, request.ID, *request.Body)
 	return api.SubmitShopClaim200JSONResponse(h.service.posts.MapState(submitted)), err
 }
 
-// GetShopEdit returns the content of the edit form.
+// GetShopEdit implements GET /me/shops/{id}/edit.
 func (h *Handler) GetShopEdit(ctx context.Context, request api.GetShopEditRequestObject) (api.GetShopEditResponseObject, error) {
 	form, err := h.service.GetEdit(ctx, request.ID)
 	return api.GetShopEdit200JSONResponse(form), err
 }
 
-// SubmitShopEdit applies to change the member's shop.
+// SubmitShopEdit implements PUT /me/shops/{id}/edit.
 func (h *Handler) SubmitShopEdit(ctx context.Context, request api.SubmitShopEditRequestObject) (api.SubmitShopEditResponseObject, error) {
 	submitted, err := h.service.SubmitEdit(ctx, request.ID, *request.Body)
 	return api.SubmitShopEdit200JSONResponse(h.service.posts.MapState(submitted)), err
 }
 
-// GetShopOnboarding returns the content of the onboarding form.
+// GetShopOnboarding implements GET /me/shop-onboardings/{id}.
 func (h *Handler) GetShopOnboarding(ctx context.Context, request api.GetShopOnboardingRequestObject) (api.GetShopOnboardingResponseObject, error) {
-	form, err := h.service.GetOnboarding(ctx, request.ID)
+	form, err := h.service.getOnboarding(ctx, request.ID)
 	return api.GetShopOnboarding200JSONResponse(form), err
 }
 
-// SubmitShopOnboarding applies to list a new shop.
+// SubmitShopOnboarding implements PUT /me/shop-onboardings/{id}.
 func (h *Handler) SubmitShopOnboarding(ctx context.Context, request api.SubmitShopOnboardingRequestObject) (api.SubmitShopOnboardingResponseObject, error) {
 	submitted, err := h.service.SubmitOnboarding(ctx, request.ID, *request.Body)
 	return api.SubmitShopOnboarding200JSONResponse(h.service.posts.MapState(submitted)), err

@@ -66,14 +66,14 @@ func (s *Service) getOwnedShop(ctx context.Context, id uuid.UUID) (*merchant.Mer
 // findOpenApplication returns the member's pending or rejected application for the merchant, or the zero value.
 func (s *Service) findOpenApplication(ctx context.Context, kind post.Kind, merchantID uuid.UUID) (application, error) {
 	var found application
-	err := s.selectOwnApplications(ctx, kind).Find(&found, "posts.parent_id = ? AND posts.status <> ?", merchantID, post.StatusPublished).Error
+	err := s.queryOwnApplications(ctx, kind).Find(&found, "posts.parent_id = ? AND posts.status <> ?", merchantID, post.StatusPublished).Error
 	if err != nil {
 		return found, fmt.Errorf("find the open %s of merchant %s: %w", kind, merchantID, err)
 	}
 	return found, nil
 }
 
-func (s *Service) selectOwnApplications(ctx context.Context, kind post.Kind) *gorm.DB {
+func (s *Service) queryOwnApplications(ctx context.Context, kind post.Kind) *gorm.DB {
 	return s.db.WithContext(ctx).
 		Scopes(post.WithDetail(tableName)).
 		Where("posts.author_id = ? AND posts.kind = ?", identity.MustGetUser(ctx).ID, kind)

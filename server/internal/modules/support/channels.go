@@ -26,8 +26,8 @@ func (s *Service) ListChannels(ctx context.Context) ([]Channel, error) {
 	return channels, err
 }
 
-// ReplaceChannels makes inputs the complete list of channels.
-func (s *Service) ReplaceChannels(ctx context.Context, inputs []api.SupportChannel) ([]Channel, error) {
+// replaceChannels makes inputs the complete list of channels.
+func (s *Service) replaceChannels(ctx context.Context, inputs []api.SupportChannel) ([]Channel, error) {
 	channels := make([]Channel, len(inputs))
 	for index, input := range inputs {
 		value, err := normalizeChannelValue(input)

@@ -19,19 +19,19 @@ func NewHandler(service *Service) *Handler {
 
 // SubmitFeedback implements PUT /feedback/{id}.
 func (h *Handler) SubmitFeedback(ctx context.Context, request api.SubmitFeedbackRequestObject) (api.SubmitFeedbackResponseObject, error) {
-	return api.SubmitFeedback204Response{}, h.service.SubmitFeedback(ctx, request.ID, *request.Body)
+	return api.SubmitFeedback204Response{}, h.service.submitFeedback(ctx, request.ID, *request.Body)
 }
 
 // ListFeedback implements GET /admin/feedback.
 func (h *Handler) ListFeedback(ctx context.Context, request api.ListFeedbackRequestObject) (api.ListFeedbackResponseObject, error) {
 	pageRequest := cursor.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
-	page, err := h.service.ListFeedback(ctx, request.Params.Handled, pageRequest)
+	page, err := h.service.listFeedback(ctx, request.Params.Handled, pageRequest)
 	return api.ListFeedback200JSONResponse{Items: api.MapItems(page.Rows, toAPIFeedback), NextCursor: page.NextCursor}, err
 }
 
 // SetFeedbackStatus implements PUT /admin/feedback/{id}/status.
 func (h *Handler) SetFeedbackStatus(ctx context.Context, request api.SetFeedbackStatusRequestObject) (api.SetFeedbackStatusResponseObject, error) {
-	return api.SetFeedbackStatus204Response{}, h.service.SetFeedbackHandled(ctx, request.ID, request.Body.Handled)
+	return api.SetFeedbackStatus204Response{}, h.service.setFeedbackHandled(ctx, request.ID, request.Body.Handled)
 }
 
 // ListSupportChannels implements GET /support-channels.
@@ -42,7 +42,7 @@ func (h *Handler) ListSupportChannels(ctx context.Context, _ api.ListSupportChan
 
 // ReplaceSupportChannels implements PUT /admin/support-channels.
 func (h *Handler) ReplaceSupportChannels(ctx context.Context, request api.ReplaceSupportChannelsRequestObject) (api.ReplaceSupportChannelsResponseObject, error) {
-	channels, err := h.service.ReplaceChannels(ctx, request.Body.Items)
+	channels, err := h.service.replaceChannels(ctx, request.Body.Items)
 	return api.ReplaceSupportChannels200JSONResponse{Items: api.MapItems(channels, toAPIChannel)}, err
 }
 

@@ -13,7 +13,7 @@ type Feedback struct {
 	ID uuid.UUID
 	// UserID is nil for a visitor.
 	UserID *uuid.UUID
-	// Nickname is filled only by ListFeedback.
+	// Nickname is filled only by listFeedback.
 	Nickname  *string `gorm:"->"`
 	Category  api.FeedbackCategory
 	Text      string

@@ -37,8 +37,8 @@ func NewService(db *gorm.DB, limiter *ratelimit.Limiter) *Service {
 	return &Service{db: db, limiter: limiter}
 }
 
-// SubmitFeedback stores the feedback of a member or a visitor. Repeating a request stores nothing new.
-func (s *Service) SubmitFeedback(ctx context.Context, id uuid.UUID, submission api.FeedbackSubmission) error {
+// submitFeedback stores the feedback of a member or a visitor. Repeating a request stores nothing new.
+func (s *Service) submitFeedback(ctx context.Context, id uuid.UUID, submission api.FeedbackSubmission) error {
 	text, err := textlimit.Trim("text", submission.Text, minFeedbackLength, maxFeedbackLength)
 	if err != nil {
 		return err
@@ -59,8 +59,8 @@ func (s *Service) SubmitFeedback(ctx context.Context, id uuid.UUID, submission a
 	return s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&feedback).Error
 }
 
-// ListFeedback returns one page, newest first. A nil isHandled selects both states.
-func (s *Service) ListFeedback(ctx context.Context, isHandled *bool, request cursor.Request) (cursor.Page[Feedback], error) {
+// listFeedback returns one page, newest first. A nil isHandled selects both states.
+func (s *Service) listFeedback(ctx context.Context, isHandled *bool, request cursor.Request) (cursor.Page[Feedback], error) {
 	query := s.db.WithContext(ctx).Model(&Feedback{}).
 		Select("feedback.*, users.nickname").Joins("LEFT JOIN users ON users.id = feedback.user_id")
 	if isHandled != nil {
@@ -72,8 +72,8 @@ func (s *Service) ListFeedback(ctx context.Context, isHandled *bool, request cur
 	))
 }
 
-// SetFeedbackHandled marks feedback as handled or reopens it.
-func (s *Service) SetFeedbackHandled(ctx context.Context, id uuid.UUID, isHandled bool) error {
+// setFeedbackHandled marks feedback as handled or reopens it.
+func (s *Service) setFeedbackHandled(ctx context.Context, id uuid.UUID, isHandled bool) error {
 	action := "feedback.reopen"
 	if isHandled {
 		action = "feedback.resolve"

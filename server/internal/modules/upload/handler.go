@@ -28,7 +28,7 @@ func NewHandler(service *Service, signer *media.Signer) *Handler {
 	return &Handler{service: service, signer: signer}
 }
 
-// UploadImage stores the multipart part "file".
+// UploadImage implements POST /me/images.
 func (h *Handler) UploadImage(ctx context.Context, request api.UploadImageRequestObject) (api.UploadImageResponseObject, error) {
 	content, err := readFilePart(request.Body)
 	if err != nil {
@@ -41,7 +41,7 @@ func (h *Handler) UploadImage(ctx context.Context, request api.UploadImageReques
 	return api.UploadImage201JSONResponse(h.signer.SignImage(image)), nil
 }
 
-// GetImageFile returns a public image, or any image under a valid signature.
+// GetImageFile implements GET /images/{id}/{variant}.
 func (h *Handler) GetImageFile(ctx context.Context, request api.GetImageFileRequestObject) (api.GetImageFileResponseObject, error) {
 	variant, expires, signature := media.Variant(request.Variant), request.Params.Expires, request.Params.Signature
 	if expires != nil && signature != nil && h.signer.IsValidSignature(request.ID, *expires, *signature) {

@@ -18,7 +18,7 @@ func NewHandler(service *Service) *Handler {
 
 // ListWebsites implements GET /websites.
 func (h *Handler) ListWebsites(ctx context.Context, _ api.ListWebsitesRequestObject) (api.ListWebsitesResponseObject, error) {
-	websites, err := h.service.ListWebsites(ctx)
+	websites, err := h.service.listWebsites(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -27,7 +27,7 @@ func (h *Handler) ListWebsites(ctx context.Context, _ api.ListWebsitesRequestObj
 
 // CreateWebsite implements POST /admin/websites.
 func (h *Handler) CreateWebsite(ctx context.Context, request api.CreateWebsiteRequestObject) (api.CreateWebsiteResponseObject, error) {
-	website, err := h.service.CreateWebsite(ctx, *request.Body)
+	website, err := h.service.createWebsite(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -36,7 +36,7 @@ func (h *Handler) CreateWebsite(ctx context.Context, request api.CreateWebsiteRe
 
 // UpdateWebsite implements PUT /admin/websites/{id}.
 func (h *Handler) UpdateWebsite(ctx context.Context, request api.UpdateWebsiteRequestObject) (api.UpdateWebsiteResponseObject, error) {
-	website, err := h.service.UpdateWebsite(ctx, request.ID, *request.Body)
+	website, err := h.service.updateWebsite(ctx, request.ID, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -45,7 +45,7 @@ func (h *Handler) UpdateWebsite(ctx context.Context, request api.UpdateWebsiteRe
 
 // DeleteWebsite implements DELETE /admin/websites/{id}.
 func (h *Handler) DeleteWebsite(ctx context.Context, request api.DeleteWebsiteRequestObject) (api.DeleteWebsiteResponseObject, error) {
-	return api.DeleteWebsite204Response{}, h.service.DeleteWebsite(ctx, request.ID)
+	return api.DeleteWebsite204Response{}, h.service.deleteWebsite(ctx, request.ID)
 }
 
 func toAPIWebsite(website Website) api.Website {

@@ -24,8 +24,8 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-// ListWebsites returns every website in display order.
-func (s *Service) ListWebsites(ctx context.Context) ([]Website, error) {
+// listWebsites returns every website in display order.
+func (s *Service) listWebsites(ctx context.Context) ([]Website, error) {
 	var websites []Website
 	err := s.db.WithContext(ctx).Omit("name_tokens", "text_tokens").Order("sort_order, id").Find(&websites).Error
 	return websites, err
@@ -41,8 +41,8 @@ func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, lim
 	}), err
 }
 
-// CreateWebsite adds a website for the staff member in ctx.
-func (s *Service) CreateWebsite(ctx context.Context, input api.WebsiteInput) (Website, error) {
+// createWebsite adds a website for the staff member in ctx.
+func (s *Service) createWebsite(ctx context.Context, input api.WebsiteInput) (Website, error) {
 	website, err := buildWebsite(uuid.New(), input)
 	if err != nil {
 		return Website{}, err
@@ -52,8 +52,8 @@ func (s *Service) CreateWebsite(ctx context.Context, input api.WebsiteInput) (We
 	})
 }
 
-// UpdateWebsite replaces a website for the staff member in ctx.
-func (s *Service) UpdateWebsite(ctx context.Context, id uuid.UUID, input api.WebsiteInput) (Website, error) {
+// updateWebsite replaces a website for the staff member in ctx.
+func (s *Service) updateWebsite(ctx context.Context, id uuid.UUID, input api.WebsiteInput) (Website, error) {
 	website, err := buildWebsite(id, input)
 	if err != nil {
 		return Website{}, err
@@ -63,8 +63,8 @@ func (s *Service) UpdateWebsite(ctx context.Context, id uuid.UUID, input api.Web
 	})
 }
 
-// DeleteWebsite removes a website for the staff member in ctx.
-func (s *Service) DeleteWebsite(ctx context.Context, id uuid.UUID) error {
+// deleteWebsite removes a website for the staff member in ctx.
+func (s *Service) deleteWebsite(ctx context.Context, id uuid.UUID) error {
 	var website Website
 	return s.writeWithAudit(ctx, "website.delete", &website, func(tx *gorm.DB) *gorm.DB {
 		return tx.Clauses(clause.Returning{}).Delete(&website, "id = ?", id)

@@ -3,7 +3,6 @@ package apierror
 
 import (
 	"net/http"
-	"strings"
 )
 
 // Error is a refusal with an HTTP status and a stable snake_case code, which the app maps to Chinese.
@@ -37,19 +36,10 @@ func BadRequest(code, message string) error {
 
 // InvalidField returns a 400 for one field.
 func InvalidField(field, rule string) error {
-	return InvalidFields(Violation{Field: field, Rule: rule})
+	return InvalidRequest(field+" violates "+rule, []Violation{{Field: field, Rule: rule}})
 }
 
-// InvalidFields returns a 400 that lists every violation.
-func InvalidFields(violations ...Violation) error {
-	descriptions := make([]string, len(violations))
-	for index, violation := range violations {
-		descriptions[index] = violation.Field + " violates " + violation.Rule
-	}
-	return InvalidRequest(strings.Join(descriptions, "; "), violations)
-}
-
-// InvalidRequest is InvalidFields with a message of the caller's, such as one that states a limit.
+// InvalidRequest returns a 400 for violations, with a message of the caller's, such as one that states a limit.
 func InvalidRequest(message string, violations []Violation) error {
 	return &Error{Status: http.StatusBadRequest, Code: "validation_failed", Message: message, Violations: violations}
 }

@@ -1,4 +1,5 @@
-package network
+// Package weblink validates the external links that editors publish.
+package weblink
 
 import (
 	"net/url"
@@ -10,8 +11,8 @@ import (
 
 var asciiDomainName = regexp.MustCompile(`^([a-zA-Z0-9-]+\.)+[a-zA-Z]{2,}$`)
 
-// ParseLink parses the https URL in a request's field. It refuses a URL that a reader could mistake for another site's.
-func ParseLink(field, text string) (*url.URL, error) {
+// Parse parses the https URL in a request's field. It refuses a URL that a reader could mistake for another site's.
+func Parse(field, text string) (*url.URL, error) {
 	parsed, err := url.Parse(strings.TrimSpace(text))
 	if err != nil || parsed.Scheme != "https" {
 		return nil, apierror.InvalidField(field, "https")

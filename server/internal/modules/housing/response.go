@@ -21,7 +21,7 @@ func toAPIProperty(property Property) api.Property {
 	}
 }
 
-func toAgencySummary(listing AgencyListing) api.ListingSummary {
+func toAPIAgencySummary(listing AgencyListing) api.ListingSummary {
 	summary := api.ListingSummary{
 		ID:        listing.ID,
 		Source:    api.ListingSourceAgency,
@@ -38,7 +38,7 @@ func toAgencySummary(listing AgencyListing) api.ListingSummary {
 	return summary
 }
 
-func toUserSummary(listing UserListing) api.ListingSummary {
+func toAPIUserSummary(listing UserListing) api.ListingSummary {
 	summary := api.ListingSummary{
 		ID:        listing.ID,
 		Source:    api.ListingSourcePersonal,
