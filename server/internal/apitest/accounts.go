@@ -54,6 +54,12 @@ func (s *Server) SignInDevice(t testing.TB, userID uuid.UUID) *Member {
 	return &Member{Client: client, ID: user.ID, DeviceID: session.DeviceID, Nickname: user.Nickname, Token: session.Token}
 }
 
+// GetAccount returns the member's account.
+func (m *Member) GetAccount(t testing.TB) api.Account {
+	t.Helper()
+	return DecodeJSON[api.Account](t, m.Get(t, "/me/account"))
+}
+
 // WithPhone is an override of SignInMember that binds an E.164 number.
 func WithPhone(number string) func(*account.User) {
 	return func(user *account.User) { user.Phone = &number }

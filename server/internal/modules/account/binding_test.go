@@ -92,7 +92,7 @@ func TestBindPhoneAddsNumber(t *testing.T) {
 
 	bindNewPhone(t, server, member).RequireSuccess(t)
 
-	assert.Equal(t, new(newPhone), getAccount(t, member).Phone)
+	assert.Equal(t, new(newPhone), member.GetAccount(t).Phone)
 }
 
 func TestBindPhoneOfAnotherAccountIsRefused(t *testing.T) {
@@ -125,7 +125,7 @@ func TestEmailStaysUntilNewAddressIsVerified(t *testing.T) {
 
 	member.Post(t, "/me/email-bindings", api.EmailBinding{Email: newEmail}).RequireSuccess(t)
 
-	assert.Equal(t, new(memberEmail), getAccount(t, member).Email)
+	assert.Equal(t, new(memberEmail), member.GetAccount(t).Email)
 }
 
 func TestEmailChangeWithdrawsResetLinkInOldMailbox(t *testing.T) {

@@ -26,11 +26,6 @@ func getAccountStatus(t *testing.T, client *apitest.Client) int {
 	return client.Get(t, "/me/account").StatusCode
 }
 
-func getAccount(t *testing.T, member *apitest.Member) api.Account {
-	t.Helper()
-	return apitest.DecodeJSON[api.Account](t, member.Get(t, "/me/account"))
-}
-
 func listDevices(t *testing.T, client *apitest.Client) []api.Device {
 	t.Helper()
 	return apitest.DecodeJSON[api.DeviceList](t, client.Get(t, "/me/devices")).Items

@@ -146,8 +146,8 @@ func TestMainSearchFindsAttractions(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	matches := apitest.DecodeJSON[api.ContentMatches](t, server.Get(t, "/search/content?query="+url.QueryEscape("竹火车")))
+	matches := server.SearchContent(t, "竹火车")
 
 	expected := api.ContentMatch{Type: api.ContentTypeAttraction, ID: content.DeriveID("attraction:bamboo-train"), Title: "竹火车"}
-	assert.Contains(t, matches.Items, expected)
+	assert.Contains(t, matches, expected)
 }

@@ -62,7 +62,8 @@ func TestMigratingAgainKeepsAnEditorsChange(t *testing.T) {
 }
 
 func TestSavedEditorialGuideIsPublicWithoutAnAuthor(t *testing.T) {
-	server, _ := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, _ := newServerWithoutLaunchGuides(t)
 	id, input := uuid.New(), buildEditorialInput()
 
 	saveEditorial(t, server.SignInModerator(t), id, input).RequireSuccess(t)
@@ -74,7 +75,8 @@ func TestSavedEditorialGuideIsPublicWithoutAnAuthor(t *testing.T) {
 }
 
 func TestEditorialGuideIsSearchableByAChecklistItem(t *testing.T) {
-	server, _ := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, _ := newServerWithoutLaunchGuides(t)
 	id := uuid.New()
 
 	saveEditorial(t, server.SignInModerator(t), id, buildEditorialInput()).RequireSuccess(t)
@@ -83,7 +85,8 @@ func TestEditorialGuideIsSearchableByAChecklistItem(t *testing.T) {
 }
 
 func TestInvalidBlockNamesItsIndex(t *testing.T) {
-	server, _ := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, _ := newServerWithoutLaunchGuides(t)
 	editor := server.SignInModerator(t)
 	item := api.GuideBlockItem{Title: "护照"}
 	cases := map[api.FieldViolation]api.GuideBlock{
@@ -102,7 +105,8 @@ func TestInvalidBlockNamesItsIndex(t *testing.T) {
 }
 
 func TestLinkMustBeAPlainHTTPSURL(t *testing.T) {
-	server, _ := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, _ := newServerWithoutLaunchGuides(t)
 	editor := server.SignInModerator(t)
 
 	for _, linkURL := range []string{"http://customs.gov.kh/", "javascript:alert(1)", "customs.gov.kh", "https://customs.gov.kh@example.com/"} {
@@ -114,7 +118,8 @@ func TestLinkMustBeAPlainHTTPSURL(t *testing.T) {
 }
 
 func TestEditorialOperationsDoNotReachAMembersGuide(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	id, editor := server.PublishGuide(t, author, api.GuideInput{}).ID, server.SignInModerator(t)
 
 	assert.Empty(t, apitest.ListAllItems[api.EditorialGuide](t, editor.Client, "/admin/guides"))
@@ -144,7 +149,8 @@ func TestDeletingAnEditorialGuideDeletesItsComments(t *testing.T) {
 }
 
 func TestEditorialChangesAreAudited(t *testing.T) {
-	server, _ := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, _ := newServerWithoutLaunchGuides(t)
 	id, editor := uuid.New(), server.SignInModerator(t)
 
 	saveEditorial(t, editor, id, buildEditorialInput()).RequireSuccess(t)

@@ -19,7 +19,8 @@ func setUsefulVote(t *testing.T, voter *apitest.Member, guideID uuid.UUID, isUse
 }
 
 func TestPendingGuideIsVisibleOnlyToItsAuthor(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	id := uuid.New()
 
 	author.SubmitGuide(t, id, api.GuideInput{}).RequireSuccess(t)
@@ -29,7 +30,8 @@ func TestPendingGuideIsVisibleOnlyToItsAuthor(t *testing.T) {
 }
 
 func TestEditingAPublishedGuideWithdrawsIt(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	guide := server.PublishGuide(t, author, api.GuideInput{})
 
 	author.SubmitGuide(t, guide.ID, api.GuideInput{Title: "改过的标题"}).RequireSuccess(t)
@@ -38,7 +40,8 @@ func TestEditingAPublishedGuideWithdrawsIt(t *testing.T) {
 }
 
 func TestEditCanMakeAGuideNationwide(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	guide := server.PublishGuide(t, author, api.GuideInput{City: new(api.CityIDKampot)})
 
 	author.SubmitGuide(t, guide.ID, api.GuideInput{}).RequireSuccess(t)
@@ -47,7 +50,8 @@ func TestEditCanMakeAGuideNationwide(t *testing.T) {
 }
 
 func TestRetriedSubmissionChangesNothing(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	guide := server.PublishGuide(t, author, api.GuideInput{})
 
 	author.SubmitGuide(t, guide.ID, api.GuideInput{}).RequireSuccess(t)
@@ -56,7 +60,8 @@ func TestRetriedSubmissionChangesNothing(t *testing.T) {
 }
 
 func TestInvalidGuideNamesTheField(t *testing.T) {
-	_, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	_, author := newServerWithoutLaunchGuides(t)
 	cases := map[api.FieldViolation]api.GuideInput{
 		{Field: "title", Rule: "minLength"}:   {Title: " 求助  "},
 		{Field: "title", Rule: "maxLength"}:   {Title: strings.Repeat("长", 51)},
@@ -73,7 +78,8 @@ func TestInvalidGuideNamesTheField(t *testing.T) {
 }
 
 func TestFirstImageIsTheCover(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	imageIDs := author.UploadImages(t, 9)
 
 	server.PublishGuide(t, author, api.GuideInput{ImageIds: &imageIDs})
@@ -82,7 +88,8 @@ func TestFirstImageIsTheCover(t *testing.T) {
 }
 
 func TestRepeatedUsefulVoteCountsOnce(t *testing.T) {
-	server, voter := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, voter := newServerWithoutLaunchGuides(t)
 	id := server.PublishGuide(t, server.SignInMember(t), api.GuideInput{}).ID
 
 	setUsefulVote(t, voter, id, true).RequireSuccess(t)
@@ -94,7 +101,8 @@ func TestRepeatedUsefulVoteCountsOnce(t *testing.T) {
 }
 
 func TestWithdrawingAVoteKeepsTheOthers(t *testing.T) {
-	server, voter := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, voter := newServerWithoutLaunchGuides(t)
 	id := server.PublishGuide(t, server.SignInMember(t), api.GuideInput{}).ID
 	setUsefulVote(t, server.SignInMember(t), id, true).RequireSuccess(t)
 	setUsefulVote(t, voter, id, true).RequireSuccess(t)
@@ -107,7 +115,8 @@ func TestWithdrawingAVoteKeepsTheOthers(t *testing.T) {
 }
 
 func TestVotesSurviveAnEdit(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	id := server.PublishGuide(t, author, api.GuideInput{}).ID
 	setUsefulVote(t, server.SignInMember(t), id, true).RequireSuccess(t)
 
@@ -117,7 +126,8 @@ func TestVotesSurviveAnEdit(t *testing.T) {
 }
 
 func TestDeletingAVoterLowersTheUsefulCount(t *testing.T) {
-	server, voter := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, voter := newServerWithoutLaunchGuides(t)
 	id := server.PublishGuide(t, server.SignInMember(t), api.GuideInput{}).ID
 	setUsefulVote(t, voter, id, true).RequireSuccess(t)
 
@@ -128,7 +138,8 @@ func TestDeletingAVoterLowersTheUsefulCount(t *testing.T) {
 }
 
 func TestVoteForAPendingGuideIsNotFound(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	id := uuid.New()
 	author.SubmitGuide(t, id, api.GuideInput{}).RequireSuccess(t)
 

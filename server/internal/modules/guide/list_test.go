@@ -13,10 +13,9 @@ import (
 	"jianlin/server/internal/apitest"
 )
 
-// startWithoutLaunchGuides returns a server whose lists hold only what the test publishes, and a member.
-func startWithoutLaunchGuides(t *testing.T) (*apitest.Server, *apitest.Member) {
+// newServerWithoutLaunchGuides returns a server whose lists hold only what the test publishes, and a member.
+func newServerWithoutLaunchGuides(t *testing.T) (*apitest.Server, *apitest.Member) {
 	t.Helper()
-	t.Parallel()
 	server := apitest.NewServer(t)
 	require.NoError(t, server.DB.Exec("DELETE FROM posts").Error)
 	return server, server.SignInMember(t)
@@ -29,13 +28,9 @@ func listGuideIDs(t *testing.T, client *apitest.Client, query string) []uuid.UUI
 	return api.MapItems(guides, func(guide api.GuideSummary) uuid.UUID { return guide.ID })
 }
 
-func searchContent(t *testing.T, client *apitest.Client, query string) []api.ContentMatch {
-	t.Helper()
-	return apitest.DecodeJSON[api.ContentMatches](t, client.Get(t, "/search/content?query="+url.QueryEscape(query))).Items
-}
-
 func TestFiltersStack(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	expected := server.PublishGuide(t, author, api.GuideInput{Section: api.GuideSectionVisa, Type: api.GuideTypeQuestion})
 	server.PublishGuide(t, author, api.GuideInput{Section: api.GuideSectionVisa, Type: api.GuideTypeExperience})
 	server.PublishGuide(t, author, api.GuideInput{Section: api.GuideSectionBanking, Type: api.GuideTypeQuestion})
@@ -44,7 +39,8 @@ func TestFiltersStack(t *testing.T) {
 }
 
 func TestCityFilterKeepsNationwideGuides(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	nationwide := server.PublishGuide(t, author, api.GuideInput{})
 	local := server.PublishGuide(t, author, api.GuideInput{City: new(api.CityIDSiemReap)})
 	server.PublishGuide(t, author, api.GuideInput{City: new(api.CityIDPhnomPenh)})
@@ -53,7 +49,8 @@ func TestCityFilterKeepsNationwideGuides(t *testing.T) {
 }
 
 func TestVotesOrderTheRecommendedSortButNotTheNewest(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	older := server.PublishGuide(t, author, api.GuideInput{})
 	newer := server.PublishGuide(t, author, api.GuideInput{})
 
@@ -64,7 +61,8 @@ func TestVotesOrderTheRecommendedSortButNotTheNewest(t *testing.T) {
 }
 
 func TestUnansweredSortListsQuestionsWithoutAPublishedAnswer(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	question := api.GuideInput{Type: api.GuideTypeQuestion}
 	withoutAnswer := server.PublishGuide(t, author, question)
 	withPendingAnswer := server.PublishGuide(t, author, question)
@@ -76,7 +74,8 @@ func TestUnansweredSortListsQuestionsWithoutAPublishedAnswer(t *testing.T) {
 }
 
 func TestSearchListsTitleMatchesBeforeBodyMatches(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	titleMatch := server.PublishGuide(t, author, api.GuideInput{Title: "居住证明怎么开"})
 	bodyMatch := server.PublishGuide(t, author, api.GuideInput{Body: "换驾照之前要先去开一份居住证明。"})
 	server.PublishGuide(t, author, api.GuideInput{})
@@ -87,7 +86,8 @@ func TestSearchListsTitleMatchesBeforeBodyMatches(t *testing.T) {
 }
 
 func TestSearchForSymbolsIsAnOrdinaryResponse(t *testing.T) {
-	server, _ := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, _ := newServerWithoutLaunchGuides(t)
 
 	for _, query := range []string{"%", "'", "&", "👍", "  ", "@now", "?"} {
 		assert.Equal(t, http.StatusOK, server.Get(t, "/guides?query="+url.QueryEscape(query)).StatusCode, query)
@@ -95,24 +95,26 @@ func TestSearchForSymbolsIsAnOrdinaryResponse(t *testing.T) {
 }
 
 func TestMainSearchFindsOnlyPublishedGuidesByBody(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	input := api.GuideInput{Title: "雨季防潮", Body: "衣柜里要多放几个除湿盒。"}
 	published := server.PublishGuide(t, author, input)
 	author.SubmitGuide(t, uuid.New(), input).RequireSuccess(t)
 
 	expected := []api.ContentMatch{{Type: api.ContentTypeGuide, ID: published.ID, Title: "雨季防潮"}}
-	assert.Equal(t, expected, searchContent(t, server.Client, "除湿盒"))
+	assert.Equal(t, expected, server.SearchContent(t, "除湿盒"))
 }
 
 func TestBlockedAuthorsGuideIsHiddenOnlyFromTheBlocker(t *testing.T) {
-	server, author := startWithoutLaunchGuides(t)
+	t.Parallel()
+	server, author := newServerWithoutLaunchGuides(t)
 	guide := server.PublishGuide(t, author, api.GuideInput{Title: "除湿盒怎么选"})
 	blocker := server.SignInMember(t)
 
 	blocker.BlockUser(t, author.ID)
 
 	assert.Empty(t, listGuideIDs(t, blocker.Client, ""))
-	assert.Empty(t, searchContent(t, blocker.Client, "除湿盒"))
+	assert.Empty(t, blocker.SearchContent(t, "除湿盒"))
 	assert.Equal(t, http.StatusNotFound, blocker.Get(t, "/guides/"+guide.ID.String()).StatusCode)
 	assert.Equal(t, []uuid.UUID{guide.ID}, listGuideIDs(t, server.Client, ""))
 }

@@ -93,7 +93,7 @@ func TestMainSearchFindsListingsOfBothSources(t *testing.T) {
 	server := newServerWithListings(t, apitest.BuildFeedListing("BKK1 一房"))
 	publishListing(t, server, func(input *api.UserListingInput) { input.Title = "BKK1 转租" })
 
-	matches := apitest.DecodeJSON[api.ContentMatches](t, server.Get(t, "/search/content?query=bkk1")).Items
+	matches := server.SearchContent(t, "bkk1")
 
 	types := api.MapItems(matches, func(match api.ContentMatch) api.ContentType { return match.Type })
 	assert.Subset(t, types, []api.ContentType{api.ContentTypeAgencyListing, api.ContentTypeUserListing})

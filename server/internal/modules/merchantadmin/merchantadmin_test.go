@@ -45,6 +45,7 @@ func (f fixture) getAdminMerchant(t *testing.T) api.AdminMerchant {
 }
 
 func TestMerchantIsFoundByKeywordPhoneOrExternalID(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.CreateMerchant(t, merchant.Merchant{Name: "蜀香居"})
 
@@ -54,6 +55,7 @@ func TestMerchantIsFoundByKeywordPhoneOrExternalID(t *testing.T) {
 }
 
 func TestShortestMatchingNameComesFirst(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.CreateMerchant(t, merchant.Merchant{Name: "老成都二分店"})
 
@@ -61,6 +63,7 @@ func TestShortestMatchingNameComesFirst(t *testing.T) {
 }
 
 func TestHiddenMerchantIsListedOnlyForStaff(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.CreateMerchant(t, merchant.Merchant{Name: "蜀香居"})
 
@@ -71,6 +74,7 @@ func TestHiddenMerchantIsListedOnlyForStaff(t *testing.T) {
 }
 
 func TestRecommendedMerchantHasTheBadge(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.putMerchant(t, "/recommendation", map[string]bool{"recommended": true}).RequireSuccess(t)
@@ -79,6 +83,7 @@ func TestRecommendedMerchantHasTheBadge(t *testing.T) {
 }
 
 func TestEditedNameIsSearchableAtOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	profile := f.getAdminMerchant(t).Profile
 	profile.Name = "蜀香居"
@@ -89,6 +94,7 @@ func TestEditedNameIsSearchableAtOnce(t *testing.T) {
 }
 
 func TestSavingTheProfileKeepsEverythingElse(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.putMerchant(t, "/owner", map[string]any{"ownerId": f.SignInMember(t).ID}).RequireSuccess(t)
 	f.putMerchant(t, "/visibility", map[string]bool{"hidden": true}).RequireSuccess(t)
@@ -100,6 +106,7 @@ func TestSavingTheProfileKeepsEverythingElse(t *testing.T) {
 }
 
 func TestRepeatedSaveOfANewIDCreatesOneMerchant(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	profile := f.getAdminMerchant(t).Profile
 	profile.Name, f.merchantID = "蜀香居", uuid.New()
@@ -111,6 +118,7 @@ func TestRepeatedSaveOfANewIDCreatesOneMerchant(t *testing.T) {
 }
 
 func TestNewOwnerOwnsTheMerchant(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	owner := f.SignInMember(t)
 
@@ -121,6 +129,7 @@ func TestNewOwnerOwnsTheMerchant(t *testing.T) {
 }
 
 func TestOmittedOwnerMakesTheMerchantUnclaimed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.putMerchant(t, "/owner", map[string]any{"ownerId": f.SignInMember(t).ID}).RequireSuccess(t)
 
@@ -130,12 +139,14 @@ func TestOmittedOwnerMakesTheMerchantUnclaimed(t *testing.T) {
 }
 
 func TestUnknownOwnerIsRefused(t *testing.T) {
+	t.Parallel()
 	response := newFixture(t).putMerchant(t, "/owner", map[string]any{"ownerId": uuid.New()})
 
 	assert.Equal(t, http.StatusBadRequest, response.StatusCode)
 }
 
 func TestChangeIsAudited(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.putMerchant(t, "/visibility", map[string]bool{"hidden": true}).RequireSuccess(t)

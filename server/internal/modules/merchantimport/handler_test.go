@@ -22,6 +22,7 @@ func uploadSampleFile(t *testing.T, caller *apitest.Member, isDryRun bool) apite
 }
 
 func TestDryRunReportsWithoutWriting(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	report := apitest.DecodeJSON[api.ImportReport](t, uploadSampleFile(t, server.SignInModerator(t), true))
@@ -31,6 +32,7 @@ func TestDryRunReportsWithoutWriting(t *testing.T) {
 }
 
 func TestImportIsAudited(t *testing.T) {
+	t.Parallel()
 	moderator := apitest.NewServer(t).SignInModerator(t)
 
 	uploadSampleFile(t, moderator, false)
@@ -41,6 +43,7 @@ func TestImportIsAudited(t *testing.T) {
 }
 
 func TestMemberCannotImport(t *testing.T) {
+	t.Parallel()
 	member := apitest.NewServer(t).SignInMember(t)
 
 	response := uploadSampleFile(t, member, false)
@@ -49,6 +52,7 @@ func TestMemberCannotImport(t *testing.T) {
 }
 
 func TestConcurrentImportsCreateEachMerchantOnce(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	var imports sync.WaitGroup

@@ -11,6 +11,7 @@ import (
 )
 
 func TestRowWithKnownExternalIDUpdatesItsMerchant(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateMerchant(t, merchant.Merchant{ExternalID: new("A1"), Name: "旧店名"})
 
@@ -20,6 +21,7 @@ func TestRowWithKnownExternalIDUpdatesItsMerchant(t *testing.T) {
 }
 
 func TestRowWithoutExternalIDUpdatesTheBranchAtItsAddress(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importBranches(t, server, "地址", "St 1", "St 2")
 
@@ -30,6 +32,7 @@ func TestRowWithoutExternalIDUpdatesTheBranchAtItsAddress(t *testing.T) {
 }
 
 func TestBranchesThatDifferOnlyInExternalIDStayApart(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importBranches(t, server, "编号", "A1", "A2")
 
@@ -39,6 +42,7 @@ func TestBranchesThatDifferOnlyInExternalIDStayApart(t *testing.T) {
 }
 
 func TestRowGivesItsExternalIDToAMerchantThatHasNone(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importBranches(t, server, "地址", "St 1")
 
@@ -48,6 +52,7 @@ func TestRowGivesItsExternalIDToAMerchantThatHasNone(t *testing.T) {
 }
 
 func TestMissingColumnAndBlankCellKeepStoredValues(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importBranches(t, server, "地址,电话,营业时间,纬度,经度", "St 1,012345678,24小时,11.55,104.92")
 	expected := getOnlyMerchant(t, server)
@@ -58,6 +63,7 @@ func TestMissingColumnAndBlankCellKeepStoredValues(t *testing.T) {
 }
 
 func TestUpdateKeepsTheEditorsChoices(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateMerchant(t, merchant.Merchant{ExternalID: new("A1"), Recommended: true, Status: merchant.StatusHidden})
 
@@ -69,6 +75,7 @@ func TestUpdateKeepsTheEditorsChoices(t *testing.T) {
 }
 
 func TestRowOfAnOwnedMerchantIsSkippedWithAWarning(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateMerchant(t, merchant.Merchant{ExternalID: new("A1"), Name: "店主起的名", OwnerID: &server.SignInMember(t).ID})
 
@@ -79,6 +86,7 @@ func TestRowOfAnOwnedMerchantIsSkippedWithAWarning(t *testing.T) {
 }
 
 func TestAmbiguousMatchIsAnError(t *testing.T) {
+	t.Parallel()
 	for name, testCase := range map[string]struct {
 		storedCells []string
 		address     string
@@ -99,6 +107,7 @@ func TestAmbiguousMatchIsAnError(t *testing.T) {
 }
 
 func TestRepeatedRowIsAnError(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	for expected, cells := range map[string][]string{
@@ -111,6 +120,7 @@ func TestRepeatedRowIsAnError(t *testing.T) {
 }
 
 func TestRenumberedRowWarnsOfAPossibleDuplicate(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importBranches(t, server, "编号,地址", "A1,St 1")
 

@@ -12,6 +12,7 @@ import (
 )
 
 func TestImportStoresEveryColumn(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	importContent(t, server, readSampleFile(t))
@@ -39,6 +40,7 @@ func TestImportStoresEveryColumn(t *testing.T) {
 }
 
 func TestImportedMerchantIsSearchable(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	importContent(t, server, readSampleFile(t))
@@ -47,6 +49,7 @@ func TestImportedMerchantIsSearchable(t *testing.T) {
 }
 
 func TestSavedVariantsEqualTheCleanFile(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	clean := readSampleFile(t)
 	header, rows, _ := strings.Cut(clean, "\n")
@@ -72,6 +75,7 @@ func TestSavedVariantsEqualTheCleanFile(t *testing.T) {
 }
 
 func TestBadRequiredCellIsAnErrorNamingRowColumnAndCause(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	for expected, line := range map[string]string{
@@ -91,6 +95,7 @@ func TestBadRequiredCellIsAnErrorNamingRowColumnAndCause(t *testing.T) {
 }
 
 func TestOneErrorPreventsEveryWrite(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	report := importLines(t, server, requiredHeader, requiredCells, "蜀香居,,金边,堆谷区")
@@ -100,6 +105,7 @@ func TestOneErrorPreventsEveryWrite(t *testing.T) {
 }
 
 func TestUnusableFileIsAnErrorNamingTheCause(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	for expected, content := range map[string]string{
@@ -115,6 +121,7 @@ func TestUnusableFileIsAnErrorNamingTheCause(t *testing.T) {
 }
 
 func TestBadOptionalCellIsAWarningAndChangesNothing(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importLines(t, server, requiredHeader, requiredCells)
 
@@ -136,6 +143,7 @@ func TestBadOptionalCellIsAWarningAndChangesNothing(t *testing.T) {
 }
 
 func TestValidPhoneIsKeptBesideAnInvalidOne(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	importBranches(t, server, "电话", "012 345 678 / 679")

@@ -31,6 +31,7 @@ func readSheets(t *testing.T, workbook *excelize.File) map[string][][]string {
 }
 
 func TestShippedTemplateIsCurrent(t *testing.T) {
+	t.Parallel()
 	shipped, err := excelize.OpenFile("../../../merchant-import-template.xlsx")
 	require.NoError(t, err)
 
@@ -40,6 +41,7 @@ func TestShippedTemplateIsCurrent(t *testing.T) {
 }
 
 func TestNumericPhoneCellIsACambodianNumber(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	workbook := downloadTemplate(t, server)
 	require.NoError(t, workbook.SetSheetRow("商家", "A2", &[]any{1, "老成都", nil, "火锅", "金边", "堆谷区", nil, 11.5496, 104.9, 12345678}))
@@ -50,6 +52,7 @@ func TestNumericPhoneCellIsACambodianNumber(t *testing.T) {
 }
 
 func TestTemplateWithCoverSheetAndMergedCategoryEqualsTheCleanFile(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	importLines(t, server, requiredHeader, requiredCells, "蜀香居,火锅,金边,隆边区")
 	workbook := downloadTemplate(t, server)

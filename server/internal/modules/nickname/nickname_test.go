@@ -17,26 +17,30 @@ func submitNickname(t *testing.T, member *apitest.Member, nickname string) apite
 	return member.Put(t, "/me/nickname-change", api.SubmitNicknameChangeJSONRequestBody{Nickname: nickname})
 }
 
-func getNickname(t *testing.T, member *apitest.Member) string {
-	t.Helper()
-	return apitest.DecodeJSON[api.Account](t, member.Get(t, "/me/account")).Nickname
-}
-
 func getOpenChange(t *testing.T, member *apitest.Member) *api.NicknameChange {
 	t.Helper()
 	return apitest.DecodeJSON[api.NicknameStatus](t, member.Get(t, "/me/nickname-change")).Change
 }
 
-func TestNicknameChangesOnlyAfterApproval(t *testing.T) {
+func TestPendingNicknameLeavesAccountUnchanged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member := server.SignInMember(t)
 
+	submitNickname(t, member, "金边小满").RequireSuccess(t)
+
+	assert.Equal(t, member.Nickname, member.GetAccount(t).Nickname)
+}
+
+func TestApprovalAppliesNicknameChange(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInMember(t)
 	change := apitest.DecodeJSON[api.NicknameChange](t, submitNickname(t, member, " 金边小满 "))
-	assert.Equal(t, member.Nickname, getNickname(t, member))
 
 	server.PublishPost(t, change.State)
-	assert.Equal(t, "金边小满", getNickname(t, member))
+
+	assert.Equal(t, "金边小满", member.GetAccount(t).Nickname)
 	assert.Nil(t, getOpenChange(t, member))
 }
 

@@ -41,7 +41,7 @@ func TestUpdateRefusesPosting(t *testing.T) {
 
 	publishVersion(t, server, 2).RequireSuccess(t)
 
-	assert.False(t, apitest.DecodeJSON[api.Account](t, member.Get(t, "/me/account")).PolicyAccepted)
+	assert.False(t, member.GetAccount(t).PolicyAccepted)
 	assert.ErrorContains(t, submitGuide(t, server, member), "policy")
 }
 

@@ -69,16 +69,26 @@ func TestApprovedChangeRequestStaysHidden(t *testing.T) {
 	assert.False(t, isVisible(t, server, visitorID, state.ID))
 }
 
-func TestSuspensionHidesPostsUntilRestored(t *testing.T) {
+func TestSuspensionHidesAuthorsPosts(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	author, moderator := server.SignInMember(t), server.SignInModerator(t)
 	state := publishPost(t, server, author, post.Submission{})
 
 	moderator.SuspendUser(t, author.ID).RequireSuccess(t)
+
 	assert.False(t, isVisible(t, server, visitorID, state.ID))
+}
+
+func TestEndingSuspensionShowsAuthorsPostsAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, moderator := server.SignInMember(t), server.SignInModerator(t)
+	state := publishPost(t, server, author, post.Submission{})
+	moderator.SuspendUser(t, author.ID).RequireSuccess(t)
 
 	moderator.Delete(t, "/admin/users/"+author.ID.String()+"/suspension").RequireSuccess(t)
+
 	assert.True(t, isVisible(t, server, visitorID, state.ID))
 }
 

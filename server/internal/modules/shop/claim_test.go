@@ -11,14 +11,23 @@ import (
 	"jianlin/server/internal/modules/merchant"
 )
 
-func TestClaimGrantsOwnershipOnlyAfterApproval(t *testing.T) {
+func TestPendingClaimLeavesShopUnclaimed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	applicant, merchantID := server.SignInMember(t), server.CreateMerchant(t, buildMerchant()).ID
 
-	claim := submitClaim(t, applicant, merchantID)
+	submitClaim(t, applicant, merchantID)
+
 	assert.Equal(t, api.OwnershipUnclaimed, applicant.GetMerchant(t, merchantID).Ownership)
-	server.PublishPost(t, claim)
+}
+
+func TestApprovedClaimGrantsOwnership(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applicant, merchantID := server.SignInMember(t), server.CreateMerchant(t, buildMerchant()).ID
+
+	server.PublishPost(t, submitClaim(t, applicant, merchantID))
+
 	assert.Equal(t, api.OwnershipViewer, applicant.GetMerchant(t, merchantID).Ownership)
 }
 

@@ -75,17 +75,28 @@ func TestModeratorSeesOnlyChangedFieldsWithLiveValues(t *testing.T) {
 	assert.Equal(t, []api.PostField{{Label: "店名", Value: "锦里老灶", PreviousValue: new("蜀香居火锅")}}, fields)
 }
 
-func TestAddedPhotoIsPublicOnlyAfterApproval(t *testing.T) {
+func TestPendingEditLeavesOnlyLivePhotosPublic(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	owner, merchantID := createOwnedShop(t, server)
 	imageIDs := owner.UploadImages(t, 2)
 	server.PublishPost(t, submitEdit(t, owner, merchantID, func(profile *api.ShopProfile) { profile.MenuImageIds = imageIDs[:1] }))
 
-	edit := submitEdit(t, owner, merchantID, func(profile *api.ShopProfile) { profile.MenuImageIds = imageIDs })
+	submitEdit(t, owner, merchantID, func(profile *api.ShopProfile) { profile.MenuImageIds = imageIDs })
+
 	assert.Equal(t, http.StatusOK, server.GetUnsignedImage(t, imageIDs[0]).StatusCode)
 	assert.Equal(t, http.StatusNotFound, server.GetUnsignedImage(t, imageIDs[1]).StatusCode)
-	server.PublishPost(t, edit)
+}
+
+func TestApprovedEditPublishesAddedPhoto(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner, merchantID := createOwnedShop(t, server)
+	imageIDs := owner.UploadImages(t, 2)
+	server.PublishPost(t, submitEdit(t, owner, merchantID, func(profile *api.ShopProfile) { profile.MenuImageIds = imageIDs[:1] }))
+
+	server.PublishPost(t, submitEdit(t, owner, merchantID, func(profile *api.ShopProfile) { profile.MenuImageIds = imageIDs }))
+
 	assert.Equal(t, http.StatusOK, server.GetUnsignedImage(t, imageIDs[1]).StatusCode)
 }
 

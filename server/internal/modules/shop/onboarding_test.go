@@ -14,13 +14,22 @@ import (
 	"jianlin/server/internal/modules/merchant"
 )
 
-func TestOnboardedShopIsListedOnlyAfterApproval(t *testing.T) {
+func TestPendingOnboardingListsNoShop(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	applicant := server.SignInMember(t)
 
-	onboarding := submitApplication(t, applicant, buildOnboardingPath(uuid.New()), buildOnboarding(t, applicant))
+	submitApplication(t, applicant, buildOnboardingPath(uuid.New()), buildOnboarding(t, applicant))
+
 	assert.Empty(t, server.SearchMerchants(t, "蜀香居").Items)
+}
+
+func TestApprovedOnboardingListsApplicantsShop(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applicant := server.SignInMember(t)
+	onboarding := submitApplication(t, applicant, buildOnboardingPath(uuid.New()), buildOnboarding(t, applicant))
+
 	server.PublishPost(t, onboarding)
 
 	matches := server.SearchMerchants(t, "蜀香居").Items

@@ -2,7 +2,6 @@ package website_test
 
 import (
 	"net/http"
-	"net/url"
 	"testing"
 
 	"github.com/google/uuid"
@@ -112,8 +111,8 @@ func TestMainSearchFindsWebsites(t *testing.T) {
 	server := apitest.NewServer(t)
 
 	for _, query := range []string{"电子签", "evisa", "商务签"} {
-		matches := apitest.DecodeJSON[api.ContentMatches](t, server.Get(t, "/search/content?query="+url.QueryEscape(query)))
+		matches := server.SearchContent(t, query)
 
-		assert.Contains(t, matches.Items, api.ContentMatch{Type: api.ContentTypeWebsite, ID: visaID, Title: "电子签证"}, query)
+		assert.Contains(t, matches, api.ContentMatch{Type: api.ContentTypeWebsite, ID: visaID, Title: "电子签证"}, query)
 	}
 }
