@@ -1,6 +1,6 @@
 import mapArt from '@lobehub/fluent-emoji-3d/assets/1f5fa-fe0f.webp';
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useColorScheme, usePalette } from '@/design-system';
 import { type MapMarker, type MapPadding, type MapViewHandle, useIntegrations } from '@/integrations';
@@ -70,7 +70,7 @@ export function MapCanvas({
       ? [{ id: 'user', location, label: '我的位置', content: <UserLocationDot /> }]
       : [];
   return (
-    <View className={className}>
+    <View className={className} onTouchStart={Keyboard.dismiss}>
       {MapView && (
         <MapView
           ref={mapRef}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
 import { cn } from '@/utils/cn';
 import { getBoundsAround } from '@/utils/geo';
@@ -28,7 +29,14 @@ export function MapPreview({
       initialBounds={getBoundsAround(location, PREVIEW_RADIUS_KM)}
       markers={[{ id: 'destination', location, label: name, content: <PointerPin /> }]}
       className={cn('h-40 overflow-hidden rounded-image', className)}
-      onPress={onPress}
-    />
+    >
+      {/* Keeps touches from the map, which on iOS would stop the page from scrolling. */}
+      <Pressable
+        role={onPress ? 'button' : 'img'}
+        aria-label={`地图：${name}`}
+        onPress={onPress}
+        className="absolute inset-0"
+      />
+    </MapCanvas>
   );
 }

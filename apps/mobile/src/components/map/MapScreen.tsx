@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,8 @@ import type { StateAction } from '../states/StateView';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 
 const TOOLBAR_HEIGHT = 104;
-const CARD_HEIGHT = 136;
+const CARD_CLEARANCE = 136;
+const CONTROL_GAP = 12;
 
 interface MapScreenProps extends Omit<MapCanvasProps, 'children' | 'padding'> {
   /** Floats at the top: a back button, a search field, filter chips. */
@@ -23,13 +24,24 @@ interface MapScreenProps extends Omit<MapCanvasProps, 'children' | 'padding'> {
 export function MapScreen({ toolbar, control, card, ...mapProps }: MapScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, 12);
+  // Large text makes the card taller than its clearance.
+  const [cardHeight, setCardHeight] = useState(0);
+  const controlBottom = bottom + Math.max(CARD_CLEARANCE, cardHeight + CONTROL_GAP);
+
   return (
     <View className="flex-1 bg-canvas">
-      <MapCanvas {...mapProps} padding={{ top: insets.top + TOOLBAR_HEIGHT, bottom: bottom + CARD_HEIGHT }}>
-        <View className="absolute right-4" style={{ bottom: bottom + CARD_HEIGHT }}>
+      <MapCanvas
+        {...mapProps}
+        padding={{ top: insets.top + TOOLBAR_HEIGHT, bottom: bottom + CARD_CLEARANCE }}
+      >
+        <View className="absolute right-4" style={{ bottom: controlBottom }}>
           {control}
         </View>
-        <View className="absolute inset-x-4" style={{ bottom }}>
+        <View
+          className="absolute inset-x-4"
+          style={{ bottom }}
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+        >
           {card}
         </View>
       </MapCanvas>

@@ -1,18 +1,31 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { type Ref, useImperativeHandle } from 'react';
+import { View } from 'react-native';
 import MapView from 'react-native-maps';
 
 import type { MapViewProps } from '../map-view';
 import { GoogleMapView } from './GoogleMapView';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: () => null }));
+const redrawMock = jest.fn();
+
+function MockMarker({ ref }: { ref: Ref<unknown> }): null {
+  useImperativeHandle(ref, () => ({ redraw: redrawMock }));
+  return null;
+}
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: ({ children }: { children: unknown }) => children,
+  Marker: MockMarker,
+}));
 
 const BOUNDS = { south: 11, west: 104, north: 12, east: 106 };
 
-function renderMap(): MapViewProps {
+function renderMap(markers: MapViewProps['markers'] = []): MapViewProps {
   const props: MapViewProps = {
     ref: null,
     initialBounds: BOUNDS,
-    markers: [],
+    markers,
     padding: { top: 0, bottom: 0 },
     colorScheme: 'light',
     isInteractive: true,
@@ -60,4 +73,13 @@ it('does not report a press on a marker as a press on the map', () => {
   fireMapEvent('press', { nativeEvent: { action: 'marker-press' } });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it('redraws a marker once its image has had time to load', () => {
+  jest.useFakeTimers();
+  renderMap([{ id: 'pin', location: { lat: 11.5, lng: 105 }, label: '蜀香居', content: <View /> }]);
+
+  act(() => jest.advanceTimersByTime(2000));
+
+  expect(redrawMock).toHaveBeenCalled();
 });

@@ -1,13 +1,20 @@
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Circle, type LatLng, Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { StyleSheet, View } from 'react-native';
+import MapView, {
+  Circle,
+  type LatLng,
+  type MapMarker as MarkerHandle,
+  Marker,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
 
 import { type Bounds, type Coordinates, getBoundsCenter } from '@/utils/geo';
 
 import type { MapMarker, MapViewProps } from '../map-view';
 
 const CAMERA_ANIMATION_MS = 350;
-const MARKER_REDRAW_PERIOD_MS = 1000;
+const MARKER_REDRAW_DELAYS_MS = [250, 1200];
 
 export function GoogleMapView({
   ref,
@@ -71,17 +78,27 @@ export function GoogleMapView({
   );
 }
 
-/** Google Maps redraws a tracked marker on every frame, so tracking stops once its image has had time to load. */
+/**
+ * Google Maps shows a snapshot of the marker's view. Tracking takes one on every frame on iOS, and on Android stops
+ * before an image has loaded, so the snapshots are scheduled here instead.
+ */
 function BitmapMarker({ marker }: { marker: MapMarker }): ReactElement {
+  const markerRef = useRef<MarkerHandle>(null);
   const [isTracked, setIsTracked] = useState(true);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsTracked(false), MARKER_REDRAW_PERIOD_MS);
-    return () => clearTimeout(timer);
+    const timers = MARKER_REDRAW_DELAYS_MS.map((delayMs) =>
+      setTimeout(() => {
+        setIsTracked(false);
+        markerRef.current?.redraw();
+      }, delayMs),
+    );
+    return () => timers.forEach(clearTimeout);
   }, []);
 
   return (
     <Marker
+      ref={markerRef}
       coordinate={convertToLatLng(marker.location)}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={marker.isSelected ? 1 : 0}
@@ -89,7 +106,8 @@ function BitmapMarker({ marker }: { marker: MapMarker }): ReactElement {
       accessibilityLabel={marker.label}
       onPress={marker.onPress}
     >
-      {marker.content}
+      {/* Android sizes the snapshot by native views, and the content's root may be flattened away. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }
