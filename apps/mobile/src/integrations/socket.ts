@@ -16,5 +16,13 @@ export function openSocket(url: string, { onOpen, onMessage, onClose }: SocketLi
   socket.onopen = onOpen;
   socket.onmessage = (event) => onMessage(event.data);
   socket.onclose = (event) => onClose(event.code);
-  return socket;
+
+  return {
+    send: (text) => socket.send(text),
+    close() {
+      socket.close();
+      // Android ignores the closing of a socket that is still connecting, and then opens it.
+      socket.onopen = () => socket.close();
+    },
+  };
 }

@@ -1,3 +1,5 @@
+import * as SecureStore from 'expo-secure-store';
+
 import { createDeviceStorage, secureStorage } from './storage';
 
 // Under Jest, react-native-mmkv uses its own in-memory instance and never calls Nitro.
@@ -5,7 +7,7 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {
-    getItem: (key: string) => items.get(key) ?? null,
+    getItem: jest.fn((key: string) => items.get(key) ?? null),
     setItem: (key: string, value: string) => items.set(key, value),
     deleteItemAsync: async (key: string) => items.delete(key),
   };
@@ -28,4 +30,12 @@ describe.each([
 
     expect(storage.getItem('key')).toBeNull();
   });
+});
+
+it('returns null for a secure value that cannot be decrypted', () => {
+  jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
+    throw new Error('Could not decrypt the value');
+  });
+
+  expect(secureStorage.getItem('key')).toBeNull();
 });

@@ -16,7 +16,14 @@ export function createDeviceStorage(): KeyValueStorage {
 const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage: KeyValueStorage = {
-  getItem: (key) => SecureStore.getItem(key, SECURE_STORE_OPTIONS),
+  getItem(key) {
+    try {
+      return SecureStore.getItem(key, SECURE_STORE_OPTIONS);
+    } catch {
+      // A value that Android's keystore can no longer decrypt would otherwise crash every launch.
+      return null;
+    }
+  },
   setItem: (key, value) => SecureStore.setItem(key, value, SECURE_STORE_OPTIONS),
   removeItem: (key) => void SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
 };
