@@ -31,8 +31,16 @@ export function FormScreen({ title, headerRight, actions, children }: FormScreen
   );
 }
 
+interface FormScrollViewProps extends PropsWithChildren {
+  /** The space kept between the caret and the keyboard. */
+  keyboardClearance?: number;
+}
+
 /** Keeps the focused input above the keyboard, and lets a failed submit scroll to the first invalid field. */
-export function FormScrollView({ children }: PropsWithChildren): ReactElement {
+export function FormScrollView({
+  keyboardClearance = KEYBOARD_CLEARANCE,
+  children,
+}: FormScrollViewProps): ReactElement {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const bottomInset = useBottomInset();
@@ -47,7 +55,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
     >
       <View

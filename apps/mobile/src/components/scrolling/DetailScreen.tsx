@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { cloneElement, type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -109,7 +109,8 @@ export function DetailScreen({
         </View>
       </View>
       <ScrollView
-        refreshControl={refreshControl}
+        // The content starts under the status bar, which would hide the spinner.
+        refreshControl={refreshControl && cloneElement(refreshControl, { progressViewOffset: insets.top })}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setIsHeaderSolid(nativeEvent.contentOffset.y > COVER_HEIGHT - CARD_OVERLAP - 2 * HEADER_HEIGHT)

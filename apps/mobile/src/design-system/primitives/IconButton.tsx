@@ -43,8 +43,6 @@ export function IconButton({
       className="h-11 w-11 items-center justify-center"
     >
       <View
-        // nativewind cannot add a colour variable to a mounted view, so a new variant mounts a new view.
-        key={variant}
         className={cn('items-center justify-center rounded-full', className)}
         style={variant === 'floating' && { boxShadow: SHADOWS.floating }}
       >

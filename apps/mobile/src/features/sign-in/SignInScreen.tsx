@@ -17,6 +17,9 @@ import { useSmsRegionsQuery } from './queries';
 
 type Step = 'phone' | 'email' | 'sign-up' | 'password-reset';
 
+/** Room for the consent and the submit button below the last input: the iOS number pad has no key that submits. */
+const KEYBOARD_CLEARANCE = 200;
+
 const WELCOME_HEADING = { title: '欢迎来到柬邻', subtitle: '登录后可以同步收藏、写评价和发布信息' };
 const HEADINGS: Record<Step, { title: string; subtitle: string }> = {
   phone: WELCOME_HEADING,
@@ -64,7 +67,7 @@ export function SignInScreen(): ReactElement {
           <IconButton icon="chevron-back" label="返回登录" onPress={() => setStep('email')} />
         )}
       </View>
-      <FormScrollView>
+      <FormScrollView keyboardClearance={KEYBOARD_CLEARANCE}>
         <View className="gap-3 px-2">
           <View className="gap-1 pb-2 pt-2">
             <AppLogo size={64} />

@@ -52,7 +52,7 @@ export function ListingSummaryCard({ listing }: { listing: ListingSummary }): Re
       </View>
       <View className="flex-row rounded-input bg-canvas px-1 py-3">
         {facts.map(({ label, value }) => (
-          <View key={label} className="flex-auto items-center">
+          <View key={label} className="shrink grow items-center">
             <Text variant="heading" numberOfLines={1}>
               {value}
             </Text>
