@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Schemas } from '@jianlin/api-schema';
 
 import { buildPostState } from './posts';
 
+export const GUIDE_ID = randomUUID();
+
 const COMMON_FIELDS = {
-  id: 'guide-1',
+  id: GUIDE_ID,
   type: 'experience',
   section: 'visa',
   title: '签证续签',

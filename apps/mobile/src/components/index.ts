@@ -42,6 +42,7 @@ export * from './map/use-marker-map';
 export * from './navigation/DriverCardButton';
 export * from './navigation/map-apps';
 export * from './navigation/use-start-navigation';
+export * from './posts/AuthorGate';
 export * from './posts/PostByline';
 export * from './posts/PostEditorScreen';
 export * from './posts/PostStatus';

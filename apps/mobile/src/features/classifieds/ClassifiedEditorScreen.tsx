@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import {
+  AuthorGate,
   DetailQueryState,
   ImagesField,
   PhoneField,
@@ -46,7 +47,11 @@ export function ClassifiedEditorScreen(): ReactElement {
 function ClassifiedLoader({ id }: { id: string }): ReactElement {
   return (
     <DetailQueryState query={useClassifiedQuery(id)}>
-      {(classified) => <ClassifiedForm classified={classified} />}
+      {(classified) => (
+        <AuthorGate author={classified.author}>
+          <ClassifiedForm classified={classified} />
+        </AuthorGate>
+      )}
     </DetailQueryState>
   );
 }

@@ -100,7 +100,7 @@ describe('detail', () => {
 
 describe('editor', () => {
   beforeEach(async () => {
-    app.signIn();
+    app.signIn(BICYCLE.author);
     app.api.on(`GET /classifieds/${ID}`, { ...BICYCLE, state: { ...STATE, status: 'expired' } });
     await app.launch(`/classifieds/edit?id=${ID}`);
     await screen.findByDisplayValue('折叠自行车');

@@ -187,7 +187,7 @@ describe('editor', () => {
   const submitRoute = `PUT /me/listings/${id}`;
 
   beforeEach(() => {
-    app.signIn();
+    app.signIn(listing.author);
     app.api.on(`GET /housing/user-listings/${id}`, listing).on(submitRoute, listing.state);
   });
 

@@ -14,7 +14,7 @@ export interface MyPostsTab {
 }
 
 const openListingEditor = (): void => router.push('/housing/edit');
-const openWantedEditor = (): void => router.push('/housing/edit?intent=wanted_rent');
+const openWantedEditor = (): void => router.push('/housing/edit?source=wanted');
 const openGuideEditor = (): void => router.push('/guides/edit');
 const openClassifiedEditor = (): void => router.push('/classifieds/edit');
 

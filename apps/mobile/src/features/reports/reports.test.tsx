@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@test/fake-api';
 import { pressControl, TestApp } from '@test/render-app';
 
-const REPORT_URL = '/report?targetType=post&targetId=post-1&title=bike';
+const POST_ID = randomUUID();
+const REPORT_URL = `/report?targetType=post&targetId=${POST_ID}&title=bike`;
 
 let app: TestApp;
 
@@ -25,7 +28,7 @@ it("sends a visitor's report with the installation id", async () => {
   expect(app.api.listCalls('POST /reports')[0]?.body).toEqual({
     installationId: app.integrations.storage.getItem('installation-id'),
     targetType: 'post',
-    targetId: 'post-1',
+    targetId: POST_ID,
     reason: 'fraud',
     note: '要求先转账',
   });

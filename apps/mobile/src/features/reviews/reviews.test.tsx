@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Schemas } from '@jianlin/api-schema';
 import { screen } from '@testing-library/react-native';
 
@@ -6,7 +8,8 @@ import { buildErrorResponse } from '@test/fake-api';
 import { buildPostState } from '@test/posts';
 import { fillField, pressControl, TestApp } from '@test/render-app';
 
-const TARGET_QUERY = '?targetType=merchant&targetId=merchant-1';
+const MERCHANT_ID = randomUUID();
+const TARGET_QUERY = `?targetType=merchant&targetId=${MERCHANT_ID}`;
 const SUBMIT_ROUTE = 'PUT /me/reviews/new-id';
 const ONE_REVIEW = { rating: { average: 4, count: 1 }, starCounts: [0, 0, 0, 1, 0] };
 
@@ -45,7 +48,7 @@ async function submitNewReview(text: string): Promise<void> {
 beforeEach(() => {
   app = new TestApp();
   jest.spyOn(app.integrations.system, 'generateUuid').mockReturnValue('new-id');
-  app.api.on('GET /merchants/merchant-1', buildMerchant({ id: 'merchant-1' }));
+  app.api.on(`GET /merchants/${MERCHANT_ID}`, buildMerchant({ id: MERCHANT_ID }));
   app.api.on('GET /reviews', buildPage([buildReview()]));
   app.api.on(SUBMIT_ROUTE, buildPostState());
   serveSummary();
@@ -55,7 +58,7 @@ describe('review section', () => {
   it('shows the average, the count and the distribution', async () => {
     serveSummary({ rating: { average: 4.7, count: 3 }, starCounts: [0, 0, 0, 1, 2] });
 
-    await app.launch('/merchants/merchant-1');
+    await app.launch(`/merchants/${MERCHANT_ID}`);
 
     expect(await screen.findByText('4.7')).toBeVisible();
     expect(screen.getByText('3 条评价')).toBeVisible();
@@ -65,7 +68,7 @@ describe('review section', () => {
   it('shows the author their pending review on an unrated merchant', async () => {
     serveSummary({ ownReview: buildReview('pending') });
 
-    await app.launch('/merchants/merchant-1');
+    await app.launch(`/merchants/${MERCHANT_ID}`);
 
     expect(await screen.findByTestId('review')).toHaveTextContent(/审核中.*毛肚很脆/);
   });
@@ -77,7 +80,7 @@ describe('review section', () => {
       buildPage([buildReview(), { ...buildReview(), id: 'review-2', text: '要等位' }]),
     );
 
-    await app.launch('/merchants/merchant-1');
+    await app.launch(`/merchants/${MERCHANT_ID}`);
     await screen.findByText('要等位');
 
     expect(screen.getAllByText('毛肚很脆')).toHaveLength(1);
@@ -86,14 +89,14 @@ describe('review section', () => {
   it("offers the shop's owner no way to write a review", async () => {
     serveSummary({ isOwnShop: true });
 
-    await app.launch('/merchants/merchant-1');
+    await app.launch(`/merchants/${MERCHANT_ID}`);
     await screen.findByText('顾客的评价会显示在这里');
 
     expect(screen.queryByRole('button', { name: /^写/ })).toBeNull();
   });
 
   it('asks a visitor to sign in before writing', async () => {
-    await app.launch('/merchants/merchant-1');
+    await app.launch(`/merchants/${MERCHANT_ID}`);
 
     await pressControl('写评价');
 
@@ -102,7 +105,7 @@ describe('review section', () => {
 
   it('loads again after a failure', async () => {
     app.api.on('GET /reviews/summary', buildErrorResponse(429, 'rate_limited'));
-    await app.launch('/merchants/merchant-1');
+    await app.launch(`/merchants/${MERCHANT_ID}`);
     await screen.findByText('评价没能加载，点击重试');
     serveSummary(ONE_REVIEW);
 
@@ -152,7 +155,7 @@ describe('review editor', () => {
 
     expect(app.api.listCalls(SUBMIT_ROUTE)[0]?.body).toEqual({
       targetType: 'merchant',
-      targetId: 'merchant-1',
+      targetId: MERCHANT_ID,
       stars: 5,
       text,
       imageIds: [],

@@ -4,12 +4,12 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/utils/time';
 import { buildPage } from '@test/builders';
 import { buildErrorResponse } from '@test/fake-api';
-import { buildGuide } from '@test/guides';
+import { buildGuide, GUIDE_ID } from '@test/guides';
 import { buildPostState } from '@test/posts';
 import { pressControl, TestApp } from '@test/render-app';
 
-const GUIDE_URL = '/guides/guide-1';
-const VOTE_ROUTE = 'PUT /me/useful-votes/guide-1';
+const GUIDE_URL = `/guides/${GUIDE_ID}`;
+const VOTE_ROUTE = `PUT /me/useful-votes/${GUIDE_ID}`;
 const AUTHOR = { id: 'member-1', nickname: '海风' };
 
 let app: TestApp;

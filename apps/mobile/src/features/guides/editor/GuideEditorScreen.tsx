@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import {
+  AuthorGate,
   DetailQueryState,
   ImagesField,
   PostEditorScreen,
@@ -51,7 +52,13 @@ export function GuideEditorScreen(): ReactElement {
   return (
     <SignInGate screenTitle="分享 / 提问" message="登录后就可以分享经验和提问了">
       {id ? (
-        <DetailQueryState query={query}>{(guide) => <GuideEditor guide={guide} />}</DetailQueryState>
+        <DetailQueryState query={query}>
+          {(guide) => (
+            <AuthorGate author={guide.author}>
+              <GuideEditor guide={guide} />
+            </AuthorGate>
+          )}
+        </DetailQueryState>
       ) : (
         <GuideEditor />
       )}

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
-import { buildGuide } from '@test/guides';
+import { buildGuide, GUIDE_ID } from '@test/guides';
 import { buildPostState } from '@test/posts';
 import { fillField, pressControl, TestApp } from '@test/render-app';
 
@@ -8,9 +10,9 @@ let app: TestApp;
 
 beforeEach(() => {
   app = new TestApp();
-  app.signIn();
+  const author = app.signIn();
   jest.spyOn(app.integrations.system, 'generateUuid').mockReturnValue('new-id');
-  app.api.on('GET /guides/guide-1', buildGuide());
+  app.api.on(`GET /guides/${GUIDE_ID}`, buildGuide({ author }));
 });
 
 it('names each missing field', async () => {
@@ -42,14 +44,14 @@ it('submits a question in the preset section and the current city', async () => 
 });
 
 it('keeps an edited nationwide guide nationwide', async () => {
-  await app.launch('/guides/edit?id=guide-1');
+  await app.launch(`/guides/edit?id=${GUIDE_ID}`);
 
   await fillField('标题', '签证续签补充');
   await pressControl('提交审核');
   await pressControl('提交修改');
 
   const { type, section, body } = buildGuide();
-  expect(app.api.listCalls('PUT /me/guides/guide-1')[0]?.body).toEqual({
+  expect(app.api.listCalls(`PUT /me/guides/${GUIDE_ID}`)[0]?.body).toEqual({
     type,
     section,
     body,
@@ -59,7 +61,7 @@ it('keeps an edited nationwide guide nationwide', async () => {
 });
 
 it('refuses a blank comment', async () => {
-  await app.launch('/guides/comment?guideId=guide-1');
+  await app.launch(`/guides/comment?guideId=${GUIDE_ID}`);
 
   await fillField('评论内容', ' \n');
   await pressControl('提交审核');
@@ -68,16 +70,16 @@ it('refuses a blank comment', async () => {
 });
 
 it('edits a comment under its id', async () => {
-  const state = buildPostState({ id: 'comment-1', kind: 'comment', status: 'pending' });
-  app.api.on('GET /me/comments/comment-1', { id: state.id, state, text: '有用' });
-  await app.launch('/guides/comment?guideId=guide-1&id=comment-1');
+  const state = buildPostState({ id: randomUUID(), kind: 'comment', status: 'pending' });
+  app.api.on(`GET /me/comments/${state.id}`, { id: state.id, state, text: '有用' });
+  await app.launch(`/guides/comment?guideId=${GUIDE_ID}&id=${state.id}`);
   await screen.findByDisplayValue('有用');
 
   await fillField('评论内容', '很有用');
   await pressControl('提交审核');
 
-  expect(app.api.listCalls('PUT /me/comments/comment-1')[0]?.body).toEqual({
-    guideId: 'guide-1',
+  expect(app.api.listCalls(`PUT /me/comments/${state.id}`)[0]?.body).toEqual({
+    guideId: GUIDE_ID,
     text: '很有用',
   });
 });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { DetailQueryState, SignInGate } from '@/components';
+import { AuthorGate, DetailQueryState, SignInGate } from '@/components';
 
 import { useUserListingQuery } from '../queries';
 import { buildBlankValues, convertToFormValues } from './listing-form';
@@ -29,7 +29,11 @@ function ExistingListingEditor({ id }: { id: string }): ReactElement {
   const query = { data: data?.contact.isMasked ? undefined : data, error, dataUpdatedAt, refetch };
   return (
     <DetailQueryState query={query}>
-      {(listing) => <ListingEditor post={listing.state} defaultValues={convertToFormValues(listing)} />}
+      {(listing) => (
+        <AuthorGate author={listing.author}>
+          <ListingEditor post={listing.state} defaultValues={convertToFormValues(listing)} />
+        </AuthorGate>
+      )}
     </DetailQueryState>
   );
 }

@@ -2,6 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 
 import type { Option } from '@/design-system';
 import type { Catalog } from '@/services/catalog';
+import { normalizeQuery } from '@/utils/text';
 
 import { parsePrice } from '../amounts';
 import {
@@ -77,7 +78,7 @@ export function parseListingParams(
   return {
     source,
     deal: params.deal === 'rent' || params.deal === 'sale' ? params.deal : defaultDeal,
-    query: params.query || undefined,
+    query: normalizeQuery(params.query ?? ''),
     city,
     areaIds: splitParam(params.areaIds).filter((areaId) => catalog.findArea(areaId)?.city.id === city),
     propertyType,

@@ -1,5 +1,7 @@
 import type { Schemas } from '@jianlin/api-schema';
 
+import { normalizeQuery } from '@/utils/text';
+
 export interface MerchantFilters {
   query?: string;
   categoryId?: string;
@@ -28,7 +30,7 @@ export const DEFAULT_FILTERS: MerchantFilters = {
 /** The nearest sort and the radius take effect only while there is a location. */
 export function parseFilterParams(params: FilterParams, hasLocation: boolean): MerchantFilters {
   return {
-    query: params.query || undefined,
+    query: normalizeQuery(String(params.query ?? '')),
     categoryId: params.categoryId || undefined,
     areaIds: params.areaIds ? String(params.areaIds).split(',') : [],
     openNow: params.openNow === 'true',
