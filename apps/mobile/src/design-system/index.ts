@@ -8,6 +8,7 @@ export * from './layouts/OptionSheet';
 export * from './layouts/Screen';
 export * from './layouts/Section';
 export * from './layouts/Sheet';
+export { OverlayBackground } from './layouts/overlay';
 export * from './primitives/Art';
 export * from './primitives/Button';
 export * from './primitives/Card';

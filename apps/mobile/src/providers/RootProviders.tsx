@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ImageViewerHost } from '@/components';
-import { ActionSheetHost, DialogHost, ThemeRoot, ToastHost } from '@/design-system';
+import { ActionSheetHost, DialogHost, OverlayBackground, ThemeRoot, ToastHost } from '@/design-system';
 import { useSettingsStore } from '@/store/settings.store';
 
 import { CatalogProvider } from './CatalogProvider';
@@ -27,7 +27,7 @@ function InterfaceProviders({ children }: PropsWithChildren): ReactElement {
       <KeyboardProvider>
         <ThemeRoot preference={theme}>
           <BottomSheetModalProvider>
-            {children}
+            <OverlayBackground>{children}</OverlayBackground>
             <ActionSheetHost />
           </BottomSheetModalProvider>
           <ImageViewerHost />

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 import { cn } from '@/utils/cn';
 
+import { useOverlay } from '../layouts/overlay';
 import { Button, type ButtonVariant } from '../primitives/Button';
 import { Text } from '../primitives/Text';
-import { ThemeVariables } from '../theme';
 
 interface DialogOptions {
   title: string;
@@ -22,14 +23,12 @@ interface ConfirmOptions extends Pick<DialogOptions, 'title' | 'message' | 'canc
   isDestructive?: boolean;
 }
 
-// The dialog stays in the store after it closes, so that its text remains while it fades out.
-const useDialogStore = create<{ dialog: DialogOptions | null; isOpen: boolean }>(() => ({
-  dialog: null,
-  isOpen: false,
-}));
+const useDialogStore = create<{ dialog: DialogOptions | null }>(() => ({ dialog: null }));
 
+/** Cancels the dialog that is open, if any. */
 export function showDialog(dialog: DialogOptions): void {
-  useDialogStore.setState({ dialog, isOpen: true });
+  cancelDialog();
+  useDialogStore.setState({ dialog });
 }
 
 /** Asks before an action. Resolves to whether the user confirmed. */
@@ -46,58 +45,63 @@ export function confirmAction({ confirmLabel, isDestructive, ...options }: Confi
 }
 
 function closeDialog(onClosed?: () => void): void {
-  if (!useDialogStore.getState().isOpen) return;
-  useDialogStore.setState({ isOpen: false });
+  if (!useDialogStore.getState().dialog) return;
+  useDialogStore.setState({ dialog: null });
   onClosed?.();
 }
 
-export function DialogHost(): ReactElement | null {
-  const { dialog, isOpen } = useDialogStore();
-  if (!dialog) return null;
+function cancelDialog(): void {
+  closeDialog(useDialogStore.getState().dialog?.onCancel);
+}
 
-  const { title, message, actions, cancelLabel = '取消', onCancel } = dialog;
+export function DialogHost(): ReactElement | null {
+  const dialog = useDialogStore((state) => state.dialog);
+  return dialog && <Dialog {...dialog} />;
+}
+
+/** Not a `Modal`: iOS never presents one that opens over the image viewer, a picker or the share sheet. */
+function Dialog({ title, message, actions, cancelLabel = '取消' }: DialogOptions): ReactElement {
+  useOverlay(cancelDialog);
+
   const isRow = actions.length === 1;
   const buttonClassName = cn(isRow && 'flex-1 px-2');
   return (
-    <Modal
-      visible={isOpen}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <Animated.View
+      role="dialog"
+      aria-modal
       aria-label={title}
-      onRequestClose={() => closeDialog(onCancel)}
+      entering={FadeIn.duration(150)}
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={cancelDialog}
     >
-      <ThemeVariables>
-        <View className="flex-1 items-center justify-center bg-black/50 px-6">
-          <View className="w-full max-w-[320px] gap-2 rounded-sheet bg-surface p-5 pt-6">
-            <Text role="heading" variant="heading" className="text-center">
-              {title}
+      <View className="flex-1 items-center justify-center bg-black/50 px-6">
+        <View className="w-full max-w-[320px] gap-2 rounded-sheet bg-surface p-5 pt-6">
+          <Text role="heading" variant="heading" className="text-center">
+            {title}
+          </Text>
+          {message ? (
+            <Text color="foreground-secondary" className="text-center">
+              {message}
             </Text>
-            {message ? (
-              <Text color="foreground-secondary" className="text-center">
-                {message}
-              </Text>
-            ) : null}
-            <View className={cn('mt-3 gap-2.5', isRow && 'flex-row-reverse')}>
-              {actions.map(({ onPress, ...action }) => (
-                <Button
-                  key={action.label}
-                  {...action}
-                  className={buttonClassName}
-                  onPress={() => closeDialog(onPress)}
-                />
-              ))}
+          ) : null}
+          <View className={cn('mt-3 gap-2.5', isRow && 'flex-row-reverse')}>
+            {actions.map(({ onPress, ...action }) => (
               <Button
-                variant="neutral"
-                label={cancelLabel}
+                key={action.label}
+                {...action}
                 className={buttonClassName}
-                onPress={() => closeDialog(onCancel)}
+                onPress={() => closeDialog(onPress)}
               />
-            </View>
+            ))}
+            <Button
+              variant="neutral"
+              label={cancelLabel}
+              className={buttonClassName}
+              onPress={cancelDialog}
+            />
           </View>
         </View>
-      </ThemeVariables>
-    </Modal>
+      </View>
+    </Animated.View>
   );
 }

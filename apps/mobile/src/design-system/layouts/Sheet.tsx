@@ -7,15 +7,21 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // This ScrollView takes part in gesture handling, so it scrolls inside the draggable sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIntegrations } from '@/integrations';
-
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { useOverlay } from './overlay';
+
+/** Larger than a scroll view's touch slop, so that content which overflows scrolls instead of dragging the sheet. */
+const DRAG_ACTIVATION_OFFSET = 20;
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
 
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -35,17 +41,18 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
 
 /** Slides in on mount. On unmount the library keeps the content in its portal until it has slid out. */
 function PresentedSheet({ title, footer, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
-  const { system } = useIntegrations();
   const sheetRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - 48;
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheetRef.current?.present();
-  }, []);
+  useOverlay(onClose);
 
-  useEffect(() => system.interceptBackPress(onClose), [system, onClose]);
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    sheet?.present();
+    // Without a dismissal, a sheet that unmounts before its first layout stays in the library's portal and opens.
+    return () => sheet?.dismiss();
+  }, []);
 
   function handleDismiss(): void {
     // The library also reports the slide-out that follows an unmount, when the sheet may be open again.
@@ -61,6 +68,8 @@ function PresentedSheet({ title, footer, onClose, children }: Omit<SheetProps, '
       accessibilityRole="none"
       accessibilityLabel=""
       stackBehavior="push"
+      activeOffsetY={DRAG_ACTIVATION_OFFSET}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -90,6 +99,15 @@ function PresentedSheet({ title, footer, onClose, children }: Omit<SheetProps, '
         </View>
       </BottomSheetView>
     </BottomSheetModal>
+  );
+}
+
+/** VoiceOver ignores only the siblings of a modal view, and this is the sheet's one view beside the screens. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
