@@ -79,6 +79,24 @@ export function useMerchantMarkersQuery(
   });
 }
 
+/** The first page of the list, as markers. */
+export function useFirstPageMarkersQuery(
+  filters: MerchantFilters,
+  { enabled }: { enabled: boolean },
+): UseQueryResult<Schemas['MerchantMarkers']> {
+  const api = useApiClient();
+  const { key, query, header } = useMerchantRequest(filters);
+  return useQuery({
+    queryKey: ['merchants', 'first-page-markers', ...key],
+    async queryFn({ signal }) {
+      const { items } = await readData(api.GET('/merchants', { params: { query, header }, signal }));
+      return { merchants: items, clusters: [] };
+    },
+    enabled,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
 /** While it loads, `data` is a placeholder built from a cached list row, if there is one. */
 export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']> {
   const api = useApiClient();

@@ -28,6 +28,18 @@ it('fits once, after layout, when the results arrive before it', async () => {
   expect(fitBoundsMock.mock.calls).toEqual([[getFittedBounds([BKK1])]]);
 });
 
+it('fits the nearest matches, not the whole city, when the sort is nearest', async () => {
+  const cityCluster = { location: BKK1, count: 9968, bounds: getBoundsAround(BKK1, 20) };
+  app.api.on('GET /merchants/markers', { merchants: [], clusters: [cityCluster] });
+  app.api.on('GET /merchants', buildPage([buildMerchant({ location: BKK1 })]));
+  app.storeLocation();
+  await app.launch('/merchants/map?categoryId=hot-pot&sort=nearest');
+
+  await finishMapLayout();
+
+  expect(fitBoundsMock.mock.calls).toEqual([[getFittedBounds([BKK1])]]);
+});
+
 it('shows a message and does not fit when nothing matches', async () => {
   app.api.on('GET /merchants/markers', { merchants: [], clusters: [] });
   await app.launch('/merchants/map?openNow=true');
