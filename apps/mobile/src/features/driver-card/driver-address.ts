@@ -27,7 +27,7 @@ export interface DriverAddress {
   street: string;
   khmerDistrict: string;
   englishDistrict: string;
-  /** For the passenger, to confirm the destination. */
+  /** For the passenger, to confirm the destination. It repeats no other line. */
   chineseSummary: string;
 }
 
@@ -46,12 +46,17 @@ export function buildDriverAddress(destination: DriverDestination, catalog: Cata
   const city = area?.city ?? catalog.findCity(destination.cityId);
   // A shop sign such as "Lucky Mart 幸运超市" has a part that the driver can read.
   const signName = /[a-z]{3}|[\u1780-\u17ff]/i.test(name) ? name : undefined;
+  const names = listDistinct(khmerName, englishName || signName);
+  const street = englishAddress || (omitChinese(address) ?? '');
   return {
-    names: listDistinct(khmerName, englishName || signName),
-    street: englishAddress || (omitChinese(address) ?? ''),
+    names,
+    street,
     khmerDistrict: listDistinct(area?.khmerName, city?.khmerName).join(' '),
     englishDistrict: listDistinct(area?.englishName, city?.englishName).join(', '),
-    chineseSummary: joinLabels(name, address || joinLabels(city?.name, area?.name)),
+    chineseSummary: joinLabels(
+      names.includes(name) ? undefined : name,
+      address && address !== street ? address : joinLabels(city?.name, area?.name),
+    ),
   };
 }
 

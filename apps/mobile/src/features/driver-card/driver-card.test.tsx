@@ -82,6 +82,12 @@ it('uses a name and address that are already in English', async () => {
   expect(screen.getByText('12 Street 63')).toBeVisible();
 });
 
+it('gives the passenger the district instead of repeating an English name and address', async () => {
+  await launchCard(buildMerchant({ name: 'Lucky Mart', address: '12 Street 63' }));
+
+  expect(screen.getByText('金边 · 万景岗区')).toBeVisible();
+});
+
 it("keeps the user's position off the map that the driver sees", async () => {
   app.storeLocation();
 
