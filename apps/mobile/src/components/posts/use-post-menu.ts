@@ -8,7 +8,7 @@ import { getErrorMessage } from '@/services/error-messages';
 import { useApiClient } from '@/services/services-context';
 import { dependsOnViewer } from '@/services/session';
 import { deleteDraft } from '@/store/drafts.store';
-import { removeVisitsByAuthor } from '@/store/history.store';
+import { removeVisit, removeVisitsByAuthor } from '@/store/history.store';
 
 import { getPostRoutes, POST_KINDS } from './post-kinds';
 import { requireSignIn } from '../sign-in/require-sign-in';
@@ -98,6 +98,7 @@ export function useDeletePost(): (state: Schemas['PostState'], onDeleted?: () =>
       if (!isNotFound(error)) return showToast(getErrorMessage(error));
     }
     deleteDraft(id);
+    removeVisit(id);
     onDeleted?.();
     showToast('已删除');
     await queryClient.invalidateQueries({ predicate: dependsOnViewer });

@@ -67,6 +67,20 @@ it('removes a deleted post from the list', async () => {
   expect(await screen.findByText('还没有发布过内容')).toBeOnTheScreen();
 });
 
+it('removes a deleted post from the browse history', async () => {
+  app.storeState('history', {
+    visits: [{ type: 'classified', id: 'post-1', title: '折叠自行车', visitedAtMs: 0 }],
+  });
+  app.api.on('DELETE /me/posts/post-1', undefined);
+  await launchWithPost();
+
+  await pressControl('删除');
+  await pressControl('确认删除');
+  await app.restart('/history');
+
+  expect(screen.getByText('还没有浏览记录')).toBeOnTheScreen();
+});
+
 it('sends no request when the deletion is cancelled', async () => {
   await launchWithPost();
 
