@@ -57,6 +57,17 @@ func TestVerifiedSignUpCanSignIn(t *testing.T) {
 	assert.True(t, canSignIn(t, server, memberEmail, memberPassword))
 }
 
+func TestAddressOfDeletedAccountCanRegisterAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInMember(t, apitest.WithEmail(t, memberEmail, "previous password"))
+	member.Post(t, "/me/deletion", api.DeletionRequest{Confirmation: "确认删除账号"}).RequireSuccess(t)
+
+	submitPassword(t, server, requestVerificationLink(t, server, memberPassword), memberPassword)
+
+	assert.True(t, canSignIn(t, server, memberEmail, memberPassword))
+}
+
 func TestOpeningVerificationLinkDoesNotVerify(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
