@@ -56,7 +56,10 @@ export function usePostEditor<Values extends FieldValues, Output>({
   }, [post?.revision]);
 
   async function submitValues(values: Output): Promise<void> {
-    if (post?.status === 'published' && !(await confirmWithdrawal())) return;
+    const isPublished = post?.status === 'published';
+    // The server leaves an identical post published, so no review and no notification would follow.
+    if (isPublished && !draft.hasDraft) return showToast('内容还没有改动');
+    if (isPublished && !(await confirmWithdrawal())) return;
     await submit(postId, values);
     draft.finishDraft();
     void queryClient.invalidateQueries({ predicate: dependsOnViewer });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BKK1, buildPage } from '@test/builders';
 import { buildAgencyListing, buildListingSummary, buildUserListing, ONE_BEDROOM_RENTAL } from '@test/housing';
+import { buildPostState } from '@test/posts';
 import { advanceTime, fillField, pressControl, TestApp } from '@test/render-app';
 
 const LIST_ROUTE = 'GET /housing/listings';
@@ -182,9 +183,9 @@ describe('detail', () => {
 });
 
 describe('editor', () => {
-  const listing = buildUserListing();
+  const listing = buildUserListing({ state: buildPostState({ status: 'rejected' }) });
   const { id } = listing.summary;
-  const submitRoute = `PUT /me/listings/${id}`;
+  const submitRoute = `PUT /me/listings/${listing.state?.id}`;
 
   beforeEach(() => {
     app.signIn(listing.author);
@@ -197,7 +198,6 @@ describe('editor', () => {
       await fillField(label, text);
     }
     await pressControl('提交审核');
-    await pressControl('提交修改');
     return app.api.listCalls(submitRoute)[0]?.body;
   }
 

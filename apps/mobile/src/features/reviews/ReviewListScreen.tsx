@@ -4,11 +4,21 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { getVisibleData, PagedList, type RefreshHandler, StateView, TextCardSkeletons } from '@/components';
-import { Card, ChipGroup, FloatingButton, type Option, RadioChips, Screen, Text } from '@/design-system';
+import {
+  Card,
+  ChipGroup,
+  FloatingButton,
+  Icon,
+  type Option,
+  RadioChips,
+  Screen,
+  Text,
+  Touchable,
+} from '@/design-system';
 
 import { useReviewListQuery, useReviewSummaryQuery } from './queries';
 import { RatingOverview } from './RatingOverview';
-import { openReviewEditor, useRouteTarget } from './review-target';
+import { openReviewEditor, openTargetDetail, useRouteTarget } from './review-target';
 import { ReviewItem } from './ReviewItem';
 
 type ReviewFilter = Schemas['ReviewFilter'];
@@ -63,13 +73,23 @@ interface ListHeaderProps {
 }
 
 function ListHeader({ summary, filter, onFilterChange }: ListHeaderProps): ReactElement {
+  const target = useRouteTarget();
   const { targetName, rating, starCounts, ownReview } = summary;
   return (
     <View className="gap-3 pb-3">
-      <Card className="gap-3">
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {targetName}
-        </Text>
+      <Card className="gap-1 pt-1.5">
+        <Touchable
+          onPress={() => openTargetDetail(target)}
+          className="min-h-11 flex-row items-center gap-0.5"
+        >
+          <Text variant="heading" numberOfLines={2} className="flex-1 pr-2">
+            {targetName}
+          </Text>
+          <Text variant="caption" color="foreground-muted">
+            {target.targetType === 'merchant' ? '查看商家' : '查看景点'}
+          </Text>
+          <Icon name="chevron-forward" size={14} color="foreground-muted" />
+        </Touchable>
         {rating && <RatingOverview rating={rating} starCounts={starCounts} />}
       </Card>
       {rating && (

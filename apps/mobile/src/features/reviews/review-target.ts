@@ -11,6 +11,10 @@ export function useRouteTarget(): ReviewTarget {
   return { targetType, targetId };
 }
 
+export function openTargetDetail({ targetType, targetId }: ReviewTarget): void {
+  router.push(targetType === 'merchant' ? `/merchants/${targetId}` : `/attractions/${targetId}`);
+}
+
 export function openReviewList(target: ReviewTarget): void {
   router.push({ pathname: '/reviews', params: target });
 }

@@ -125,6 +125,14 @@ describe('review list', () => {
     expect(await screen.findByText('全部评价')).toBeVisible();
   });
 
+  it('leads to the reviewed merchant', async () => {
+    await app.launch(`/reviews${TARGET_QUERY}`);
+
+    await pressControl(/查看商家/);
+
+    expect(await screen.findByRole('button', { name: '收藏' })).toBeOnTheScreen();
+  });
+
   it('requests the chosen filter, whose label has its count', async () => {
     serveSummary({ rating: { average: 2.5, count: 4 }, starCounts: [1, 2, 0, 0, 1] });
     await app.launch(`/reviews${TARGET_QUERY}`);
@@ -176,6 +184,16 @@ describe('review editor', () => {
     await pressControl('提交审核');
 
     expect(await screen.findByText('请点亮星星打分')).toBeVisible();
+  });
+
+  it('says that a published review is unchanged instead of promising a new result', async () => {
+    app.signIn();
+    serveSummary({ ownReview: buildReview() });
+    await app.launch(`/reviews/edit${TARGET_QUERY}`);
+
+    await pressControl('提交审核');
+
+    expect(screen.getByText('内容还没有改动')).toBeOnTheScreen();
   });
 
   it("edits the member's existing review under its id", async () => {
