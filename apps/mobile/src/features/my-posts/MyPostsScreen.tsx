@@ -7,8 +7,9 @@ import { PagedList, POST_KINDS, SignInGate, StateView } from '@/components';
 import { Button, Screen, TextTabs } from '@/design-system';
 
 import { MyPostCard } from './MyPostCard';
+import { showPublishMenu } from './publish-menu';
 import { useMyPostsQuery } from './queries';
-import { MY_POSTS_TABS, type MyPostsTab, showPublishMenu } from './tabs';
+import { MY_POSTS_TABS, type MyPostsTab } from './tabs';
 
 export function MyPostsScreen(): ReactElement {
   const params = useLocalSearchParams<{ kind?: string }>();
