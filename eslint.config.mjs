@@ -19,6 +19,12 @@ const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
   from: APP_LAYERS.slice(0, index + 1).flatMap((names) => names.map((name) => `${APP_SOURCE}/${name}`)),
 }));
 
+const apiClientZone = {
+  target: `${APP_SOURCE}/{features,components}/**/*.tsx`,
+  from: `${APP_SOURCE}/services/services-context.ts`,
+  message: 'Call a query hook, not the API client.',
+};
+
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.local/', '**/*.gen.ts', '**/*-env.d.ts', 'server/'] },
   expoConfig,
@@ -64,11 +70,15 @@ export default defineConfig([
     files: ['apps/**/*.{ts,tsx}'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, { target: 'apps', from: 'dev' }] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, apiClientZone, { target: 'apps', from: 'dev' }] },
+      ],
     },
   },
   {
     files: ['apps/mobile/{app,src}/**/*.{ts,tsx}'],
+    ignores: [`${APP_SOURCE}/integrations/native/**`],
     rules: {
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': [

@@ -6,7 +6,7 @@ const LEADING_AMOUNT_PATTERN = /^\$?\d[\d,.~-]*/;
 
 interface PriceTextProps extends Pick<
   ComponentProps<typeof Text>,
-  'variant' | 'numberOfLines' | 'className'
+  'variant' | 'numberOfLines' | 'className' | 'testID'
 > {
   price: string | undefined;
 }

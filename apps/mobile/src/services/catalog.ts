@@ -57,3 +57,8 @@ export function useCatalogQuery(): UseQueryResult<Schemas['Catalog']> {
 export function countMerchants(category: Category, cityId: Schemas['CityID']): number {
   return category.merchantCounts[cityId] ?? 0;
 }
+
+/** Converts cities, areas or categories to the options of a select or a chip group. */
+export function toEntryOptions<Id>(entries: { id: Id; name: string }[]): { value: Id; label: string }[] {
+  return entries.map(({ id, name }) => ({ value: id, label: name }));
+}

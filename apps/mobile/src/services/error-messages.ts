@@ -44,8 +44,6 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   // Reviews and guides
   own_shop_review: '不能评价自己的店铺',
 
-  // Housing
-
   // Classifieds and shops
   shop_already_claimed: '这家店已被认领，如有疑问请联系客服',
   shop_not_owned: '你不是这家店的店主，不能修改它的资料',

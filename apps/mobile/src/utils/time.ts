@@ -1,6 +1,7 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
 
 /** Returns "2026年1月6日" in the phone's time zone. */
 export function formatFullDate(time: string | number): string {
@@ -21,4 +22,9 @@ export function formatRelativeTime(time: string | number, nowMs: number): string
   if (elapsedMs < DAY_MS) return `${Math.floor(elapsedMs / HOUR_MS)} 小时前`;
   if (elapsedMs < 30 * DAY_MS) return `${Math.floor(elapsedMs / DAY_MS)} 天前`;
   return formatDate(time, nowMs);
+}
+
+/** Returns the minutes since midnight of an HH:MM time. */
+export function parseClockTime(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }

@@ -2,6 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { Chip, type ChipVariant, type Option, OptionSheet } from '@/design-system';
 
+/** The option that turns a filter off. */
+export const ANY_OPTION = { value: undefined, label: '不限' };
+
 interface SelectFilterProps<Value> {
   label: string;
   /** The first option is the default, such as 不限; the chip shows `label` for it. */

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { ChipGroup, RadioChips, Sheet } from '@/design-system';
+import { toEntryOptions } from '@/services/catalog';
 import { joinLabels } from '@/utils/text';
 
 import { FieldFrame } from './FieldFrame';
@@ -42,11 +43,7 @@ export function GroupedSelectField<Values extends FieldValues, Output>({
         {groups.map((group) => (
           <FilterGroup key={group.name} title={group.name}>
             <ChipGroup>
-              <RadioChips
-                options={group.items.map((item) => ({ value: item.id, label: item.name }))}
-                value={value}
-                onChange={selectItem}
-              />
+              <RadioChips options={toEntryOptions(group.items)} value={value} onChange={selectItem} />
             </ChipGroup>
           </FilterGroup>
         ))}

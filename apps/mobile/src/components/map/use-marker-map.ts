@@ -2,7 +2,13 @@ import type { Schemas } from '@jianlin/api-schema';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { type Bounds, type Coordinates, getBoundsCorners, getFittedBounds } from '@/utils/geo';
+import {
+  type Bounds,
+  type Coordinates,
+  getBoundsCorners,
+  getClusterFocus,
+  getFittedBounds,
+} from '@/utils/geo';
 
 export interface MarkerMap<Item> {
   items: Item[];
@@ -11,9 +17,13 @@ export interface MarkerMap<Item> {
   /** No located item matches the filters, in view or not. */
   hasNoMatches: boolean;
   hasNoneInView: boolean;
+  /** The pressed cluster that zooming cannot separate, whose members the screen lists. */
+  listedCluster: Schemas['Cluster'] | undefined;
   error: Error | null;
   retry: () => void;
   setFocus: (bounds: Bounds | undefined) => void;
+  openCluster: (cluster: Schemas['Cluster']) => void;
+  closeCluster: () => void;
 }
 
 /** Shows the markers of `viewportQuery`, and fits the camera to those of `matchesQuery` whenever they change. */
@@ -27,6 +37,16 @@ export function useMarkerMap<
 ): MarkerMap<Item> {
   const [focus, setFocus] = useState<Bounds>();
   const [fittedMarkers, setFittedMarkers] = useState<Markers>();
+  const [listedCluster, setListedCluster] = useState<Schemas['Cluster']>();
+
+  function openCluster(cluster: Schemas['Cluster']): void {
+    const clusterFocus = getClusterFocus(cluster);
+    if (clusterFocus) {
+      setFocus(clusterFocus);
+    } else {
+      setListedCluster(cluster);
+    }
+  }
 
   function getMarkersBounds(markers: Markers): Bounds | undefined {
     return getFittedBounds([
@@ -51,5 +71,8 @@ export function useMarkerMap<
     error: failedQuery?.error ?? null,
     retry: () => void failedQuery?.refetch(),
     setFocus,
+    listedCluster,
+    openCluster,
+    closeCluster: () => setListedCluster(undefined),
   };
 }

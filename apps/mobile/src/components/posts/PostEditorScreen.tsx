@@ -8,6 +8,7 @@ import { useIsOffline } from '@/store/connectivity.store';
 import { RejectionNotice } from './PostStatus';
 import type { PostEditor } from './use-post-editor';
 import { FormScreen } from '../forms/FormScreen';
+import { OfflineNotice } from '../states/OfflineBanner';
 
 interface EditorProps<Values extends FieldValues, Output> {
   editor: PostEditor<Values, Output>;
@@ -35,11 +36,7 @@ export function PostEditorScreen<Values extends FieldValues, Output>({
 
   return (
     <FormScreen title={title} headerRight={draftLabel} actions={actions}>
-      {isOffline && (
-        <Notice tone="warning" icon="cloud-offline">
-          当前离线，暂时不能提交。草稿会保存在手机上。
-        </Notice>
-      )}
+      <OfflineNotice>当前离线，暂时不能提交。草稿会保存在手机上。</OfflineNotice>
       {editor.post?.status === 'published' && (
         <Notice tone="warning">修改后需要重新审核，通过前其他人看不到这条内容。</Notice>
       )}

@@ -1,16 +1,11 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { confirmAction, type SheetAction, showActionSheet, showToast } from '@/design-system';
-import { isNotFound } from '@/services/api-error';
-import { getErrorMessage } from '@/services/error-messages';
-import { useApiClient } from '@/services/services-context';
-import { dependsOnViewer } from '@/services/session';
-import { deleteDraft } from '@/store/drafts.store';
-import { removeVisit, removeVisitsByAuthor } from '@/store/history.store';
+import { type SheetAction, showActionSheet } from '@/design-system';
 
-import { getPostRoutes, POST_KINDS } from './post-kinds';
+import { getPostRoutes } from './post-kinds';
+import { useBlockUser } from './use-block-user';
+import { useDeletePost } from './use-delete-post';
 import { requireSignIn } from '../sign-in/require-sign-in';
 
 export type ReportTarget = {
@@ -75,57 +70,5 @@ export function usePostMenu(): (options: PostMenuOptions) => void {
       },
       ...(author ? listAuthorActions(author, onHidden) : []),
     ]);
-  };
-}
-
-/** Returns the function that asks for confirmation and then deletes one of the member's posts. */
-export function useDeletePost(): (state: Schemas['PostState'], onDeleted?: () => void) => Promise<void> {
-  const api = useApiClient();
-  const queryClient = useQueryClient();
-
-  return async ({ id, kind }, onDeleted) => {
-    const isConfirmed = await confirmAction({
-      title: `删除这条${POST_KINDS[kind].label}？`,
-      message: '删除后无法恢复。',
-      confirmLabel: '确认删除',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    try {
-      await api.DELETE('/me/posts/{id}', { params: { path: { id } } });
-    } catch (error) {
-      // A post that another device has deleted counts as deleted.
-      if (!isNotFound(error)) return showToast(getErrorMessage(error));
-    }
-    deleteDraft(id);
-    removeVisit(id);
-    onDeleted?.();
-    showToast('已删除');
-    await queryClient.invalidateQueries({ predicate: dependsOnViewer });
-  };
-}
-
-function useBlockUser(): (user: Schemas['PostAuthor'], onBlocked?: () => void) => Promise<void> {
-  const api = useApiClient();
-  const queryClient = useQueryClient();
-
-  return async ({ id, nickname }, onBlocked) => {
-    const isConfirmed = await confirmAction({
-      title: `屏蔽“${nickname}”？`,
-      message: '你将不再看到对方发布的任何内容，对方不会知道。可随时在“屏蔽管理”中解除。',
-      confirmLabel: '确认屏蔽',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    try {
-      await api.PUT('/me/blocks/{id}', { params: { path: { id } } });
-    } catch (error) {
-      return showToast(getErrorMessage(error));
-    }
-    removeVisitsByAuthor(id);
-    onBlocked?.();
-    showToast('已屏蔽');
-    // Invalidation would keep the user's posts in the cached lists, which stay readable offline.
-    await queryClient.resetQueries({ predicate: dependsOnViewer });
   };
 }

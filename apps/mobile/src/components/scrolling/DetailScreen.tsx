@@ -10,15 +10,11 @@ import {
   IconButton,
   type IconButtonProps,
   LightStatusBar,
-  Screen,
-  Skeleton,
   Text,
 } from '@/design-system';
 
 import { OfflineBanner } from '../states/OfflineBanner';
-import { getVisibleData, QueryFallback, type QuerySnapshot } from '../states/QueryState';
-import { TextCardSkeletons } from '../states/Skeletons';
-import { ScrollContent } from './ScrollContent';
+import type { QuerySnapshot } from '../states/QueryState';
 import { useRefreshableScroll } from './use-refreshable-scroll';
 
 const COVER_HEIGHT = 216;
@@ -26,31 +22,6 @@ const CARD_OVERLAP = 28;
 const HEADER_HEIGHT = 48;
 /** Keeps the white status bar readable over a pale photo. */
 const STATUS_BAR_SCRIM = ['rgba(0, 0, 0, 0.35)', 'rgba(0, 0, 0, 0)'] as const;
-
-interface DetailQueryStateProps<Data> {
-  query: QuerySnapshot<Data>;
-  /** Renders the whole screen, usually a `DetailScreen`. */
-  children: (data: Data) => ReactElement;
-}
-
-/** Shows a full-screen skeleton, error or "内容已下架" until `query` has data. */
-export function DetailQueryState<Data>({ query, children }: DetailQueryStateProps<Data>): ReactElement {
-  const data = getVisibleData(query);
-  if (data !== undefined) return children(data);
-  const skeleton = (
-    <>
-      <Skeleton className="h-44 rounded-card" />
-      <TextCardSkeletons />
-    </>
-  );
-  return (
-    <Screen title="">
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={skeleton} />
-      </ScrollContent>
-    </Screen>
-  );
-}
 
 interface DetailScreenProps {
   query: QuerySnapshot<unknown>;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Notice } from '@/design-system';
 import { useNowMs } from '@/store/clock.store';
@@ -11,13 +11,26 @@ interface OfflineBannerProps {
   className?: string;
 }
 
-export function OfflineBanner({ updatedAtMs, className }: OfflineBannerProps): ReactElement | null {
-  const nowMs = useNowMs();
+/** Says how old the cached content is while the app is offline. */
+export function OfflineBanner({ updatedAtMs, className }: OfflineBannerProps): ReactElement {
+  const age = formatRelativeTime(updatedAtMs, useNowMs()).replace('刚刚', '刚才');
+  const spacedAge = /^\d/.test(age) ? ` ${age}` : age;
+  return (
+    <OfflineNotice className={className}>
+      {updatedAtMs > 0 ? `当前离线，显示的是${spacedAge}的内容` : '当前离线'}
+    </OfflineNotice>
+  );
+}
+
+/** Shows its text only while the app is offline. */
+export function OfflineNotice({
+  className,
+  children,
+}: PropsWithChildren<{ className?: string }>): ReactElement | null {
   if (!useIsOffline()) return null;
-  const age = formatRelativeTime(updatedAtMs, nowMs).replace('刚刚', '刚才').replace(/^\d/, ' $&');
   return (
     <Notice tone="warning" icon="cloud-offline" className={className}>
-      {updatedAtMs > 0 ? `当前离线，显示的是${age}的内容` : '当前离线'}
+      {children}
     </Notice>
   );
 }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import {
   buildTextSchema,
   FormScreen,
-  OfflineBanner,
+  OfflineNotice,
   PostStatusNotice,
   SignInGate,
   TextField,
@@ -63,7 +63,7 @@ function NicknameForm(): ReactElement {
         />
       }
     >
-      <OfflineBanner updatedAtMs={0} />
+      <OfflineNotice>当前离线，联网后才能提交。</OfflineNotice>
       <PostStatusNotice state={change?.state} />
       <TextField
         control={form.control}

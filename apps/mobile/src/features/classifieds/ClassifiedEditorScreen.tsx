@@ -15,8 +15,7 @@ import {
   usePostEditor,
 } from '@/components';
 import { ChipGroup, ListCard, Notice, RadioChips, Text } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
-import { useApiClient } from '@/services/services-context';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { useCityId } from '@/store/user-location.store';
 
 import { CATEGORIES, CATEGORY_OPTIONS, parseCategory } from './categories';
@@ -26,7 +25,7 @@ import {
   MAX_BODY_LENGTH,
   toClassifiedValues,
 } from './classified-schema';
-import { useClassifiedQuery } from './queries';
+import { useClassifiedQuery, useClassifiedSubmission } from './queries';
 
 const MAX_IMAGE_COUNT = 6;
 
@@ -57,14 +56,14 @@ function ClassifiedLoader({ id }: { id: string }): ReactElement {
 }
 
 function ClassifiedForm({ classified }: { classified: InitialClassified }): ReactElement {
-  const api = useApiClient();
-  const cityOptions = useCatalog().cities.map(({ id, name }) => ({ value: id, label: name }));
+  const submitClassified = useClassifiedSubmission();
+  const cityOptions = toEntryOptions(useCatalog().cities);
   const editor = usePostEditor({
     draftKey: 'classified',
     post: classified.state,
     schema: classifiedSchema,
     defaultValues: toClassifiedValues(classified),
-    submit: (id, body) => api.PUT('/me/classifieds/{id}', { params: { path: { id } }, body }),
+    submit: submitClassified,
   });
   const { control } = editor.form;
   const { value: category, onChange: setCategory } = useController({ control, name: 'category' }).field;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { PagedList, requireSignIn, SelectFilter, StateView } from '@/components';
 import { FloatingButton, Notice, Screen, SearchField, TextTabs } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { useCityId } from '@/store/user-location.store';
 import { normalizeQuery } from '@/utils/text';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
@@ -23,10 +23,7 @@ export function ClassifiedListScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const filters = { category, city, query: normalizeQuery(useDebouncedValue(searchText)) };
   const query = useClassifiedListQuery(filters);
-  const cityOptions = [
-    { value: undefined, label: '全部城市' },
-    ...cities.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const cityOptions = [{ value: undefined, label: '全部城市' }, ...toEntryOptions(cities)];
 
   function openEditor(): void {
     requireSignIn(() => router.push({ pathname: '/classifieds/edit', params: { category } }));

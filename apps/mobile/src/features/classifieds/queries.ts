@@ -25,3 +25,11 @@ export function useClassifiedQuery(id: string): UseQueryResult<Schemas['Classifi
     queryFn: ({ signal }) => readData(api.GET('/classifieds/{id}', { params: { path: { id } }, signal })),
   });
 }
+
+export function useClassifiedSubmission(): (
+  id: string,
+  body: Schemas['ClassifiedInput'],
+) => Promise<unknown> {
+  const api = useApiClient();
+  return (id, body) => api.PUT('/me/classifieds/{id}', { params: { path: { id } }, body });
+}

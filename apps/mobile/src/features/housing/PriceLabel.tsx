@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/design-system';
+import { PriceText } from '@/components';
 
 import { formatPrice, type Property } from './listing';
 
@@ -10,19 +10,7 @@ interface PriceLabelProps {
 }
 
 export function PriceLabel({ property, variant = 'title' }: PriceLabelProps): ReactElement {
-  const { amount, unit } = formatPrice(property);
   return (
-    <Text
-      testID="listing-price"
-      variant={variant}
-      font={property.priceUsd ? 'numeric' : 'bold'}
-      color="price"
-      numberOfLines={1}
-    >
-      {amount}
-      <Text variant="caption" color="price">
-        {unit}
-      </Text>
-    </Text>
+    <PriceText testID="listing-price" price={formatPrice(property)} variant={variant} numberOfLines={1} />
   );
 }

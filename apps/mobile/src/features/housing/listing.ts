@@ -39,15 +39,10 @@ export function getDealLabel(source: Schemas['ListingSource'], deal: Deal): stri
   return labels[deal];
 }
 
-/** Returns "$1,200" with the unit "/月" for a rent, or "面议" with no unit. */
-export function formatPrice({ deal, priceUsd }: Property): { amount: string; unit: string } {
-  if (priceUsd === undefined) return { amount: '面议', unit: '' };
-  return { amount: `$${formatNumber(priceUsd)}`, unit: deal === 'rent' ? '/月' : '' };
-}
-
-export function formatPriceText(property: Property): string {
-  const { amount, unit } = formatPrice(property);
-  return amount + unit;
+/** Returns "$1,200/月" for a rent, "$98,000" for a sale, or "面议". */
+export function formatPrice({ deal, priceUsd }: Property): string {
+  if (priceUsd === undefined) return '面议';
+  return `$${formatNumber(priceUsd)}${deal === 'rent' ? '/月' : ''}`;
 }
 
 /** Returns the price per square metre of a sale. */

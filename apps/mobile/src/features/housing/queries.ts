@@ -74,7 +74,7 @@ export function useUserListingQuery(id: string): UseQueryResult<Schemas['UserLis
   });
 }
 
-export function useSubmitListing(): (id: string, body: Schemas['UserListingInput']) => Promise<unknown> {
+export function useListingSubmission(): (id: string, body: Schemas['UserListingInput']) => Promise<unknown> {
   const api = useApiClient();
   return (id, body) => api.PUT('/me/listings/{id}', { params: { path: { id } }, body });
 }

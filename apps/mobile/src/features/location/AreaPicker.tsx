@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FilterGroup } from '@/components';
 import { Chip, ChipGroup, RadioChips } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { saveLocation, selectCity, useCityId } from '@/store/user-location.store';
 
 /** Selects a city, and sets the location to the centre of a district. It needs no map. */
@@ -17,7 +17,7 @@ export function AreaPicker({ onPick }: { onPick: () => void }): ReactElement | n
         <ChipGroup>
           <RadioChips
             variant="solid"
-            options={catalog.directoryCities.map(({ id, name }) => ({ value: id, label: name }))}
+            options={toEntryOptions(catalog.directoryCities)}
             value={city.id}
             onChange={selectCity}
           />

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Chip, OptionSheet } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { selectCity, useCityId } from '@/store/user-location.store';
 
 /** A chip that shows and changes the selected city. */
@@ -17,7 +17,7 @@ export function CitySelect(): ReactElement | null {
       <OptionSheet
         isOpen={isOpen}
         title="选择城市"
-        options={catalog.directoryCities.map(({ id, name }) => ({ value: id, label: name }))}
+        options={toEntryOptions(catalog.directoryCities)}
         value={city.id}
         onChange={selectCity}
         onClose={() => setIsOpen(false)}

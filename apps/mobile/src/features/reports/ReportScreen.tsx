@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 
 import {
   FormScreen,
+  OfflineNotice,
   type ReportTarget,
   StateView,
   TextField,
@@ -18,7 +19,6 @@ import {
   type IconName,
   ListCard,
   ListRow,
-  Notice,
   Screen,
   SectionCard,
   Text,
@@ -69,11 +69,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactElement {
         />
       }
     >
-      {isOffline && (
-        <Notice tone="warning" icon="cloud-offline">
-          当前离线，联网后才能提交举报。
-        </Notice>
-      )}
+      <OfflineNotice>当前离线，联网后才能提交举报。</OfflineNotice>
       <ListCard>
         <ListRow icon={icon} title={`你要举报的${label}`} subtitle={target.title} />
       </ListCard>

@@ -6,12 +6,11 @@ import { FormProvider } from 'react-hook-form';
 
 import { DetailQueryState, PostEditorScreen, SignInGate, StateView, usePostEditor } from '@/components';
 import { Card, Screen, Text } from '@/design-system';
-import { useApiClient } from '@/services/services-context';
 
 import { evidenceSchema, toEvidenceValues } from './forms/evidence-schema';
 import { EvidenceFields } from './forms/EvidenceFields';
 import { returnToMyShops } from './navigation';
-import { useClaimQuery } from './queries';
+import { useClaimQuery, useClaimSubmission } from './queries';
 import { ShopSummary } from './ShopSummary';
 
 const TITLE = '认领店铺';
@@ -44,13 +43,13 @@ function ClaimForm({
 }: {
   claim: Schemas['ShopClaim'];
 }): ReactElement {
-  const api = useApiClient();
+  const submitClaim = useClaimSubmission();
   const editor = usePostEditor({
     draftKey: `shop-claim:${shop.id}`,
     post: state,
     schema: evidenceSchema,
     defaultValues: toEvidenceValues(evidence, images),
-    submit: (_, body) => api.PUT('/me/shops/{id}/claim', { params: { path: { id: shop.id } }, body }),
+    submit: (_, evidence) => submitClaim(shop.id, evidence),
     onSubmitted: returnToMyShops,
   });
 

@@ -11,7 +11,6 @@ import {
   usePostEditor,
 } from '@/components';
 import { Button, Card, DividedList, Notice, Sheet, Text } from '@/design-system';
-import { useApiClient } from '@/services/services-context';
 
 import { BasicFields } from './forms/BasicFields';
 import { DetailFields } from './forms/DetailFields';
@@ -20,7 +19,7 @@ import { EvidenceFields } from './forms/EvidenceFields';
 import { ONBOARDING_STEPS, onboardingSchema, useOnboardingSteps } from './forms/onboarding-steps';
 import { toProfileValues } from './forms/profile-schema';
 import { returnToMyShops } from './navigation';
-import { useOnboardingQuery } from './queries';
+import { useOnboardingQuery, useOnboardingSubmission } from './queries';
 import { ClaimableShopRow } from './ShopSummary';
 import { StepIndicator } from './StepIndicator';
 
@@ -44,7 +43,7 @@ function OnboardingLoader({ id }: { id: string }): ReactElement {
 }
 
 function OnboardingForm({ saved }: { saved?: Schemas['ShopOnboarding'] }): ReactElement {
-  const api = useApiClient();
+  const submitOnboarding = useOnboardingSubmission();
   const editor = usePostEditor({
     draftKey: 'shop-onboarding',
     post: saved?.state,
@@ -53,7 +52,7 @@ function OnboardingForm({ saved }: { saved?: Schemas['ShopOnboarding'] }): React
       ...toProfileValues(saved?.profile, saved?.images),
       ...toEvidenceValues(saved?.evidence, saved?.images),
     },
-    submit: (id, body) => api.PUT('/me/shop-onboardings/{id}', { params: { path: { id } }, body }),
+    submit: submitOnboarding,
     onSubmitted: returnToMyShops,
   });
   const steps = useOnboardingSteps(editor.form);

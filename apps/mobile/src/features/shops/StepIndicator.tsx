@@ -13,7 +13,6 @@ const STEP_STYLES = {
 
 interface StepIndicatorProps {
   labels: string[];
-  /** Equals `labels.length` when every step is complete. */
   currentIndex: number;
   hasFailed?: boolean;
 }
@@ -25,12 +24,7 @@ export function StepIndicator({ labels, currentIndex, hasFailed }: StepIndicator
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`当前进度：${labels[currentIndex] ?? labels.at(-1)}`}
-      className="flex-row"
-    >
+    <View accessible role="img" aria-label={`当前进度：${labels[currentIndex]}`} className="flex-row">
       {labels.map((label, index) => {
         const { background, textColor, icon } = STEP_STYLES[getStepStatus(index)];
         return (

@@ -92,9 +92,26 @@ export function useSimilarShopsQuery(query: SimilarShopParams): UseQueryResult<S
   });
 }
 
-export function useDuplicateCheck(): UseMutationResult<Schemas['ShopList'], Error, SimilarShopParams> {
+export function useDuplicateCheckMutation(): UseMutationResult<
+  Schemas['ShopList'],
+  Error,
+  SimilarShopParams
+> {
   const api = useApiClient();
   return useMutation({
     mutationFn: (query) => readData(api.GET('/me/similar-shops', { params: { query } })),
   });
+}
+
+export function useClaimSubmission(): (id: string, body: Schemas['ShopEvidence']) => Promise<unknown> {
+  const api = useApiClient();
+  return (id, body) => api.PUT('/me/shops/{id}/claim', { params: { path: { id } }, body });
+}
+
+export function useOnboardingSubmission(): (
+  id: string,
+  body: Schemas['ShopOnboardingInput'],
+) => Promise<unknown> {
+  const api = useApiClient();
+  return (id, body) => api.PUT('/me/shop-onboardings/{id}', { params: { path: { id } }, body });
 }

@@ -3,13 +3,19 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import { buildTextSchema, FormScreen, TextField, useDraftForm, useFormSubmission } from '@/components';
+import {
+  buildTextSchema,
+  FormScreen,
+  OfflineNotice,
+  TextField,
+  useDraftForm,
+  useFormSubmission,
+} from '@/components';
 import {
   Button,
   ChipGroup,
   closeScreen,
   ListCard,
-  Notice,
   type Option,
   RadioChips,
   Section,
@@ -67,11 +73,7 @@ export function FeedbackScreen(): ReactElement {
         />
       }
     >
-      {isOffline && (
-        <Notice tone="warning" icon="cloud-offline">
-          当前离线，联网后才能提交。已填写的内容会保留。
-        </Notice>
-      )}
+      <OfflineNotice>当前离线，联网后才能提交。已填写的内容会保留。</OfflineNotice>
       <Section title="想告诉我们什么">
         <ChipGroup>
           <RadioChips options={CATEGORY_OPTIONS} value={category.value} onChange={category.onChange} />

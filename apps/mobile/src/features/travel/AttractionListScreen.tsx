@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { FilterBar, PagedList, StateView } from '@/components';
 import { RadioChips, Screen, SearchField, TextButton } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { normalizeQuery } from '@/utils/text';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
 
@@ -47,10 +47,7 @@ export function AttractionListScreen(): ReactElement {
       <FilterBar>
         <RadioChips
           variant="solid"
-          options={[
-            { value: undefined, label: '全部' },
-            ...cities.map((city) => ({ value: city.id, label: city.name })),
-          ]}
+          options={[{ value: undefined, label: '全部' }, ...toEntryOptions(cities)]}
           value={filters.city}
           onChange={selectCity}
         />

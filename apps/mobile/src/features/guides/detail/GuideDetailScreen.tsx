@@ -3,9 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
-  getVisibleData,
+  DetailQueryState,
   OfflineBanner,
-  QueryFallback,
   type QuerySnapshot,
   ScrollContent,
   TextCardSkeletons,
@@ -26,14 +25,10 @@ type Guide = Schemas['Guide'];
 export function GuideDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGuideQuery(id);
-  const guide = getVisibleData(query);
-  if (guide) return <GuideDetail guide={guide} query={query} />;
   return (
-    <Screen title="">
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<ArticleSkeleton />} />
-      </ScrollContent>
-    </Screen>
+    <DetailQueryState query={query} skeleton={<ArticleSkeleton />}>
+      {(guide) => <GuideDetail guide={guide} query={query} />}
+    </DetailQueryState>
   );
 }
 

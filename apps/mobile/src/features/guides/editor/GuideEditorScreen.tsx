@@ -14,7 +14,7 @@ import {
   usePostEditor,
 } from '@/components';
 import { ChipGroup, ListCard, RadioChips } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { useCityId } from '@/store/user-location.store';
 
 import type { GuidePresets } from '../editor-routes';
@@ -69,7 +69,7 @@ export function GuideEditorScreen(): ReactElement {
 function GuideEditor({ guide }: { guide?: Schemas['Guide'] }): ReactElement {
   const presets = useLocalSearchParams<GuidePresets>();
   const cityId = useCityId();
-  const cityOptions = useCatalog().cities.map((city) => ({ value: city.id, label: city.name }));
+  const cityOptions = toEntryOptions(useCatalog().cities);
   const submitGuide = useGuideSubmission();
   const editor = usePostEditor({
     draftKey: 'guide',

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { PagedList, POST_KINDS, SelectFilter, StateView, TextCardSkeletons } from '@/components';
+import { ANY_OPTION, PagedList, POST_KINDS, SelectFilter, StateView, TextCardSkeletons } from '@/components';
 import { FloatingButton, IconButton, Screen, TextTabs } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { joinLabels } from '@/utils/text';
 
 import { openGuideEditor } from '../editor-routes';
@@ -19,8 +19,6 @@ const SORT_OPTIONS = [
   { value: 'newest', label: '最新' },
   { value: 'unanswered', label: '待回答' },
 ] as const;
-
-const ANY_OPTION = { value: undefined, label: '不限' };
 
 export function GuideListScreen(): ReactElement {
   const [filters, setFilters] = useState<GuideFilters>({ sort: 'recommended' });
@@ -54,7 +52,7 @@ interface FilterProps {
 }
 
 function FilterHeader({ filters, onChange }: FilterProps): ReactElement {
-  const cityOptions = useCatalog().cities.map((city) => ({ value: city.id, label: city.name }));
+  const cityOptions = toEntryOptions(useCatalog().cities);
   return (
     <View className="gap-1.5 pb-1.5">
       <SectionTiles value={filters.section} onChange={(section) => onChange({ ...filters, section })} />

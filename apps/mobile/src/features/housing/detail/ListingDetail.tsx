@@ -17,7 +17,7 @@ import { joinLabels } from '@/utils/text';
 import { formatRelativeTime } from '@/utils/time';
 
 import { ListingArtCover } from '../list/ListingCard';
-import { formatPriceText, formatSize, getDealLabel } from '../listing';
+import { formatPrice, formatSize, getDealLabel } from '../listing';
 import { ListingSummaryCard } from './ListingSummaryCard';
 import { RentReferenceCard } from './RentReferenceCard';
 
@@ -44,7 +44,7 @@ export function ListingDetail({
   const area = useCatalog().findArea(property.areaId);
   const age = formatRelativeTime(summary.updatedAt, useNowMs());
   const { shareText } = useSystemActions();
-  const facts = joinLabels(formatPriceText(property), layout, formatSize(property));
+  const facts = joinLabels(formatPrice(property), layout, formatSize(property));
   useRecordVisit({
     type: source === 'agency' ? 'agency_listing' : 'personal_listing',
     id,

@@ -15,7 +15,7 @@ import {
 import { Chip, ChipGroup, ListCard, Text } from '@/design-system';
 
 import { getDealLabel, PROPERTY_TYPE_OPTIONS, PROPERTY_TYPES } from '../listing';
-import { useSubmitListing } from '../queries';
+import { useListingSubmission } from '../queries';
 import { type ListingFormValues, listingSchema, MAX_DESCRIPTION_LENGTH } from './listing-form';
 import { RoomsField } from './RoomsField';
 
@@ -55,7 +55,7 @@ export function ListingEditor({ post, defaultValues }: ListingEditorProps): Reac
     post,
     schema: listingSchema,
     defaultValues,
-    submit: useSubmitListing(),
+    submit: useListingSubmission(),
     fieldNames: { 'property.bedrooms': 'rooms', 'property.priceUsd': 'price', 'property.sizeM2': 'size' },
   });
   const { control } = editor.form;

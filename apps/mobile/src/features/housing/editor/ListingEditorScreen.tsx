@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AuthorGate, DetailQueryState, SignInGate } from '@/components';
 
 import { useUserListingQuery } from '../queries';
-import { buildBlankValues, convertToFormValues } from './listing-form';
+import { buildBlankValues, toListingValues } from './listing-form';
 import { ListingEditor } from './ListingEditor';
 
 /** Edits the listing `id`, or starts one for the `source` and `deal` of the list that opened it. */
@@ -31,7 +31,7 @@ function ExistingListingEditor({ id }: { id: string }): ReactElement {
     <DetailQueryState query={query}>
       {(listing) => (
         <AuthorGate author={listing.author}>
-          <ListingEditor post={listing.state} defaultValues={convertToFormValues(listing)} />
+          <ListingEditor post={listing.state} defaultValues={toListingValues(listing)} />
         </AuthorGate>
       )}
     </DetailQueryState>

@@ -82,7 +82,7 @@ export function buildBlankValues(isWanted: boolean, deal: Deal): ListingFormValu
   };
 }
 
-export function convertToFormValues({
+export function toListingValues({
   summary,
   description,
   images,

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { FilterBar, formatAreaSelection, SelectFilter } from '@/components';
+import { ANY_OPTION, FilterBar, formatAreaSelection, SelectFilter } from '@/components';
 import { Chip, RadioChips } from '@/design-system';
 import { useLocationRequest } from '@/features/location';
 import { useCatalog } from '@/services/catalog';
@@ -10,8 +10,6 @@ import { formatBudget, hasBudget } from './budget';
 import { BEDROOM_OPTIONS, canFilterByBedrooms, listSortOptions } from './listing-filters';
 import { type FilterScope, ListingFilterSheet } from './ListingFilterSheet';
 import type { ListingFilterProps } from './use-listing-filters';
-
-const ANY_OPTION = { value: undefined, label: '不限' };
 
 /** On the map, the bar also switches between rentals and sales, and has no sort. */
 export function ListingFilterBar({

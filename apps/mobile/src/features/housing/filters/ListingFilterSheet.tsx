@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AreaChips, FilterGroup } from '@/components';
 import { Button, Chip, ChipGroup, RadioChips, Sheet } from '@/design-system';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 
 import type { Deal } from '../listing';
 import { useListingCountsQuery } from '../queries';
@@ -85,7 +85,7 @@ function AreaGroups({
       <FilterGroup title="城市">
         <ChipGroup>
           <RadioChips
-            options={catalog.directoryCities.map(({ id, name }) => ({ value: id, label: name }))}
+            options={toEntryOptions(catalog.directoryCities)}
             value={filters.city}
             onChange={(city) => onChange({ city, areaIds: [] })}
           />

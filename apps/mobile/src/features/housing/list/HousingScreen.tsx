@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PagedList, requireSignIn, StateView, TextCardSkeletons } from '@/components';
+import { PagedList, QueryFilter, requireSignIn, StateView, TextCardSkeletons } from '@/components';
 import { BackButton, FloatingButton, Screen, TextButton, TextTabs } from '@/design-system';
 import { buildRouteParams } from '@/utils/route-params';
 
 import { CLEARED_FILTERS, hasNarrowingFilter, type ListingFilters } from '../filters/listing-filters';
 import { ListingFilterBar } from '../filters/ListingFilterBar';
-import { ListingSearchField } from '../filters/ListingSearchField';
 import { type ListingFilterProps, useListingFilters } from '../filters/use-listing-filters';
 import { useListingsQuery } from '../queries';
 import { ListingCard } from './ListingCard';
@@ -46,7 +45,7 @@ export function HousingScreen(): ReactElement {
     <Screen>
       <View className="flex-row items-center py-1 pl-1.5 pr-4">
         <BackButton />
-        <ListingSearchField {...filterProps} />
+        <QueryFilter placeholder="搜房源或小区" {...filterProps} />
         {filters.source === 'agency' && (
           <TextButton icon="map-outline" label="地图" color="foreground" className="ml-3" onPress={openMap} />
         )}

@@ -3,18 +3,25 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ClusterPin, MapMessage, MapPin, MapScreen, PagedSheet, useMarkerMap } from '@/components';
+import {
+  ClusterPin,
+  MapMessage,
+  MapPin,
+  MapScreen,
+  PagedSheet,
+  QueryFilter,
+  useMarkerMap,
+} from '@/components';
 import { BackButton, TextButton } from '@/design-system';
 import { LocateButton, useMapCenter } from '@/features/location';
 import type { MapMarker } from '@/integrations';
 import { getErrorMessage } from '@/services/error-messages';
-import { type Bounds, formatBounds, getBoundsAround, getClusterFocus } from '@/utils/geo';
+import { type Bounds, formatBounds, getBoundsAround } from '@/utils/geo';
 import { buildRouteParams } from '@/utils/route-params';
 
 import { formatShortPrice } from '../amounts';
 import { CLEARED_FILTERS, hasNarrowingFilter, type ListingFilters } from '../filters/listing-filters';
 import { ListingFilterBar } from '../filters/ListingFilterBar';
-import { ListingSearchField } from '../filters/ListingSearchField';
 import { type ListingFilterProps, useListingFilters } from '../filters/use-listing-filters';
 import { ListingCard } from '../list/ListingCard';
 import type { ListingSummary } from '../listing';
@@ -27,7 +34,6 @@ export function ListingMapScreen(): ReactElement {
   const { filters, onChange } = useListingFilters();
   const [viewport, setViewport] = useState<Bounds>();
   const [selectedListing, setSelectedListing] = useState<ListingSummary>();
-  const [listedCluster, setListedCluster] = useState<Schemas['Cluster']>();
   const matchesQuery = useListingMarkersQuery(filters, { enabled: hasNarrowingFilter(filters) });
   // The viewport replaces the city, so that panning to another city shows its listings.
   const viewportFilters = { ...filters, city: undefined };
@@ -42,7 +48,7 @@ export function ListingMapScreen(): ReactElement {
     onChange(changes);
   }
 
-  function buildPricePins(listing: ListingSummary): MapMarker[] {
+  function buildListingMarkers(listing: ListingSummary): MapMarker[] {
     const { id, title, location, property } = listing;
     if (!location) return [];
     const price = property.priceUsd ? formatShortPrice(property.priceUsd) : '面议';
@@ -60,14 +66,13 @@ export function ListingMapScreen(): ReactElement {
     ];
   }
 
-  function buildClusterPin(cluster: Schemas['Cluster']): MapMarker {
-    const focus = getClusterFocus(cluster);
+  function buildClusterMarker(cluster: Schemas['Cluster']): MapMarker {
     return {
       id: `${formatBounds(cluster.bounds)}:${cluster.count}`,
       location: cluster.location,
       label: `${cluster.count} 套房源`,
       content: <ClusterPin count={cluster.count} unit="套" />,
-      onPress: () => (focus ? map.setFocus(focus) : setListedCluster(cluster)),
+      onPress: () => map.openCluster(cluster),
     };
   }
 
@@ -92,7 +97,7 @@ export function ListingMapScreen(): ReactElement {
         key={filters.city}
         initialBounds={getBoundsAround(mapCenter, NEARBY_RADIUS_KM)}
         focus={map.focus}
-        markers={[...map.clusters.map(buildClusterPin), ...map.items.flatMap(buildPricePins)]}
+        markers={[...map.clusters.map(buildClusterMarker), ...map.items.flatMap(buildListingMarkers)]}
         toolbar={<MapToolbar filters={filters} onChange={changeFilters} />}
         control={
           !selectedListing && (
@@ -106,12 +111,8 @@ export function ListingMapScreen(): ReactElement {
         onBoundsChange={setViewport}
         onPress={() => setSelectedListing(undefined)}
       />
-      {listedCluster && (
-        <BuildingSheet
-          cluster={listedCluster}
-          filters={viewportFilters}
-          onClose={() => setListedCluster(undefined)}
-        />
+      {map.listedCluster && (
+        <BuildingSheet cluster={map.listedCluster} filters={viewportFilters} onClose={map.closeCluster} />
       )}
     </>
   );
@@ -135,7 +136,7 @@ function MapToolbar(filterProps: ListingFilterProps): ReactElement {
     <>
       <View className="flex-row items-center gap-2 px-4 py-1">
         <BackButton variant="floating" />
-        <ListingSearchField variant="floating" trailing={listButton} {...filterProps} />
+        <QueryFilter placeholder="搜房源或小区" variant="floating" trailing={listButton} {...filterProps} />
       </View>
       <ListingFilterBar isOnMap {...filterProps} />
     </>

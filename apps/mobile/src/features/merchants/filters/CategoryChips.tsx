@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip, ChipGroup, RadioChips } from '@/design-system';
-import { type Category, useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 
 const COLLAPSED_CATEGORY_COUNT = 2;
 
@@ -10,10 +10,6 @@ interface CategoryChipsProps {
   categoryId: string | undefined;
   startsCollapsed: boolean;
   onChange: (categoryId: string | undefined) => void;
-}
-
-function buildOptions(categories: Category[]): { value: string; label: string }[] {
-  return categories.map(({ id, name }) => ({ value: id, label: name }));
 }
 
 /** Picks a category of either level. */
@@ -29,7 +25,7 @@ export function CategoryChips({ categoryId, startsCollapsed, onChange }: Categor
     <>
       <ChipGroup>
         <RadioChips
-          options={[{ value: undefined, label: '全部' }, ...buildOptions(topCategories)]}
+          options={[{ value: undefined, label: '全部' }, ...toEntryOptions(topCategories)]}
           value={topCategoryId}
           onChange={onChange}
         />
@@ -41,7 +37,7 @@ export function CategoryChips({ categoryId, startsCollapsed, onChange }: Categor
             <RadioChips
               options={[
                 { value: topCategoryId, label: '不限' },
-                ...buildOptions(catalog.listSubcategories(topCategoryId)),
+                ...toEntryOptions(catalog.listSubcategories(topCategoryId)),
               ]}
               value={categoryId}
               onChange={onChange}

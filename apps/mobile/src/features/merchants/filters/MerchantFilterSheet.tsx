@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { AreaChips, FilterGroup } from '@/components';
+import { ANY_OPTION, AreaChips, FilterGroup } from '@/components';
 import { Button, ChipGroup, RadioChips, Sheet, SwitchRow } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { useCityId, useSavedLocation } from '@/store/user-location.store';
@@ -11,7 +11,7 @@ import { DEFAULT_FILTERS, type MerchantFilters, RADII_KM } from './merchant-filt
 
 const SHEET_TITLES = { all: '筛选', category: '选择行业', area: '选择范围' };
 const RADIUS_OPTIONS = [
-  { value: undefined, label: '不限' },
+  ANY_OPTION,
   ...RADII_KM.map((radiusKm) => ({ value: radiusKm, label: `${radiusKm}km` })),
 ];
 const SORT_OPTIONS = [

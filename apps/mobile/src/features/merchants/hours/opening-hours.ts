@@ -1,6 +1,6 @@
 import type { Schemas } from '@jianlin/api-schema';
 
-import { MINUTE_MS } from '@/utils/time';
+import { DAY_MINUTES, MINUTE_MS, parseClockTime } from '@/utils/time';
 
 type WeeklyHours = Schemas['WeeklyHours'];
 
@@ -18,7 +18,6 @@ interface MinuteRange {
 
 export const WEEKDAY_NAMES = ['周一', '周二', '周三', '周四', '周五', '周六', '周日'];
 
-const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const CLOSING_SOON_MINUTES = 30;
 /** Unix time starts on a Thursday at 07:00 in Phnom Penh, which has no daylight saving time. */
@@ -35,10 +34,6 @@ function getDayIndex(minute: number): number {
 /** The weekday in Phnom Penh; Monday is 0. */
 export function getWeekdayIndex(nowMs: number): number {
   return getDayIndex(getMinuteOfWeek(nowMs));
-}
-
-function parseClockTime(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 function formatClockTime(minuteOfDay: number): string {

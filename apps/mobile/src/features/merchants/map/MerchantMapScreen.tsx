@@ -8,7 +8,7 @@ import { LocateButton, useMapCenter } from '@/features/location';
 import type { MapMarker } from '@/integrations';
 import { useCatalog } from '@/services/catalog';
 import { getErrorMessage } from '@/services/error-messages';
-import { getBoundsAround, getClusterFocus } from '@/utils/geo';
+import { getBoundsAround } from '@/utils/geo';
 import { buildRouteParams } from '@/utils/route-params';
 
 import { suggestRelaxation } from '../filters/filter-relaxation';
@@ -27,7 +27,6 @@ export function MerchantMapScreen(): ReactElement {
   const { filters, updateFilters } = useMerchantFilters();
   const map = useMerchantMap(filters);
   const [selectedMerchant, setSelectedMerchant] = useState<Schemas['MerchantSummary']>();
-  const [listedCluster, setListedCluster] = useState<Schemas['Cluster']>();
 
   function changeFilters(changes: Partial<MerchantFilters>): void {
     setSelectedMerchant(undefined);
@@ -53,13 +52,12 @@ export function MerchantMapScreen(): ReactElement {
 
   function buildClusterMarker(cluster: Schemas['Cluster']): MapMarker {
     const { location, count } = cluster;
-    const focus = getClusterFocus(cluster);
     return {
       id: `${location.lat},${location.lng}:${count}`,
       location,
       label: `${count} 家商家`,
       content: <ClusterPin count={count} />,
-      onPress: () => (focus ? map.setFocus(focus) : setListedCluster(cluster)),
+      onPress: () => map.openCluster(cluster),
     };
   }
 
@@ -93,8 +91,8 @@ export function MerchantMapScreen(): ReactElement {
         onBoundsChange={map.setViewport}
         onPress={() => setSelectedMerchant(undefined)}
       />
-      {listedCluster && (
-        <ClusterSheet cluster={listedCluster} filters={filters} onClose={() => setListedCluster(undefined)} />
+      {map.listedCluster && (
+        <ClusterSheet cluster={map.listedCluster} filters={filters} onClose={map.closeCluster} />
       )}
     </>
   );

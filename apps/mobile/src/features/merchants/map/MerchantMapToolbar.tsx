@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { FilterBar } from '@/components';
-import { BackButton, Chip, SearchField, TextButton } from '@/design-system';
+import { FilterBar, QueryFilter } from '@/components';
+import { BackButton, Chip, TextButton } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
-import { normalizeQuery } from '@/utils/text';
 
 import { type MerchantFilters, RADII_KM } from '../filters/merchant-filters';
 import { MerchantFilterSheet } from '../filters/MerchantFilterSheet';
@@ -17,24 +16,17 @@ interface MerchantMapToolbarProps {
 
 export function MerchantMapToolbar({ filters, onChange, onOpenList }: MerchantMapToolbarProps): ReactElement {
   const category = useCatalog().findCategory(filters.categoryId);
-  const [text, setText] = useState(filters.query ?? '');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function changeText(nextText: string): void {
-    setText(nextText);
-    if (nextText === '') onChange({ query: undefined });
-  }
 
   return (
     <>
       <View className="flex-row items-center gap-2 px-4 pb-1 pt-1">
         <BackButton variant="floating" />
-        <SearchField
+        <QueryFilter
           variant="floating"
           placeholder="在地图上找商家"
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={() => onChange({ query: normalizeQuery(text) })}
+          filters={filters}
+          onChange={onChange}
           trailing={
             <TextButton icon="list" label="列表" color="primary" onPress={onOpenList} className="pr-3.5" />
           }

@@ -8,7 +8,7 @@ import { useIntegrations } from '@/integrations';
 import { useCatalog } from '@/services/catalog';
 import { useCityId } from '@/store/user-location.store';
 
-import { useDuplicateCheck } from '../queries';
+import { useDuplicateCheckMutation } from '../queries';
 import { evidenceSchema } from './evidence-schema';
 import { profileSchema } from './profile-schema';
 
@@ -60,7 +60,7 @@ export function useOnboardingSteps(
   const { system } = useIntegrations();
   const catalog = useCatalog();
   const selectedCityId = useCityId();
-  const duplicateCheck = useDuplicateCheck();
+  const duplicateCheck = useDuplicateCheckMutation();
   const { errors } = useFormState({ control: form.control });
   const [stepIndex, setStepIndex] = useState(0);
 

@@ -1,5 +1,7 @@
 import type { Schemas } from '@jianlin/api-schema';
 
+import { DAY_MINUTES, parseClockTime } from '@/utils/time';
+
 export type Interval = Schemas['OpeningInterval'];
 export type DayMode = 'timed' | 'allDay' | 'closed';
 
@@ -11,16 +13,9 @@ export const INTERVALS_BY_MODE: Record<DayMode, Interval[]> = {
   closed: [],
 };
 
-const MINUTES_PER_DAY = 24 * 60;
-
 export function getDayMode([first, ...others]: Interval[]): DayMode {
   if (!first) return 'closed';
   return others.length === 0 && first.open === '00:00' && first.close === '24:00' ? 'allDay' : 'timed';
-}
-
-/** Returns the minutes since midnight of an HH:MM time. */
-function parseTime(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 function addHours(time: string, hourCount: number): string {
@@ -38,13 +33,13 @@ export function appendInterval(intervals: Interval[]): Interval[] {
 }
 
 export function sortIntervals(intervals: Interval[]): Interval[] {
-  return [...intervals].sort((first, second) => parseTime(first.open) - parseTime(second.open));
+  return [...intervals].sort((first, second) => parseClockTime(first.open) - parseClockTime(second.open));
 }
 
 export function hasOverlap(intervals: Interval[]): boolean {
   return sortIntervals(intervals).some((interval, index, sorted) => {
     const next = sorted[index + 1];
-    const closingMinute = parseTime(interval.close) + (endsOnNextDay(interval) ? MINUTES_PER_DAY : 0);
-    return next !== undefined && closingMinute > parseTime(next.open);
+    const closingMinute = parseClockTime(interval.close) + (endsOnNextDay(interval) ? DAY_MINUTES : 0);
+    return next !== undefined && closingMinute > parseClockTime(next.open);
   });
 }

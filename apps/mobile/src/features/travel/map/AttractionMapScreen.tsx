@@ -7,7 +7,7 @@ import { ClusterPin, FilterBar, MapMessage, MapPin, MapScreen } from '@/componen
 import { BackButton, Card, DividedList, RadioChips, Sheet, Text } from '@/design-system';
 import { LocateButton, useMapCenter } from '@/features/location';
 import type { MapMarker } from '@/integrations';
-import { useCatalog } from '@/services/catalog';
+import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { getErrorMessage } from '@/services/error-messages';
 import { useCityId } from '@/store/user-location.store';
 import { type Bounds, type Coordinates, getBoundsAround, getFittedBounds } from '@/utils/geo';
@@ -111,7 +111,7 @@ export function AttractionMapScreen(): ReactElement {
         <FilterBar>
           <RadioChips
             variant="floating"
-            options={catalog.cities.map(({ id, name }) => ({ value: id, label: name }))}
+            options={toEntryOptions(catalog.cities)}
             value={cityId}
             onChange={selectCity}
           />

@@ -3,17 +3,16 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { SearchField } from '@/design-system';
 import { normalizeQuery } from '@/utils/text';
 
-import type { ListingFilterProps } from './use-listing-filters';
+interface QueryFilterProps extends Pick<
+  ComponentProps<typeof SearchField>,
+  'placeholder' | 'variant' | 'trailing'
+> {
+  filters: { query?: string };
+  onChange: (changes: { query: string | undefined }) => void;
+}
 
-type ListingSearchFieldProps = ListingFilterProps &
-  Pick<ComponentProps<typeof SearchField>, 'variant' | 'trailing'>;
-
-/** Searches on submit, and follows a query that is changed elsewhere. */
-export function ListingSearchField({
-  filters,
-  onChange,
-  ...fieldProps
-}: ListingSearchFieldProps): ReactElement {
+/** A search field that sets `filters.query` on submit, and follows a query that is changed elsewhere. */
+export function QueryFilter({ filters, onChange, ...fieldProps }: QueryFilterProps): ReactElement {
   const [text, setText] = useState(filters.query ?? '');
   const [appliedQuery, setAppliedQuery] = useState(filters.query);
   if (filters.query !== appliedQuery) {
@@ -28,7 +27,6 @@ export function ListingSearchField({
 
   return (
     <SearchField
-      placeholder="搜房源或小区"
       value={text}
       onChangeText={changeText}
       onSubmitEditing={() => onChange({ query: normalizeQuery(text) })}
