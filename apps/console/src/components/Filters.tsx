@@ -1,26 +1,13 @@
 import { SearchOutlined } from '@ant-design/icons';
 import { Input, Segmented, Select } from 'antd';
 import type { ReactElement } from 'react';
-import { useSearchParams } from 'react-router';
 
 import { toLabelOptions } from '@/constants/labels';
 import { toEntryOptions, useCatalog } from '@/services/catalog';
 
-const MAX_QUERY_LENGTH = 100;
+import { useFilter } from './use-filter';
 
-/** A filter that lives in the address, so that a reload or a link keeps it. */
-export function useFilter<Value extends string = string>(
-  name: string,
-): [Value | undefined, (value?: string) => void] {
-  const [searchParams, setSearchParams] = useSearchParams();
-  function setValue(value?: string): void {
-    const nextParams = new URLSearchParams(searchParams);
-    if (value) nextParams.set(name, value);
-    else nextParams.delete(name);
-    setSearchParams(nextParams, { replace: true });
-  }
-  return [(searchParams.get(name) ?? undefined) as Value | undefined, setValue];
-}
+const MAX_QUERY_LENGTH = 100;
 
 /** Sets the filter "query". A form submits on Enter, but not on the Enter that ends pinyin composition. */
 export function QueryFilter({ placeholder }: { placeholder: string }): ReactElement {

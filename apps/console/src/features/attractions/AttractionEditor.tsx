@@ -6,7 +6,7 @@ import { FormDrawer } from '@/components/FormDrawer';
 import { FieldRow, LocationField, SelectField, SortOrderField, TextField } from '@/components/FormFields';
 import { ImagesInput } from '@/components/ImagesInput';
 import { ListField } from '@/components/ListField';
-import type { EditorProps } from '@/components/useEditor';
+import type { EditorProps } from '@/components/use-editor';
 import { toLabelOptions } from '@/constants/labels';
 import { toEntryOptions, useCatalog } from '@/services/catalog';
 

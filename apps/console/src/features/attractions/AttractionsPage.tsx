@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 
 import { CreateButton, RowButton } from '@/components/Buttons';
 import { PagedTable, TitleCell } from '@/components/DataTable';
-import { CityFilter, QueryFilter, useFilter } from '@/components/Filters';
+import { CityFilter, QueryFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneAvatar, ToneTag, VisibilityTag } from '@/components/Tone';
-import { useEditor } from '@/components/useEditor';
+import { useEditor } from '@/components/use-editor';
+import { useFilter } from '@/components/use-filter';
 import { getEntryName, useCatalog } from '@/services/catalog';
 
 import { AttractionEditor } from './AttractionEditor';

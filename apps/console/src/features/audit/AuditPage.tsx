@@ -3,9 +3,9 @@ import { Link } from 'react-router';
 
 import { RowButton } from '@/components/Buttons';
 import { PagedTable } from '@/components/DataTable';
-import { useFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneTag } from '@/components/Tone';
+import { useFilter } from '@/components/use-filter';
 import { PostDrawer } from '@/features/moderation/PostDrawer';
 import { formatDateTime } from '@/utils/time';
 

@@ -34,7 +34,7 @@ export function PendingPostsCard({
           rowKey="kind"
           pagination={false}
           dataSource={pendingCounts.toSorted(
-            (a, b) => Date.parse(a.oldestSubmittedAt) - Date.parse(b.oldestSubmittedAt),
+            (first, second) => Date.parse(first.oldestSubmittedAt) - Date.parse(second.oldestSubmittedAt),
           )}
           columns={[
             {

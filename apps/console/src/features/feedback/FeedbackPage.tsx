@@ -5,9 +5,10 @@ import { Link } from 'react-router';
 
 import { RowButton } from '@/components/Buttons';
 import { PagedTable } from '@/components/DataTable';
-import { StatusFilter, useFilter } from '@/components/Filters';
+import { StatusFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneTag } from '@/components/Tone';
+import { useFilter } from '@/components/use-filter';
 import { useWriteMutation } from '@/services/query-hooks';
 import { formatDateTime } from '@/utils/time';
 

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 
 import { ConfirmButton, CreateButton, RowButton } from '@/components/Buttons';
 import { PagedTable, TitleCell } from '@/components/DataTable';
-import { QueryFilter, useFilter } from '@/components/Filters';
+import { QueryFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneTag } from '@/components/Tone';
-import { useEditor } from '@/components/useEditor';
+import { useEditor } from '@/components/use-editor';
+import { useFilter } from '@/components/use-filter';
 import { formatDate } from '@/utils/time';
 
 import { GuideEditor } from './GuideEditor';

@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 
 import { ConfirmButton } from '@/components/Buttons';
 import { DataTable, PagedTable } from '@/components/DataTable';
-import { StatusFilter, useFilter } from '@/components/Filters';
+import { StatusFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { QueryState } from '@/components/QueryState';
+import { useFilter } from '@/components/use-filter';
 import { useWriteMutation } from '@/services/query-hooks';
 import { formatDateTime } from '@/utils/time';
 

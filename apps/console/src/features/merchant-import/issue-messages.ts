@@ -1,5 +1,7 @@
 import type { Schemas } from '@jianlin/api-schema';
 
+import { joinLabels } from '@/utils/text';
+
 const MESSAGES_BY_CODE: Record<Schemas['ImportCode'], string> = {
   file_too_large: '文件内容过多（最多 20 万行），请拆分后导入',
   not_unicode: '文件不是 UTF-8 编码，请另存为“Excel 工作簿（.xlsx）”或“CSV UTF-8”',
@@ -40,5 +42,5 @@ export function getIssueMessage({ code, otherRowNumber }: Schemas['ImportIssue']
 }
 
 export function formatIssuePosition({ sheetName, rowNumber }: Schemas['ImportIssue']): string {
-  return [sheetName, rowNumber && `第 ${rowNumber} 行`].filter(Boolean).join(' · ') || '整个文件';
+  return joinLabels(sheetName, rowNumber ? `第 ${rowNumber} 行` : undefined) || '整个文件';
 }

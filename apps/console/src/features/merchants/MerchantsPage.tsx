@@ -6,12 +6,14 @@ import { Link } from 'react-router';
 
 import { ConfirmButton, CreateButton, RowButton } from '@/components/Buttons';
 import { PagedTable, TitleCell } from '@/components/DataTable';
-import { CityFilter, QueryFilter, StatusFilter, useFilter } from '@/components/Filters';
+import { CityFilter, QueryFilter, StatusFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneAvatar, VisibilityTag } from '@/components/Tone';
-import { useEditor } from '@/components/useEditor';
+import { useEditor } from '@/components/use-editor';
+import { useFilter } from '@/components/use-filter';
 import { getEntryName, useCatalog } from '@/services/catalog';
 import { useWriteMutation } from '@/services/query-hooks';
+import { joinLabels } from '@/utils/text';
 
 import { MerchantEditor } from './MerchantEditor';
 import { OwnerEditor } from './OwnerEditor';
@@ -89,11 +91,11 @@ export function MerchantsPage(): ReactElement {
 function MerchantIdentity({ merchant: { profile, images } }: MerchantProps): ReactElement {
   const { categories, cities } = useCatalog();
   const city = cities.find(({ areas }) => getEntryName(areas, profile.areaId));
-  const detail = [
+  const detail = joinLabels(
     getEntryName(categories, profile.categoryId),
     city?.name,
     getEntryName(city?.areas ?? [], profile.areaId),
-  ].join(' · ');
+  );
   const cover = images.find(({ id }) => id === profile.coverImageId);
   const picture = (
     <ToneAvatar tone="primary" shape="square" size={44} src={cover?.thumbnailUrl} icon={<ShopOutlined />} />

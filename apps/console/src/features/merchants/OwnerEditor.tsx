@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { FormDrawer } from '@/components/FormDrawer';
 import { useUsersQuery } from '@/features/users/queries';
 import { getErrorMessage } from '@/services/api-error';
+import { joinLabels } from '@/utils/text';
 
 import { setOwner } from './queries';
 
@@ -23,7 +24,7 @@ export function OwnerEditor({
   const { data: users = [], isPending, error } = useUsersQuery({ query: query.trim() || undefined });
   const options = users.map((user) => ({
     value: user.id,
-    label: [user.nickname, user.phone, user.email].filter(Boolean).join(' · '),
+    label: joinLabels(user.nickname, user.phone, user.email),
   }));
   const emptyText = isPending ? '正在查找' : '没有找到用户';
 

@@ -2,9 +2,9 @@ import type { Schemas } from '@jianlin/api-schema';
 import { Tabs, Typography } from 'antd';
 import type { ReactElement } from 'react';
 
-import { useFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { QueryState } from '@/components/QueryState';
+import { useFilter } from '@/components/use-filter';
 import { POST_KIND_LABELS, toLabelOptions } from '@/constants/labels';
 
 import { ModerationQueue } from './ModerationQueue';

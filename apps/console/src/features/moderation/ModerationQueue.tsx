@@ -11,8 +11,8 @@ import { formatElapsedTime } from '@/utils/time';
 
 import styles from './ModerationQueue.module.css';
 import { PostDecisionPanel } from './PostDecisionPanel';
-import { getRevisionKey, useOpenPost } from './useOpenPost';
-import { useQueueShortcut } from './useQueueShortcut';
+import { getRevisionKey, useOpenPost } from './use-open-post';
+import { useQueueShortcut } from './use-queue-shortcut';
 
 interface ModerationQueueProps {
   posts: Schemas['ModeratedPost'][];

@@ -13,7 +13,7 @@ import { formatDateTime } from '@/utils/time';
 
 import styles from './ModerationQueue.module.css';
 import { approvePost, rejectPost } from './queries';
-import { useQueueShortcut } from './useQueueShortcut';
+import { useQueueShortcut } from './use-queue-shortcut';
 
 interface PostDecisionPanelProps {
   post: Schemas['ModeratedPost'];

@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { RowButton } from '@/components/Buttons';
 import { PagedTable, TitleCell } from '@/components/DataTable';
-import { StatusFilter, useFilter } from '@/components/Filters';
+import { StatusFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneTag } from '@/components/Tone';
+import { useFilter } from '@/components/use-filter';
+import { joinLabels } from '@/utils/text';
 import { formatElapsedTime } from '@/utils/time';
 
 import { getTargetLabel, REASON_LABELS, RESOLUTION_LABELS } from './labels';
@@ -43,7 +45,7 @@ export function ReportsPage(): ReactElement {
             render: (_, report) => (
               <TitleCell
                 title={report.snapshot.title}
-                detail={[getTargetLabel(report), report.poster?.nickname].filter(Boolean).join(' · ')}
+                detail={joinLabels(getTargetLabel(report), report.poster?.nickname)}
               />
             ),
           },

@@ -4,9 +4,10 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmButton, RowButton } from '@/components/Buttons';
 import { PagedTable } from '@/components/DataTable';
-import { QueryFilter, StatusFilter, useFilter } from '@/components/Filters';
+import { QueryFilter, StatusFilter } from '@/components/Filters';
 import { PageLayout } from '@/components/PageLayout';
 import { ToneTag } from '@/components/Tone';
+import { useFilter } from '@/components/use-filter';
 import { UserIdentity, UserRecordTags } from '@/components/UserRecordView';
 import { SuspensionDialog } from '@/features/moderation/EnforcementDialogs';
 

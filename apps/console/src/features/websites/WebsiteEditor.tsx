@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { FormDrawer } from '@/components/FormDrawer';
 import { FieldRow, SelectField, SortOrderField, TextField } from '@/components/FormFields';
-import type { EditorProps } from '@/components/useEditor';
+import type { EditorProps } from '@/components/use-editor';
 import { toLabelOptions } from '@/constants/labels';
 
 import { saveWebsite } from './queries';

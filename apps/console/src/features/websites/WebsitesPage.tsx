@@ -7,7 +7,7 @@ import { DataTable, TitleCell } from '@/components/DataTable';
 import { PageLayout } from '@/components/PageLayout';
 import { QueryState } from '@/components/QueryState';
 import { ToneTag } from '@/components/Tone';
-import { useEditor } from '@/components/useEditor';
+import { useEditor } from '@/components/use-editor';
 
 import { deleteWebsite, useWebsitesQuery } from './queries';
 import { WebsiteEditor } from './WebsiteEditor';
