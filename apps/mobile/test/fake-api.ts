@@ -1,6 +1,6 @@
 import { buildPage, CATALOG } from './builders';
 
-export interface ApiCall {
+interface ApiCall {
   /** Such as `GET /merchants`. */
   route: string;
   query: URLSearchParams;
@@ -13,6 +13,11 @@ type ApiHandler = (call: ApiCall) => unknown;
 
 export function buildErrorResponse(status: number, code: string, details?: unknown[]): Response {
   return Response.json({ code, message: code, details }, { status });
+}
+
+/** A handler whose response never arrives. */
+export function stallRequest(): Promise<never> {
+  return new Promise(() => undefined);
 }
 
 /** Answers the app's requests in memory. A route without a handler answers 404. */
@@ -34,6 +39,13 @@ export class FakeApi {
 
   listCalls(route: string): ApiCall[] {
     return this.calls.filter((call) => call.route === route);
+  }
+
+  /** Returns the query parameters of the latest call to `route`, and throws if there was no call. */
+  getLastQuery(route: string): Record<string, string> {
+    const call = this.listCalls(route).at(-1);
+    if (!call) throw new Error(`route ${route} has no calls`);
+    return Object.fromEntries(call.query);
   }
 
   fetch = (request: Request, { signal }: { signal: AbortSignal }): Promise<Response> =>

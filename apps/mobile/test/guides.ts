@@ -33,7 +33,7 @@ export function buildGuideSummary(overrides: Partial<Schemas['GuideSummary']> = 
   return {
     ...COMMON_FIELDS,
     excerpt: '到期前先确认签证类别。',
-    updatedAt: new Date().toISOString(),
+    updatedAt: '2027-01-01T00:00:00Z',
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '@jianlin/api-schema';
 
 import { BKK1 } from './builders';
+import { buildPostState } from './posts';
 
 export const ONE_BEDROOM_RENTAL: Schemas['Property'] = {
   deal: 'rent',
@@ -48,13 +49,7 @@ export function buildUserListing(overrides: Partial<Schemas['UserListing']> = {}
     images: [],
     contact: { name: '陈女士', phone: '+85512345678', telegram: 'chen_88', isMasked: false },
     author: { id: randomUUID(), nickname: '老陈' },
-    state: {
-      id: summary.id,
-      kind: 'personal_listing',
-      status: 'published',
-      revision: 1,
-      submittedAt: summary.updatedAt,
-    },
+    state: buildPostState({ id: summary.id, kind: 'personal_listing' }),
     ...overrides,
   };
 }

@@ -6,7 +6,7 @@ export function buildPostState(overrides: Partial<Schemas['PostState']> = {}): S
     kind: 'classified',
     status: 'published',
     revision: 1,
-    submittedAt: new Date().toISOString(),
+    submittedAt: '2027-01-01T00:00:00Z',
     ...overrides,
   };
 }

@@ -17,6 +17,11 @@ jest.dontMock('react-native-reanimated');
 const routeContext = getMockContext('./app');
 routeContext.keys().forEach((key) => routeContext(key));
 
+// Every test starts at the same time, whatever the real clock says or an earlier test did to the fake one.
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T12:00:00+07:00') });
+});
+
 /** One phone and its server. Configure `api` and `integrations`, then call `launch`. */
 export class TestApp {
   readonly api = new FakeApi();
@@ -25,7 +30,7 @@ export class TestApp {
   /** `extraRoutes` adds screens that exist only to test a shared component. */
   constructor(private readonly extraRoutes: Record<string, () => ReactElement> = {}) {}
 
-  /** Renders the real routes, with fake timers. */
+  /** Renders the real routes. */
   async launch(initialUrl = '/'): Promise<void> {
     renderRouter(
       { appDir: './app', overrides: this.extraRoutes },
@@ -83,4 +88,8 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
+}
+
+export function readTexts(elements: ReturnType<typeof screen.getAllByText>): string[] {
+  return elements.map((element) => element.props.children);
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/utils/time';
 import { buildMerchant, buildPage } from '@test/builders';
-import { buildErrorResponse } from '@test/fake-api';
+import { buildErrorResponse, stallRequest } from '@test/fake-api';
 import { advanceTime, pressControl, TestApp } from '@test/render-app';
 
 const merchant = buildMerchant({ intro: '每天现炒牛油底料' });
@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 it('times out after 15 seconds', async () => {
-  app.api.on('GET /merchants', () => new Promise(() => undefined));
+  app.api.on('GET /merchants', stallRequest);
   await app.launch();
 
   await advanceTime(15_100);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildImage } from '@test/builders';
-import { buildErrorResponse } from '@test/fake-api';
+import { buildErrorResponse, stallRequest } from '@test/fake-api';
 import { pressControl, TestApp } from '@test/render-app';
 import { SampleEditor } from '@test/SampleEditor';
 
@@ -124,7 +124,7 @@ it('blocks submission until a failed upload is retried', async () => {
 });
 
 it('resumes an interrupted upload when the draft is restored', async () => {
-  app.api.on('POST /me/images', () => new Promise(() => undefined));
+  app.api.on('POST /me/images', stallRequest);
   await pressControl('添加照片');
   await screen.findByText('上传中…');
 

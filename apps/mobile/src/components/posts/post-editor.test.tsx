@@ -25,12 +25,19 @@ async function writeTitle(title = '折叠自行车'): Promise<void> {
   await advanceTime(0);
 }
 
-it('submits trimmed values and closes', async () => {
+it('submits trimmed values', async () => {
   await writeTitle(' 折叠自行车\n');
 
   await pressControl('提交审核');
 
   expect(submit).toHaveBeenCalledWith(expect.any(String), { title: '折叠自行车', images: [] });
+});
+
+it('closes after a submission', async () => {
+  await writeTitle();
+
+  await pressControl('提交审核');
+
   expect(screen.queryByLabelText('标题')).toBeNull();
 });
 
@@ -97,12 +104,19 @@ it('shows a server violation under its field', async () => {
   expect(screen.getByText('内容太长，请删减一些')).toBeOnTheScreen();
 });
 
-it('disables posting offline, says why and keeps the draft', async () => {
+it('disables posting offline', async () => {
   app.api.isReachable = false;
 
   await writeTitle();
 
   expect(screen.getByRole('button', { name: '联网后可提交审核' })).toBeDisabled();
+});
+
+it('saves the draft offline', async () => {
+  app.api.isReachable = false;
+
+  await writeTitle();
+
   expect(screen.getByText('草稿已存')).toBeOnTheScreen();
 });
 

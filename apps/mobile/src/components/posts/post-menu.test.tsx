@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/design-system';
 import { buildErrorResponse } from '@test/fake-api';
 import { buildPostState } from '@test/posts';
-import { pressControl, TestApp } from '@test/render-app';
+import { pressControl, readTexts, TestApp } from '@test/render-app';
 
 import { usePostMenu } from './use-post-menu';
 
@@ -33,7 +33,7 @@ it.each([
 ])('offers the actions that apply to %s', async (_, options, expectedTitles) => {
   await openMenu(options);
 
-  const titles = screen.getAllByText(/^(编辑|删除|举报|屏蔽)/).map((text) => text.props.children);
+  const titles = readTexts(screen.getAllByText(/^(编辑|删除|举报|屏蔽)/));
   expect(titles).toEqual(expectedTitles);
 });
 

@@ -4,17 +4,12 @@ import type { Schemas } from '@jianlin/api-schema';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage } from '@test/builders';
-import { advanceTime, pressControl, TestApp } from '@test/render-app';
+import { buildPostState } from '@test/posts';
+import { advanceTime, pressControl, readTexts, TestApp } from '@test/render-app';
 
 const ID = randomUUID();
 const SUBMIT_ROUTE = `PUT /me/classifieds/${ID}`;
-const STATE: Schemas['PostState'] = {
-  id: ID,
-  kind: 'classified',
-  status: 'published',
-  revision: 1,
-  submittedAt: '2027-01-01T00:00:00Z',
-};
+const STATE = buildPostState({ id: ID });
 const BICYCLE: Schemas['Classified'] = {
   id: ID,
   state: STATE,
@@ -35,10 +30,6 @@ beforeEach(() => {
 });
 
 describe('list', () => {
-  function getLastQuery(): Record<string, string> {
-    return Object.fromEntries(app.api.listCalls('GET /classifieds').at(-1)?.query ?? []);
-  }
-
   beforeEach(() => {
     const summary = { ...BICYCLE, excerpt: BICYCLE.body, approvedAt: STATE.submittedAt };
     app.api.on('GET /classifieds', ({ query }) => buildPage(query.has('city') ? [] : [summary]));
@@ -51,13 +42,17 @@ describe('list', () => {
     fireEvent.changeText(screen.getByRole('searchbox'), ' 翻译 ');
     await advanceTime(500);
 
-    expect(getLastQuery()).toEqual({ category: 'job', city: 'phnom-penh', query: '翻译' });
+    expect(app.api.getLastQuery('GET /classifieds')).toEqual({
+      category: 'job',
+      city: 'phnom-penh',
+      query: '翻译',
+    });
   });
 
   it('ignores an unknown category in a link', async () => {
     await app.launch('/classifieds?category=cars');
 
-    expect(getLastQuery()).toEqual({ city: 'phnom-penh' });
+    expect(app.api.getLastQuery('GET /classifieds')).toEqual({ city: 'phnom-penh' });
   });
 
   it('offers every city when the selected one has nothing', async () => {
@@ -137,7 +132,7 @@ describe('editor', () => {
 
     await pressControl('提交审核');
 
-    const messages = screen.getAllByRole('alert').map((alert) => alert.props.children);
+    const messages = readTexts(screen.getAllByRole('alert'));
     expect(messages).toEqual(['请填写招聘单位', '请填写工作地点', '请填写薪资']);
   });
 });

@@ -2,7 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import { screen } from '@testing-library/react-native';
 
 import { BKK1, buildMerchant } from '@test/builders';
-import { pressControl, TestApp } from '@test/render-app';
+import { pressControl, readTexts, TestApp } from '@test/render-app';
 
 const MERCHANT = buildMerchant({
   englishName: 'Shu Xiang Ju Hot Pot',
@@ -64,7 +64,7 @@ it('calls the merchant for directions', async () => {
 it('shows no Khmer beyond what is stored', async () => {
   await launchCard(buildMerchant({ areaId: 'daun-penh' }));
 
-  const khmerLines = screen.getAllByText(/[\u1780-\u17ff]/).map((line) => line.props.children);
+  const khmerLines = readTexts(screen.getAllByText(/[\u1780-\u17ff]/));
 
   expect(khmerLines).toEqual(['សូមជូនខ្ញុំទៅទីនេះ', 'ភ្នំពេញ']);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMerchant } from '@test/builders';
-import { buildErrorResponse } from '@test/fake-api';
+import { buildErrorResponse, stallRequest } from '@test/fake-api';
 import { pressControl, TestApp } from '@test/render-app';
 
 import type { Favorite } from './favorite';
@@ -39,14 +39,21 @@ it("keeps a visitor's favorite across a restart", async () => {
   expect(await screen.findByText('湄江茶餐厅')).toBeOnTheScreen();
 });
 
-it('fills the heart with a haptic before the server answers', async () => {
+it('fills the heart before the server answers', async () => {
   app.signIn();
-  app.api.on(`PUT ${FAVORITE_PATH}`, () => new Promise(() => undefined));
+  app.api.on(`PUT ${FAVORITE_PATH}`, stallRequest);
   await app.launch(DETAIL_URL);
 
   await pressControl('收藏');
 
   expect(await screen.findByRole('button', { name: '已收藏' })).toBeOnTheScreen();
+});
+
+it('plays a haptic when the heart is pressed', async () => {
+  await app.launch(DETAIL_URL);
+
+  await pressControl('收藏');
+
   expect(app.integrations.system.playHaptic).toHaveBeenCalledTimes(1);
 });
 

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { buildMerchant, buildPage, CATALOG } from '@test/builders';
 import { buildErrorResponse } from '@test/fake-api';
-import { pressControl, TestApp } from '@test/render-app';
+import { pressControl, readTexts, TestApp } from '@test/render-app';
 
 let app: TestApp;
 
@@ -30,7 +30,7 @@ it('shows the four categories with the most merchants as tiles', async () => {
 
   await app.launch();
 
-  const labels = (await screen.findAllByText(/^行业\d/)).map((label) => label.props.children);
+  const labels = readTexts(await screen.findAllByText(/^行业\d/));
   expect(labels).toEqual(['行业40', '行业30', '行业20', '行业10']);
 });
 
@@ -45,7 +45,7 @@ it('asks for the last 90 days in the newly joined feed', async () => {
 
   await pressControl('新入驻', 'tab');
 
-  expect(app.api.listCalls('GET /merchants').at(-1)?.query.get('joinedWithinDays')).toBe('90');
+  expect(app.api.getLastQuery('GET /merchants').joinedWithinDays).toBe('90');
 });
 
 it('shows new merchants after a pull to refresh', async () => {

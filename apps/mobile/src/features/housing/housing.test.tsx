@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BKK1, buildPage } from '@test/builders';
 import { buildAgencyListing, buildListingSummary, buildUserListing, ONE_BEDROOM_RENTAL } from '@test/housing';
 import { buildPostState } from '@test/posts';
-import { advanceTime, fillField, pressControl, TestApp } from '@test/render-app';
+import { advanceTime, fillField, pressControl, readTexts, TestApp } from '@test/render-app';
 
 const LIST_ROUTE = 'GET /housing/listings';
 const MASKED_CONTACT = { name: '陈女士', phone: '012 *** ***', isMasked: true };
@@ -15,10 +15,6 @@ beforeEach(() => {
   app.api.on(LIST_ROUTE, buildPage([]));
   app.api.on('GET /housing/listings/counts', { byArea: { 'boeng-keng-kang': 7, 'daun-penh': 2 } });
 });
-
-function getLastListQuery(): Record<string, string> {
-  return Object.fromEntries(app.api.listCalls(LIST_ROUTE).at(-1)?.query ?? []);
-}
 
 describe('list', () => {
   it('shows a listing without a price as 面议', async () => {
@@ -40,7 +36,7 @@ describe('list', () => {
     await pressControl('$600-800', 'checkbox');
     await pressControl('查看 9 套房源');
 
-    expect(getLastListQuery()).toMatchObject({ minPriceUsd: '300', maxPriceUsd: '800' });
+    expect(app.api.getLastQuery(LIST_ROUTE)).toMatchObject({ minPriceUsd: '300', maxPriceUsd: '800' });
   });
 
   it('keeps the area but not the rent budget when switching to sales', async () => {
@@ -48,7 +44,7 @@ describe('list', () => {
 
     await pressControl('中介买房', 'tab');
 
-    expect(getLastListQuery()).toEqual({
+    expect(app.api.getLastQuery(LIST_ROUTE)).toEqual({
       source: 'agency',
       deal: 'sale',
       city: 'phnom-penh',
@@ -63,13 +59,13 @@ describe('list', () => {
     await pressControl('单间', 'checkbox');
     await pressControl(/^查看/);
 
-    expect(getLastListQuery().bedrooms).toBe('0');
+    expect(app.api.getLastQuery(LIST_ROUTE).bedrooms).toBe('0');
   });
 
   it('ignores the bedroom filter for land', async () => {
     await app.launch('/housing?bedrooms=2&propertyType=land');
 
-    expect(getLastListQuery()).not.toHaveProperty('bedrooms');
+    expect(app.api.getLastQuery(LIST_ROUTE)).not.toHaveProperty('bedrooms');
   });
 
   it('sends the position only with the nearest sort', async () => {
@@ -89,7 +85,7 @@ describe('list', () => {
 
     await pressControl('清除筛选');
 
-    expect(getLastListQuery()).toEqual({ source: 'agency', deal: 'rent', city: 'phnom-penh' });
+    expect(app.api.getLastQuery(LIST_ROUTE)).toEqual({ source: 'agency', deal: 'rent', city: 'phnom-penh' });
   });
 });
 
@@ -206,7 +202,7 @@ describe('editor', () => {
 
     await pressControl('提交审核');
 
-    const errors = screen.getAllByRole('alert').map((alert) => alert.props.children);
+    const errors = readTexts(screen.getAllByRole('alert'));
     expect(errors).toEqual([
       '请填写标题',
       '请填写描述',

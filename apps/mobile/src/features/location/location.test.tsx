@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { QUERY_CACHE_KEY } from '@/services/query-persistence';
 import { getBoundsAround } from '@/utils/geo';
 import { HOUR_MS, MINUTE_MS } from '@/utils/time';
 import { BKK1, buildMerchant, buildPage } from '@test/builders';
@@ -107,7 +108,7 @@ it('persists neither the position nor a nearest cursor with the cached feed', as
   fireEvent((await screen.findAllByText('蜀香居火锅'))[0], 'endReached');
   await advanceTime(2000);
 
-  const cache = app.integrations.storage.getItem('query-cache');
+  const cache = app.integrations.storage.getItem(QUERY_CACHE_KEY);
   expect(cache).toContain('蜀香居火锅');
   expect(cache).not.toMatch(/nearest-cursor|11\.5437/);
 });
@@ -120,5 +121,5 @@ it('drops the feed that was sorted by distance when the location is cancelled', 
   await pressControl('取消定位');
   await advanceTime(2000);
 
-  expect(app.integrations.storage.getItem('query-cache')).not.toContain('nearest');
+  expect(app.integrations.storage.getItem(QUERY_CACHE_KEY)).not.toContain('nearest');
 });

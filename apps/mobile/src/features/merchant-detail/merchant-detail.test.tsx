@@ -2,6 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import { act, screen } from '@testing-library/react-native';
 
 import { BKK1, buildMerchant, buildPage } from '@test/builders';
+import { stallRequest } from '@test/fake-api';
 import { pressControl, TestApp } from '@test/render-app';
 
 let app: TestApp;
@@ -31,9 +32,7 @@ it('hides the fields that a merchant lacks', async () => {
 
 it('opens from the list row before the detail has loaded', async () => {
   const merchant = buildMerchant();
-  app.api
-    .on('GET /merchants', buildPage([merchant]))
-    .on(`GET /merchants/${merchant.id}`, () => new Promise(() => undefined));
+  app.api.on('GET /merchants', buildPage([merchant])).on(`GET /merchants/${merchant.id}`, stallRequest);
   await app.launch();
 
   await pressControl(/蜀香居火锅/);

@@ -47,14 +47,24 @@ it('shows the days until a classified expires', async () => {
   expect(screen.getByText('还剩 18 天')).toBeOnTheScreen();
 });
 
-it("requests the selected tab's kind and offers its next step when there is no post", async () => {
+it("requests the selected tab's kind", async () => {
   await launchWithPost();
-  app.api.on('GET /me/posts', buildPage([]));
 
   await pressControl('房源', 'tab');
 
-  expect(await screen.findByRole('button', { name: '发布房源' })).toBeOnTheScreen();
-  expect(app.api.listCalls('GET /me/posts').at(-1)?.query.get('kind')).toBe('personal_listing');
+  expect(app.api.getLastQuery('GET /me/posts').kind).toBe('personal_listing');
+});
+
+it.each([
+  ['personal_listing', '发布房源', '出租'],
+  ['wanted_listing', '发布需求', '求租'],
+])('opens the editor for a %s from its empty tab', async (kind, actionLabel, expectedIntent) => {
+  app.api.on('GET /me/posts', buildPage([]));
+  await app.launch(`/my-posts?kind=${kind}`);
+
+  await pressControl(actionLabel);
+
+  expect(await screen.findByRole('radio', { name: expectedIntent })).toBeChecked();
 });
 
 it('removes a deleted post from the list', async () => {

@@ -13,7 +13,7 @@ const REJECTION: Schemas['Notification'] = {
   result: 'rejected',
   reason: '含有广告',
   isRead: false,
-  createdAt: new Date().toISOString(),
+  createdAt: '2027-01-01T00:00:00Z',
   postTitle: '续签经验',
   post: buildPostState({ kind: 'guide', status: 'rejected' }),
 };

@@ -32,6 +32,11 @@ it("sends a visitor's report with the installation id", async () => {
     reason: 'fraud',
     note: '要求先转账',
   });
+});
+
+it('confirms a sent report', async () => {
+  await submitReport();
+
   expect(await screen.findByText('举报已提交')).toBeOnTheScreen();
 });
 

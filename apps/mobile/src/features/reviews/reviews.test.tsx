@@ -139,7 +139,7 @@ describe('review list', () => {
 
     await pressControl('差评 3', 'radio');
 
-    expect(app.api.listCalls('GET /reviews').at(-1)?.query.get('filter')).toBe('negative');
+    expect(app.api.getLastQuery('GET /reviews').filter).toBe('negative');
   });
 });
 

@@ -20,7 +20,7 @@ it('searches a trending term', async () => {
 
   await pressControl('川菜');
 
-  expect(app.api.listCalls('GET /merchants').at(-1)?.query.get('query')).toBe('川菜');
+  expect(app.api.getLastQuery('GET /merchants').query).toBe('川菜');
 });
 
 it('keeps the newer suggestions when an older response arrives late', async () => {
@@ -52,7 +52,7 @@ it('cuts a pasted text to the longest query that the API accepts', async () => {
   await typeQuery('a'.repeat(2500));
   await pressControl(/^搜索“a+”$/);
 
-  expect(app.api.listCalls('GET /merchants').at(-1)?.query.get('query')).toHaveLength(100);
+  expect(app.api.getLastQuery('GET /merchants').query).toHaveLength(100);
 });
 
 it('highlights the matching part of a name, counted in code points', async () => {

@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildImage, buildMerchant, buildPage } from '@test/builders';
 import { buildErrorResponse } from '@test/fake-api';
+import { buildPostState } from '@test/posts';
 import { pressControl, TestApp } from '@test/render-app';
 
 const IMAGE = buildImage();
@@ -42,14 +43,11 @@ const EVIDENCE: Schemas['ShopEvidence'] = {
   note: '',
   imageIds: [IMAGE.id],
 };
-const REJECTED_STATE: Schemas['PostState'] = {
-  id: randomUUID(),
+const REJECTED_STATE = buildPostState({
   kind: 'shop_onboarding',
   status: 'rejected',
   rejectionReason: '租约看不清',
-  revision: 1,
-  submittedAt: '2027-01-01T00:00:00Z',
-};
+});
 
 let app: TestApp;
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/utils/time';
 import { buildAccount } from '@test/builders';
 import { buildErrorResponse } from '@test/fake-api';
-import { advanceTime, fillField, pressControl, TestApp } from '@test/render-app';
+import { advanceTime, fillField, pressControl, readTexts, TestApp } from '@test/render-app';
 
 import { emailSchema } from './schemas';
 
@@ -71,11 +71,7 @@ it('lists +855 and +86 first', async () => {
   await pressControl(/^区号/);
 
   const labels = await screen.findAllByText(/ \+\d+$/);
-  expect(labels.map((label) => label.props.children)).toEqual([
-    '柬埔寨 +855',
-    '中国大陆 +86',
-    '马来西亚 +60',
-  ]);
+  expect(readTexts(labels)).toEqual(['柬埔寨 +855', '中国大陆 +86', '马来西亚 +60']);
 });
 
 it('requests no code for an incomplete number', async () => {

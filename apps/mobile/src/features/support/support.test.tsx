@@ -44,9 +44,14 @@ it("keeps a visitor's unsent feedback across a restart", async () => {
   expect(await screen.findByDisplayValue('地图打不开')).toBeOnTheScreen();
 });
 
-it('shows the version and the map data credit', async () => {
+it('shows the version', async () => {
   await app.launch('/about');
 
   expect(screen.getByText('版本 1.0.0')).toBeOnTheScreen();
+});
+
+it('credits the map data', async () => {
+  await app.launch('/about');
+
   expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
 });

@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBoundsAround } from '@/utils/geo';
 import { buildImage, buildPage } from '@test/builders';
-import { advanceTime, pressControl, TestApp } from '@test/render-app';
-import { buildAttraction, ROYAL_PALACE } from '@test/travel-builders';
+import { stallRequest } from '@test/fake-api';
+import { advanceTime, pressControl, readTexts, TestApp } from '@test/render-app';
+import { buildAttraction, ROYAL_PALACE } from '@test/travel';
 
 import { SCENE_BUILDERS } from './cover/scenes';
 
@@ -44,13 +45,13 @@ describe('list', () => {
     fireEvent.changeText(screen.getByRole('searchbox'), ' 博物馆 ');
     await advanceTime(500);
 
-    expect(Object.fromEntries(app.api.listCalls('GET /attractions').at(-1)?.query ?? [])).toEqual({
+    expect(app.api.getLastQuery('GET /attractions')).toEqual({
       query: '博物馆',
     });
   });
 
   it('opens a detail from the list row before it has loaded', async () => {
-    app.api.on(`GET /attractions/${PALACE.id}`, () => new Promise(() => undefined));
+    app.api.on(`GET /attractions/${PALACE.id}`, stallRequest);
     await app.launch('/attractions');
 
     await pressControl(/金边王宫/);
@@ -92,7 +93,7 @@ describe('detail', () => {
 
     const names = await screen.findAllByText(/^(银殿|俄罗斯市场|丝绸岛)$/);
 
-    expect(names.map((name) => name.props.children)).toEqual(['银殿', '俄罗斯市场', '丝绸岛']);
+    expect(readTexts(names)).toEqual(['银殿', '俄罗斯市场', '丝绸岛']);
   });
 });
 
@@ -106,6 +107,14 @@ describe('map', () => {
     expect(await screen.findByText('丝绸岛')).toBeOnTheScreen();
   });
 
+  it('requests the markers of the chosen city', async () => {
+    await app.launch('/attractions/map');
+
+    await pressControl('西港', 'radio');
+
+    expect(app.api.getLastQuery('GET /attractions/markers').city).toBe('sihanoukville');
+  });
+
   it('closes the card when the city changes', async () => {
     await app.launch('/attractions/map');
     await pressControl('金边王宫');
@@ -113,7 +122,6 @@ describe('map', () => {
 
     await pressControl('西港', 'radio');
 
-    expect(app.api.listCalls('GET /attractions/markers').at(-1)?.query.get('city')).toBe('sihanoukville');
     expect(screen.queryByRole('button', { name: '导航' })).toBeNull();
   });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, TestApp } from '@test/render-app';
-import { buildWebsite } from '@test/travel-builders';
+import { buildWebsite } from '@test/travel';
 
 const TAX_WEBSITE = buildWebsite({ category: '税务', title: '税务总局', url: 'https://www.tax.gov.kh/' });
 

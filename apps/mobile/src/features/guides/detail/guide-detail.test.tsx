@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/utils/time';
 import { buildPage } from '@test/builders';
-import { buildErrorResponse } from '@test/fake-api';
+import { buildErrorResponse, stallRequest } from '@test/fake-api';
 import { buildGuide, GUIDE_ID } from '@test/guides';
 import { buildPostState } from '@test/posts';
 import { pressControl, TestApp } from '@test/render-app';
@@ -72,7 +72,7 @@ it('leads from a safety guide to the emergency numbers', async () => {
 
 it('counts a useful vote before the server answers', async () => {
   app.signIn();
-  app.api.on(VOTE_ROUTE, () => new Promise(() => undefined));
+  app.api.on(VOTE_ROUTE, stallRequest);
   await app.launch(GUIDE_URL);
 
   await pressControl('有用 2');

@@ -6,10 +6,6 @@ import { advanceTime, fillField, pressControl, TestApp } from '@test/render-app'
 
 let app: TestApp;
 
-function getLastFilters(): Record<string, string> {
-  return Object.fromEntries(app.api.listCalls('GET /guides').at(-1)?.query ?? []);
-}
-
 beforeEach(() => {
   app = new TestApp();
   app.api.on('GET /guides', buildPage([]));
@@ -39,7 +35,7 @@ it('stacks the section, city, type and sort', async () => {
   await pressControl('提问', 'radio');
   await pressControl('最新', 'tab');
 
-  expect(getLastFilters()).toEqual({
+  expect(app.api.getLastQuery('GET /guides')).toEqual({
     section: 'driving',
     city: 'sihanoukville',
     type: 'question',
@@ -54,7 +50,7 @@ it('drops the type filter for unanswered questions', async () => {
 
   await pressControl('待回答', 'tab');
 
-  expect(getLastFilters()).toEqual({ sort: 'unanswered' });
+  expect(app.api.getLastQuery('GET /guides')).toEqual({ sort: 'unanswered' });
 });
 
 it('clears the filters from the empty state', async () => {

@@ -62,9 +62,7 @@ it('loads the markers of the new viewport after a pan', async () => {
   });
   await advanceTime(100);
 
-  expect(app.api.listCalls('GET /merchants/markers').at(-1)?.query.get('bounds')).toMatch(
-    /^10\.59.*,103\.60\d+$/,
-  );
+  expect(app.api.getLastQuery('GET /merchants/markers').bounds).toMatch(/^10\.59.*,103\.60\d+$/);
 });
 
 it('zooms into a cluster', async () => {

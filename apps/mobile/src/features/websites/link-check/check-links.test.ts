@@ -1,4 +1,4 @@
-import { buildWebsite } from '@test/travel-builders';
+import { buildWebsite } from '@test/travel';
 
 import { checkLinks } from './check-links';
 
