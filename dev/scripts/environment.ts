@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
-export interface Ports {
+interface Ports {
   api: number;
   metro: number;
   preview: number;

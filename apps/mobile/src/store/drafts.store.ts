@@ -1,6 +1,6 @@
 import { createPersistedStore } from './persisted-store';
 
-export interface Draft {
+interface Draft {
   /** Fixed when the draft starts, so that a submission retried after a restart addresses the same post. */
   postId: string;
   values: object;

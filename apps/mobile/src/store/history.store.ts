@@ -6,7 +6,7 @@ import { createPersistedStore } from './persisted-store';
 
 const MAX_VISIT_COUNT = 100;
 
-export interface VisitTarget {
+interface VisitTarget {
   type: 'merchant' | 'guide' | 'attraction' | 'agency_listing' | 'personal_listing' | 'classified';
   id: string;
   title: string;

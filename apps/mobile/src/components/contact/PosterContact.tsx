@@ -23,7 +23,7 @@ import { PhoneRow } from './PhoneRow';
 import { useSystemActions } from './use-system-actions';
 import { requireSignIn } from '../sign-in/require-sign-in';
 
-export interface PosterContact {
+interface PosterContact {
   name: string;
   /** An E.164 number, or display text when masked. */
   phone?: string;

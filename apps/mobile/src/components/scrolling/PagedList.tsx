@@ -12,7 +12,7 @@ import { type RefreshHandler, useRefreshableScroll } from './use-refreshable-scr
 
 const FLOATING_BUTTON_CLEARANCE = 64;
 
-export interface PagedListProps<Item> {
+interface PagedListProps<Item> {
   query: PagedQuery<Page<Item>>;
   /** Rows are recycled: a row's state must depend on its item. */
   renderItem: (item: Item, index: number) => ReactElement;

@@ -3,7 +3,7 @@ import briefcaseArt from '@lobehub/fluent-emoji-3d/assets/1f4bc.webp';
 import megaphoneArt from '@lobehub/fluent-emoji-3d/assets/1f4e3.webp';
 import bicycleArt from '@lobehub/fluent-emoji-3d/assets/1f6b2.webp';
 
-export type ClassifiedCategory = Schemas['ClassifiedCategory'];
+type ClassifiedCategory = Schemas['ClassifiedCategory'];
 
 export const CATEGORY_IDS = ['secondhand', 'job', 'wanted'] as const satisfies ClassifiedCategory[];
 

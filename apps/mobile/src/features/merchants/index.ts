@@ -1,6 +1,5 @@
 export { DEFAULT_FILTERS, hasNarrowingFilter, type MerchantFilters } from './filters/merchant-filters';
 export { MerchantFilterBar } from './filters/MerchantFilterBar';
-export { NoMatchesView } from './filters/NoMatchesView';
 export { useMerchantFilters } from './filters/use-merchant-filters';
 export { formatDayHours, getWeekdayIndex, WEEKDAY_NAMES } from './hours/opening-hours';
 export { OpenStatusLine } from './hours/OpenStatusLine';

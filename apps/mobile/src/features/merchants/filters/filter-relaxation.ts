@@ -1,6 +1,6 @@
 import { type MerchantFilters, RADII_KM } from './merchant-filters';
 
-export interface FilterRelaxation {
+interface FilterRelaxation {
   /** Names the filter that excludes everything. */
   title: string;
   actionLabel: string;

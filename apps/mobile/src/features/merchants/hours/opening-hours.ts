@@ -4,7 +4,7 @@ import { DAY_MINUTES, MINUTE_MS, parseClockTime } from '@/utils/time';
 
 type WeeklyHours = Schemas['WeeklyHours'];
 
-export interface OpenStatus {
+interface OpenStatus {
   state: 'open' | 'closingSoon' | 'closed';
   /** The next change: "至次日 02:00", "20:00 结束" or "17:00 开始营业". */
   detail: string;
