@@ -11,6 +11,7 @@ import { ToneAvatar, ToneTag, VisibilityTag } from '@/components/Tone';
 import { useEditor } from '@/components/use-editor';
 import { useFilter } from '@/components/use-filter';
 import { getEntryName, useCatalog } from '@/services/catalog';
+import { joinLabels } from '@/utils/text';
 
 import { AttractionEditor } from './AttractionEditor';
 import { useAttractionsQuery } from './queries';
@@ -63,7 +64,7 @@ function renderIdentity({ name, tags, photos }: Schemas['AdminAttraction']): Rea
       icon={<CompassOutlined />}
     />
   );
-  return <TitleCell title={name} detail={tags.join(' · ')} picture={picture} />;
+  return <TitleCell title={name} detail={joinLabels(...tags)} picture={picture} />;
 }
 
 function renderMissingFields({ photos, location, details }: Schemas['AdminAttraction']): ReactElement {

@@ -7,6 +7,7 @@ import { LoadMoreButton, TitleCell } from '@/components/DataTable';
 import { EmptyState } from '@/components/EmptyState';
 import { POST_KIND_LABELS } from '@/constants/labels';
 import type { PagedQuery } from '@/services/query-hooks';
+import { joinLabels } from '@/utils/text';
 import { formatElapsedTime } from '@/utils/time';
 
 import styles from './ModerationQueue.module.css';
@@ -63,7 +64,7 @@ export function ModerationQueue({ posts, query }: ModerationQueueProps): ReactEl
             >
               <TitleCell title={content.title} detail={content.body} />
               <Flex justify="space-between" gap={8} className="caption">
-                <span>{[POST_KIND_LABELS[state.kind], author?.nickname].filter(Boolean).join(' · ')}</span>
+                <span>{joinLabels(POST_KIND_LABELS[state.kind], author?.nickname)}</span>
                 <span style={{ flex: 'none' }}>{formatElapsedTime(state.submittedAt)}前</span>
               </Flex>
             </button>
