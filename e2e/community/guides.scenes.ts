@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openMerchant } from './steps';
 import { seedSession, signInWithLogin } from '../support/accounts';
 import { findButton, findText } from '../support/app';
+import { openMerchant } from '../support/merchants';
 import { captureScene } from '../support/screenshots';
 import { test } from '../support/test';
 

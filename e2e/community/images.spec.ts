@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '@jianlin/api-schema';
 
 import { createMember, seedSession } from '../support/accounts';
-import { pickImages } from '../support/posts';
+import { pickImages } from '../support/images';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ page, request }) => {

@@ -1,16 +1,9 @@
-import path from 'node:path';
-
-import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { createMember, seedSession, signInWithLogin } from '../support/accounts';
 import { disconnectApi, findButton, findText } from '../support/app';
 import { API_URL } from '../support/environment';
-import { pickImages } from '../support/posts';
+import { listDemoPictures, pickImages } from '../support/images';
 import { captureScene } from '../support/screenshots';
 import { test } from '../support/test';
-
-function listDemoPictures(...names: string[]): string[] {
-  return names.map((name) => path.join(ROOT_DIRECTORY, `.local/demo-images/${name}.jpg`));
-}
 
 test('my posts', async ({ page, request }) => {
   await seedSession(page, (await signInWithLogin(request, 'member')).token);

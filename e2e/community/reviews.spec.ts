@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { openMerchant, checkAsVisitor } from './steps';
+import { checkAsVisitor } from './steps';
 import { createMember, seedSession } from '../support/accounts';
 import { findButton, findText } from '../support/app';
+import { openMerchant } from '../support/merchants';
 import { approvePost, getLatestPost } from '../support/posts';
 import { expect, test } from '../support/test';
 

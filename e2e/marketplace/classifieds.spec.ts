@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { APIRequestContext } from '@playwright/test';
 
-import { buildPhotoFile } from './photo-files';
 import { createMember, seedSession, type TestMember } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { executeSql } from '../support/database';
 import { API_URL } from '../support/environment';
-import { approvePost, getLatestPost, pickImages } from '../support/posts';
+import { buildPhotoFile, pickImages } from '../support/images';
+import { approvePost, getLatestPost } from '../support/posts';
 import { expect, test } from '../support/test';
 
 let author: TestMember;
@@ -101,7 +101,7 @@ test('a visitor finds a classified by search after its approval', async ({ page,
   await expect(findButton(page, '拨打电话')).toBeVisible();
 });
 
-test('the industries tab leads to jobs, each with the warning', async ({ page }) => {
+test('the categories tab leads to jobs, each with the warning', async ({ page }) => {
   await page.goto('/categories');
 
   await findButton(page, '招聘').click();

@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { createMember, seedSession } from '../support/accounts';
 import { findButton, findHandOff, findText, seedLocation } from '../support/app';
-import { approvePost, getLatestPost, pickImages } from '../support/posts';
+import { listDemoPictures, pickImages } from '../support/images';
+import { approvePost, getLatestPost } from '../support/posts';
 import { expect, test } from '../support/test';
-
-const PHOTO_PATH = path.join(ROOT_DIRECTORY, '.local/demo-images/bedroom-2.jpg');
 
 async function openDemoListing(page: Page): Promise<void> {
   await page.goto('/housing?source=personal&query=万景岗一房');
@@ -20,7 +17,7 @@ async function fillRentalForm(page: Page, title: string): Promise<void> {
   const upload = page.waitForResponse(
     (response) => response.url().endsWith('/me/images') && response.request().method() === 'POST',
   );
-  await pickImages(page, PHOTO_PATH);
+  await pickImages(page, listDemoPictures('bedroom-2'));
   await upload;
   const textsByLabel = {
     标题: title,

@@ -4,11 +4,11 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { Schemas } from '@jianlin/api-schema';
 
-import { buildPhotoFile } from './photo-files';
 import { createMember, seedSession, signInWithLogin, type TestMember } from '../support/accounts';
 import { findButton, findText } from '../support/app';
 import { API_URL } from '../support/environment';
-import { approvePost, pickImages, rejectPost } from '../support/posts';
+import { buildPhotoFile, pickImages } from '../support/images';
+import { approvePost, rejectPost } from '../support/posts';
 import { expect, test } from '../support/test';
 
 let applicant: TestMember;

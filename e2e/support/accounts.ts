@@ -23,8 +23,6 @@ interface InboxMessage {
   link: string;
 }
 
-const STRICT = { failOnStatusCode: true };
-
 export function buildUniqueEmail(): string {
   return `member-${randomUUID().slice(0, 8)}@jianlin.test`;
 }
@@ -44,9 +42,12 @@ export async function readLatestMessage(
 export async function createMember(request: APIRequestContext): Promise<TestMember> {
   const credentials = { email: buildUniqueEmail(), password: randomUUID() };
   const consent = { ageConfirmed: true, policyAccepted: true };
-  await request.post(`${API_URL}/api/v1/auth/sign-ups`, { ...STRICT, data: { ...credentials, consent } });
+  await request.post(`${API_URL}/api/v1/auth/sign-ups`, {
+    failOnStatusCode: true,
+    data: { ...credentials, consent },
+  });
   const { link } = await readLatestMessage(request, credentials.email);
-  await request.post(link, { ...STRICT, form: { password: credentials.password } });
+  await request.post(link, { failOnStatusCode: true, form: { password: credentials.password } });
   return signInDevice(request, credentials);
 }
 
@@ -66,7 +67,7 @@ export async function signInDevice(
 ): Promise<TestMember> {
   const device = { installationId: randomUUID(), name: 'iPhone 16', platform: 'ios', ...deviceOverrides };
   const response = await request.post(`${API_URL}/api/v1/auth/email-sessions`, {
-    ...STRICT,
+    failOnStatusCode: true,
     data: { email, password, device },
   });
   const { token, account } = (await response.json()) as Schemas['Session'];

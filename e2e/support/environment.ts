@@ -6,6 +6,7 @@ export const USES_DEV_SERVERS = process.env.E2E_USE_DEV_SERVERS === '1';
 export const PORTS = USES_DEV_SERVERS ? loadDevPorts() : listPorts(8180);
 export const API_URL = `http://localhost:${PORTS.api}`;
 export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
+export const CONSOLE_URL = `http://localhost:${PORTS.console}/console`;
 export const DATABASE_URL = buildDatabaseUrl();
 
 function buildDatabaseUrl(): string {
@@ -15,4 +16,3 @@ function buildDatabaseUrl(): string {
   url.pathname = '/jianlin_e2e';
   return url.href;
 }
-export const CONSOLE_URL = `http://localhost:${PORTS.console}/console`;

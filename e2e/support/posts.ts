@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { APIRequestContext, FileChooser, Page } from '@playwright/test';
+import type { APIRequestContext } from '@playwright/test';
 
 import type { Schemas } from '@jianlin/api-schema';
 
 import { signInWithLogin, type TestMember } from './accounts';
-import { findButton } from './app';
 import { API_URL } from './environment';
 
 type PostState = Schemas['PostState'];
@@ -64,15 +63,4 @@ export async function submitGuide(
     failOnStatusCode: true,
   });
   return (await response.json()) as PostState;
-}
-
-/** Adds files to the image field `label`, through the file chooser that is the preview's photo library. */
-export async function pickImages(
-  page: Page,
-  files: Parameters<FileChooser['setFiles']>[0],
-  label = '照片',
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, `添加${label}`).click();
-  await (await fileChooser).setFiles(files);
 }

@@ -1,4 +1,4 @@
-import { findAttractionCard, openAttraction } from './support';
+import { findAttractionCard, openAttraction } from './steps';
 import { createMember, seedSession } from '../support/accounts';
 import { findButton, findHandOff, findText } from '../support/app';
 import { API_URL } from '../support/environment';

@@ -1,5 +1,6 @@
-import { openAttraction, openMerchant } from './support';
+import { openAttraction } from './steps';
 import { disconnectApi, findButton, findHandOff, findText, waitForPersistedText } from '../support/app';
+import { openMerchant } from '../support/merchants';
 import { expect, test } from '../support/test';
 
 test('emergency help dials from the home header with the API unreachable from first launch', async ({

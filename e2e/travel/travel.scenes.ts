@@ -1,5 +1,6 @@
-import { checkMessage, findAttractionCard, openAttraction, openMerchant } from './support';
+import { checkMessage, findAttractionCard, openAttraction } from './steps';
 import { findButton, findText, seedLocation } from '../support/app';
+import { openMerchant } from '../support/merchants';
 import { captureScene } from '../support/screenshots';
 import { test } from '../support/test';
 

@@ -1,4 +1,4 @@
-import { checkMessage } from './support';
+import { checkMessage } from './steps';
 import { findButton, findHandOff, findText } from '../support/app';
 import { expect, test } from '../support/test';
 
@@ -30,21 +30,21 @@ test('the main search leads to a website', async ({ page }) => {
   await expect(page.getByRole('link').first()).toContainText('https://www.edc.com.kh');
 });
 
-test('the link check reports look-alikes as not on the list', async ({ page }) => {
-  await page.goto('/websites');
-  await findButton(page, /收到链接/).click();
+for (const link of [
+  'evisa.gov.kh.example.com',
+  'https://www.evisa.gov.kh@example.com',
+  'ts-mpwtgovkh.com',
+  'https://www.\u0435visa.gov.kh',
+]) {
+  test(`the link check reports the look-alike ${link} as not on the list`, async ({ page }) => {
+    await page.goto('/websites');
+    await findButton(page, /收到链接/).click();
 
-  for (const link of [
-    'evisa.gov.kh.example.com',
-    'https://www.evisa.gov.kh@example.com',
-    'ts-mpwtgovkh.com',
-    'https://www.\u0435visa.gov.kh',
-  ]) {
     await checkMessage(page, link);
 
-    await expect(findText(page, '不在收录名单中'), link).toBeVisible();
-  }
-});
+    await expect(findText(page, '不在收录名单中')).toBeVisible();
+  });
+}
 
 test('the link check finds a listed host in a message', async ({ page }) => {
   await page.goto('/websites/check');

@@ -14,12 +14,6 @@ export async function openAttraction(page: Page, name: string): Promise<void> {
   await findText(page, '景点介绍').waitFor();
 }
 
-export async function openMerchant(page: Page, name: string): Promise<void> {
-  await page.goto(`/search?query=${name}`);
-  await page.getByTestId('merchant-card').filter({ hasText: name, visible: true }).first().click();
-  await findButton(page, '给司机看').waitFor();
-}
-
 export async function checkMessage(page: Page, message: string): Promise<void> {
   await page.getByLabel('链接或消息').fill(message);
   await findButton(page, '开始核对').click();
