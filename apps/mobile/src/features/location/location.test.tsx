@@ -105,7 +105,7 @@ it('persists neither the position nor a nearest cursor with the cached feed', as
   app.storeLocation({ lat: 11.5437, lng: 104.9168 });
   await app.launch();
 
-  fireEvent((await screen.findAllByText('蜀香居火锅'))[0], 'endReached');
+  fireEvent((await screen.findAllByText('蜀香居火锅'))[0]!, 'endReached');
   await advanceTime(2000);
 
   const cache = app.integrations.storage.getItem(QUERY_CACHE_KEY);

@@ -30,7 +30,6 @@ export function MerchantMapToolbar({ filters, onChange, onOpenList }: MerchantMa
           trailing={
             <TextButton icon="list" label="列表" color="primary" onPress={onOpenList} className="pr-3.5" />
           }
-          className="flex-1"
         />
       </View>
       <FilterBar>
