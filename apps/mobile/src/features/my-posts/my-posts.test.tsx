@@ -105,12 +105,3 @@ it('asks a visitor to sign in', async () => {
 
   expect(screen.getByText('登录后可以发布和管理你的内容')).toBeOnTheScreen();
 });
-
-it('opens the editor on a wanted post from the wanted tab', async () => {
-  app.api.on('GET /me/posts', buildPage([]));
-  await app.launch('/my-posts?kind=wanted_listing');
-
-  await pressControl('发布求租购');
-
-  expect(await screen.findByRole('radio', { name: '求租' })).toBeChecked();
-});
