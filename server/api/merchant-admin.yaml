@@ -21,6 +21,10 @@ paths:
       description: The client generates a new merchant's id, so a retry creates it once.
       parameters:
         - $ref: 'common.yaml#/components/parameters/ID'
+        - name: profileVersion
+          in: query
+          description: The version that was edited. If the profile has changed since, the answer is 409 `stale_profile`.
+          schema: { type: string, maxLength: 64 }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: 'shops.yaml#/components/schemas/ShopProfile' } } }
@@ -78,7 +82,7 @@ components:
     AdminMerchantFilter: { type: string, enum: [recommended, claimed, hidden] }
     AdminMerchant:
       type: object
-      required: [id, hidden, recommended, profile, images]
+      required: [id, hidden, recommended, profile, profileVersion, images]
       properties:
         id: { type: string, format: uuid }
         externalId: { type: string, description: The 编号 of an imported merchant. }
@@ -86,6 +90,7 @@ components:
         recommended: { type: boolean }
         owner: { $ref: 'posts.yaml#/components/schemas/PostAuthor' }
         profile: { $ref: 'shops.yaml#/components/schemas/ShopProfile' }
+        profileVersion: { type: string }
         images:
           type: array
           description: The images that the profile's ids name.

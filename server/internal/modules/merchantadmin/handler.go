@@ -32,13 +32,14 @@ func (h *Handler) ListAdminMerchants(ctx context.Context, request api.ListAdminM
 	}
 	items := api.MapItems(page.Rows, func(row *merchant.Merchant) api.AdminMerchant {
 		return api.AdminMerchant{
-			ID:          row.ID,
-			ExternalID:  row.ExternalID,
-			Hidden:      row.Status == merchant.StatusHidden,
-			Recommended: row.Recommended,
-			Owner:       ownersByID[api.GetValue(row.OwnerID)],
-			Profile:     shop.ReadProfile(row),
-			Images:      h.signer.SignImages(row.ListImages()),
+			ID:             row.ID,
+			ExternalID:     row.ExternalID,
+			Hidden:         row.Status == merchant.StatusHidden,
+			Recommended:    row.Recommended,
+			Owner:          ownersByID[api.GetValue(row.OwnerID)],
+			Profile:        shop.ReadProfile(row),
+			ProfileVersion: computeProfileVersion(row),
+			Images:         h.signer.SignImages(row.ListImages()),
 		}
 	})
 	return api.ListAdminMerchants200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
@@ -46,7 +47,7 @@ func (h *Handler) ListAdminMerchants(ctx context.Context, request api.ListAdminM
 
 // SaveMerchant implements PUT /admin/merchants/{id}.
 func (h *Handler) SaveMerchant(ctx context.Context, request api.SaveMerchantRequestObject) (api.SaveMerchantResponseObject, error) {
-	return api.SaveMerchant204Response{}, h.service.saveProfile(ctx, request.ID, *request.Body)
+	return api.SaveMerchant204Response{}, h.service.saveProfile(ctx, request.ID, *request.Body, request.Params.ProfileVersion)
 }
 
 // SetMerchantVisibility implements PUT /admin/merchants/{id}/visibility.

@@ -93,6 +93,19 @@ func TestEditedNameIsSearchableAtOnce(t *testing.T) {
 	assert.Len(t, f.SearchMerchants(t, "蜀香居").Items, 1)
 }
 
+func TestSaveOfAnOutdatedProfileIsRefused(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	opened := f.getAdminMerchant(t)
+	renamed := opened.Profile
+	renamed.Name = "蜀香居"
+	f.putMerchant(t, "?profileVersion="+opened.ProfileVersion, renamed).RequireSuccess(t)
+
+	response := f.putMerchant(t, "?profileVersion="+opened.ProfileVersion, opened.Profile)
+
+	assert.Equal(t, "stale_profile", response.DecodeError(t).Code)
+}
+
 func TestSavingTheProfileKeepsEverythingElse(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -26,13 +26,16 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-func (s *Service) saveProfile(ctx context.Context, id uuid.UUID, profile api.ShopProfile) error {
+func (s *Service) saveProfile(ctx context.Context, id uuid.UUID, profile api.ShopProfile, expectedVersion *string) error {
 	var storedCount int64
 	if err := s.db.WithContext(ctx).Model(&merchant.Merchant{}).Where("id = ?", id).Count(&storedCount).Error; err != nil {
 		return fmt.Errorf("find merchant %s: %w", id, err)
 	}
 	if storedCount > 0 {
 		return s.updateMerchant(ctx, id, "merchant.update", func(tx *gorm.DB, target *merchant.Merchant) error {
+			if err := checkProfileVersion(target, expectedVersion); err != nil {
+				return err
+			}
 			return shop.WriteProfile(ctx, tx, target, profile)
 		})
 	}

@@ -3,6 +3,7 @@ package moderation
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/audit"
@@ -28,6 +29,9 @@ func (s *Service) DecidePost(ctx context.Context, decision post.Decision) (err e
 }
 
 func (s *Service) applyDecision(ctx context.Context, tx *gorm.DB, decision post.Decision) error {
+	if err := lockAuthor(tx, decision.PostID); err != nil {
+		return err
+	}
 	decided, err := post.Decide(tx, decision, s.now())
 	if err != nil {
 		return err
@@ -45,6 +49,11 @@ func (s *Service) applyDecision(ctx context.Context, tx *gorm.DB, decision post.
 		return err
 	}
 	return notification.NotifyAuthor(tx, decided, decision.Event)
+}
+
+// lockAuthor takes the user's row before the post's, in the order of account deletion, so that the two cannot deadlock.
+func lockAuthor(tx *gorm.DB, postID uuid.UUID) error {
+	return tx.Exec("SELECT FROM users WHERE id = (SELECT author_id FROM posts WHERE id = ?) FOR KEY SHARE", postID).Error
 }
 
 // applyApprovalEffect applies an approved change request. For the other kinds, the status is the whole effect.

@@ -24,7 +24,7 @@ export function MerchantEditor({
     <FormDrawer<MerchantFormValues>
       title={merchant ? '编辑商家' : '新增商家'}
       initialValues={merchant ? toFormValues(merchant) : EMPTY_FORM_VALUES}
-      onSubmit={(values) => saveMerchant(id, toProfile(values))}
+      onSubmit={(values) => saveMerchant(id, toProfile(values), merchant?.profileVersion)}
       onClose={onClose}
     >
       <TextField

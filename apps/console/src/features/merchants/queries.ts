@@ -11,8 +11,14 @@ export function useMerchantsQuery(
   );
 }
 
-export function saveMerchant(id: string, profile: Schemas['ShopProfile']): Promise<unknown> {
-  return readData(api.PUT('/admin/merchants/{id}', { params: { path: { id } }, body: profile }));
+export function saveMerchant(
+  id: string,
+  profile: Schemas['ShopProfile'],
+  profileVersion?: string,
+): Promise<unknown> {
+  return readData(
+    api.PUT('/admin/merchants/{id}', { params: { path: { id }, query: { profileVersion } }, body: profile }),
+  );
 }
 
 export function toggleVisibility({ id, hidden }: Schemas['AdminMerchant']): Promise<unknown> {
