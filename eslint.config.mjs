@@ -108,6 +108,10 @@ export default defineConfig([
             'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(Image|LinearGradient|Svg|FlashList)$/]) > JSXAttribute[name.name="className"]',
           message: 'This component ignores className on a phone. Use style.',
         },
+        {
+          selector: 'MemberExpression[object.name="router"][property.name="push"]',
+          message: 'router.push opens a screen twice on a double tap. Use router.navigate.',
+        },
       ],
     },
   },

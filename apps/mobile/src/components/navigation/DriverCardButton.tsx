@@ -11,7 +11,7 @@ export function DriverCardButton({ type, id }: DriverCardParams): ReactElement {
       size="small"
       variant="secondary"
       label="给司机看"
-      onPress={() => router.push({ pathname: '/driver-card', params: { type, id } })}
+      onPress={() => router.navigate({ pathname: '/driver-card', params: { type, id } })}
     />
   );
 }

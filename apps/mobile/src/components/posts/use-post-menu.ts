@@ -27,7 +27,7 @@ interface PostMenuOptions {
 }
 
 export function openReport(target: ReportTarget): void {
-  router.push({ pathname: '/report', params: target });
+  router.navigate({ pathname: '/report', params: target });
 }
 
 /** Returns the function that opens a post's menu: edit and delete for its author, report and block for others. */
@@ -37,7 +37,7 @@ export function usePostMenu(): (options: PostMenuOptions) => void {
 
   function listOwnActions(state: Schemas['PostState'], onHidden?: () => void): SheetAction[] {
     return [
-      { title: '编辑', icon: 'create-outline', onPress: () => router.push(getPostRoutes(state).edit) },
+      { title: '编辑', icon: 'create-outline', onPress: () => router.navigate(getPostRoutes(state).edit) },
       {
         title: '删除',
         icon: 'trash-outline',

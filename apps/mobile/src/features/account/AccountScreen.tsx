@@ -58,7 +58,7 @@ export function AccountScreen(): ReactElement {
               icon="trash-outline"
               title="删除账号"
               isDestructive
-              onPress={() => router.push('/account/delete')}
+              onPress={() => router.navigate('/account/delete')}
             />
           </ListCard>
         </ScrollContent>
@@ -74,7 +74,7 @@ function AccountDetails({ account }: { account: Schemas['Account'] }): ReactElem
 
   return (
     <>
-      <Card onPress={() => router.push('/account/nickname')} className="flex-row items-center gap-3">
+      <Card onPress={() => router.navigate('/account/nickname')} className="flex-row items-center gap-3">
         <Avatar nickname={nickname} size={52} />
         <View className="flex-1">
           <Text variant="heading" numberOfLines={1}>
@@ -99,19 +99,19 @@ function AccountDetails({ account }: { account: Schemas['Account'] }): ReactElem
           icon="call-outline"
           title="手机号"
           value={phone ? maskPhone(phone) : '去绑定'}
-          onPress={() => router.push('/account/phone')}
+          onPress={() => router.navigate('/account/phone')}
         />
         <ListRow
           icon="mail-outline"
           title="邮箱"
           value={email ? maskEmail(email) : '去绑定'}
-          onPress={() => router.push('/account/email')}
+          onPress={() => router.navigate('/account/email')}
         />
         <ListRow
           icon="key-outline"
           title="登录密码"
           value={email ? '修改' : '绑定邮箱时设置'}
-          onPress={() => router.push(email ? '/account/password' : '/account/email')}
+          onPress={() => router.navigate(email ? '/account/password' : '/account/email')}
         />
       </ListCard>
       {!email && <Notice>建议再绑定一个邮箱，换卡或回国后收不到短信也能登录。</Notice>}

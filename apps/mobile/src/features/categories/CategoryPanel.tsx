@@ -12,7 +12,7 @@ const BANNER_TINTS: Tint[] = ['orange', 'blue', 'purple', 'brown', 'green', 'amb
 const MIN_THREE_COLUMN_WIDTH = 350;
 
 function openCategory(category: Category): void {
-  router.push({ pathname: '/merchants', params: { categoryId: category.id } });
+  router.navigate({ pathname: '/merchants', params: { categoryId: category.id } });
 }
 
 /** A top-level category and its subcategories, with their merchant counts in the selected city. */

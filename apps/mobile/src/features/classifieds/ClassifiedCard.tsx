@@ -18,7 +18,7 @@ export function ClassifiedCard({ classified }: { classified: Schemas['Classified
   const publicationTime = formatRelativeTime(classified.approvedAt, useNowMs());
 
   return (
-    <Card onPress={() => router.push(`/classifieds/${id}`)} className="flex-row items-center gap-3 p-3">
+    <Card onPress={() => router.navigate(`/classifieds/${id}`)} className="flex-row items-center gap-3 p-3">
       {cover && <Photo image={cover} className="h-24 w-24 rounded-image" />}
       <View className={cover ? 'flex-1 gap-1.5' : 'flex-1 gap-1.5 p-1'}>
         <Text variant="heading" numberOfLines={2}>

@@ -179,7 +179,7 @@ function AuthorActionBar({ state }: { state: Schemas['PostState'] }): ReactEleme
       <Button
         label={state.status === 'expired' ? '重新发布' : '编辑'}
         className="flex-1"
-        onPress={() => router.push(`/classifieds/edit?id=${state.id}`)}
+        onPress={() => router.navigate(`/classifieds/edit?id=${state.id}`)}
       />
     </ActionBar>
   );

@@ -26,7 +26,7 @@ export function ClassifiedListScreen(): ReactElement {
   const cityOptions = [{ value: undefined, label: '全部城市' }, ...toEntryOptions(cities)];
 
   function openEditor(): void {
-    requireSignIn(() => router.push({ pathname: '/classifieds/edit', params: { category } }));
+    requireSignIn(() => router.navigate({ pathname: '/classifieds/edit', params: { category } }));
   }
 
   return (

@@ -9,7 +9,7 @@ import { CATEGORIES, CATEGORY_IDS } from './categories';
 export function ClassifiedTiles(): ReactElement {
   const tiles = CATEGORY_IDS.map((id) => ({
     ...CATEGORIES[id],
-    onPress: () => router.push(`/classifieds?category=${id}`),
+    onPress: () => router.navigate(`/classifieds?category=${id}`),
   }));
   return (
     <Section
@@ -19,7 +19,7 @@ export function ClassifiedTiles(): ReactElement {
           hasChevron
           label="全部"
           aria-label="全部分类信息"
-          onPress={() => router.push('/classifieds')}
+          onPress={() => router.navigate('/classifieds')}
         />
       }
     >

@@ -9,9 +9,9 @@ import type { GuideType } from './guide-types';
 export type GuidePresets = { type?: GuideType; section?: GuideSection };
 
 export function openGuideEditor(presets: GuidePresets): void {
-  requireSignIn(() => router.push({ pathname: '/guides/edit', params: presets }));
+  requireSignIn(() => router.navigate({ pathname: '/guides/edit', params: presets }));
 }
 
 export function openCommentEditor(guideId: string): void {
-  requireSignIn(() => router.push({ pathname: '/guides/comment', params: { guideId } }));
+  requireSignIn(() => router.navigate({ pathname: '/guides/comment', params: { guideId } }));
 }

@@ -25,7 +25,7 @@ export function VisitRow({ visit: { type, id, title, subtitle, image } }: { visi
   return (
     <View className="flex-row items-center">
       <Touchable
-        onPress={() => router.push({ pathname, params: { id } })}
+        onPress={() => router.navigate({ pathname, params: { id } })}
         className="flex-1 flex-row items-center gap-3 py-3"
       >
         <Photo

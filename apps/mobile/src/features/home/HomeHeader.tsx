@@ -20,7 +20,7 @@ export function HomeHeader(): ReactElement {
           icon="shield-checkmark"
           label="求助"
           color="on-image"
-          onPress={() => router.push('/emergency')}
+          onPress={() => router.navigate('/emergency')}
           className="ml-auto"
         />
       </View>
@@ -39,7 +39,7 @@ export function HomeHeader(): ReactElement {
           icon="map"
           label="地图找店"
           color="primary"
-          onPress={() => router.push('/merchants/map')}
+          onPress={() => router.navigate('/merchants/map')}
           className="px-3.5"
         />
       </View>

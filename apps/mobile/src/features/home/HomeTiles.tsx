@@ -14,10 +14,10 @@ import { useCityId } from '@/store/user-location.store';
 const CATEGORY_TINTS: Tint[] = ['orange', 'blue', 'purple', 'brown'];
 
 const FIXED_TILES: Tile[] = [
-  { label: '租房买房', art: houseArt, tint: 'green', onPress: () => router.push('/housing') },
-  { label: '办事指南', art: bookArt, tint: 'cyan', onPress: () => router.push('/guides') },
-  { label: '旅游攻略', art: islandArt, tint: 'amber', onPress: () => router.push('/attractions') },
-  { label: '常用网站', art: globeArt, tint: 'indigo', onPress: () => router.push('/websites') },
+  { label: '租房买房', art: houseArt, tint: 'green', onPress: () => router.navigate('/housing') },
+  { label: '办事指南', art: bookArt, tint: 'cyan', onPress: () => router.navigate('/guides') },
+  { label: '旅游攻略', art: islandArt, tint: 'amber', onPress: () => router.navigate('/attractions') },
+  { label: '常用网站', art: globeArt, tint: 'indigo', onPress: () => router.navigate('/websites') },
 ];
 
 /** The four categories with the most merchants in the selected city, then the four fixed entries. */
@@ -31,7 +31,7 @@ export function HomeTiles(): ReactElement {
       label: category.name,
       art: getCategoryArt(category),
       tint: CATEGORY_TINTS[index],
-      onPress: () => router.push({ pathname: '/merchants', params: { categoryId: category.id } }),
+      onPress: () => router.navigate({ pathname: '/merchants', params: { categoryId: category.id } }),
     }));
 
   return (

@@ -28,7 +28,7 @@ export function LocationSheet({ isOpen, onClose }: { isOpen: boolean; onClose: (
         <ListRow
           icon="map-outline"
           title="在地图上选点"
-          onPress={() => closeAndRun(() => router.push('/location-picker'))}
+          onPress={() => closeAndRun(() => router.navigate('/location-picker'))}
         />
         {location && (
           <ListRow

@@ -9,7 +9,7 @@ import { type Coordinates, isNearCambodia } from '@/utils/geo';
 import { useSavePoint } from './use-save-point';
 
 const POSITION_TIMEOUT_MS = 10_000;
-const MANUAL_ACTION = { label: '手动选择位置', onPress: () => router.push('/location-picker') };
+const MANUAL_ACTION = { label: '手动选择位置', onPress: () => router.navigate('/location-picker') };
 
 const useLocatingStore = create<{ isLocating: boolean }>(() => ({ isLocating: false }));
 

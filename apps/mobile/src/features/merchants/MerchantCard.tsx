@@ -42,7 +42,7 @@ export const MerchantCard = memo(function MerchantCard({
   return (
     <Card
       testID="merchant-card"
-      onPress={() => router.push(`/merchants/${merchant.id}`)}
+      onPress={() => router.navigate(`/merchants/${merchant.id}`)}
       className="flex-row gap-3 p-3"
     >
       <Photo

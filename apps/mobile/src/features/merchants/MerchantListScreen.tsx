@@ -16,7 +16,7 @@ export function MerchantListScreen(): ReactElement {
   const query = useMerchantListQuery(filters);
 
   function openMap(): void {
-    router.push({ pathname: '/merchants/map', params: buildRouteParams(filters) });
+    router.navigate({ pathname: '/merchants/map', params: buildRouteParams(filters) });
   }
 
   return (

@@ -37,7 +37,7 @@ export function MyPostCard({ post, showsKind }: MyPostCardProps): ReactElement {
 
   return (
     <Card role="group" aria-label={title} className="gap-2.5 p-3">
-      <Touchable onPress={() => router.push(routes.view)} className="flex-row items-center gap-3">
+      <Touchable onPress={() => router.navigate(routes.view)} className="flex-row items-center gap-3">
         <Photo
           image={post.cover}
           fallback={<ArtCover source={POST_KINDS[state.kind].art} variantKey={state.kind} />}
@@ -72,7 +72,7 @@ export function MyPostCard({ post, showsKind }: MyPostCardProps): ReactElement {
           size="small"
           variant="secondary"
           label={EDIT_LABELS[state.status]}
-          onPress={() => router.push(routes.edit)}
+          onPress={() => router.navigate(routes.edit)}
         />
       </View>
     </Card>

@@ -3,19 +3,19 @@ import { router } from 'expo-router';
 import { showActionSheet } from '@/design-system';
 
 export function openListingEditor(): void {
-  router.push('/housing/edit');
+  router.navigate('/housing/edit');
 }
 
 export function openWantedEditor(): void {
-  router.push('/housing/edit?source=wanted');
+  router.navigate('/housing/edit?source=wanted');
 }
 
 export function openGuideEditor(): void {
-  router.push('/guides/edit');
+  router.navigate('/guides/edit');
 }
 
 export function openClassifiedEditor(): void {
-  router.push('/classifieds/edit');
+  router.navigate('/classifieds/edit');
 }
 
 export function showPublishMenu(): void {

@@ -41,10 +41,10 @@ export const MY_POSTS_TABS: [MyPostsTab, ...MyPostsTab[]] = [
   buildKindTab('guide', '你办过的事，也许正是别人在找的答案', '写经验或提问', openGuideEditor),
   buildKindTab('classified', '二手、招聘、求购，审核通过后展示 30 天', '发布分类信息', openClassifiedEditor),
   buildKindTab('merchant_review', '去过的店怎么样？给大家一个参考', '去看看商家', () =>
-    router.push('/merchants'),
+    router.navigate('/merchants'),
   ),
   buildKindTab('attraction_review', '玩过的地方值不值得去？说说你的感受', '去看看景点', () =>
-    router.push('/attractions'),
+    router.navigate('/attractions'),
   ),
-  buildKindTab('comment', '也许有人正等着你的回答', '去看看指南', () => router.push('/guides')),
+  buildKindTab('comment', '也许有人正等着你的回答', '去看看指南', () => router.navigate('/guides')),
 ];

@@ -47,7 +47,7 @@ function NotificationList(): ReactElement {
         actionLabel={needsEdit ? '去修改' : '去看看'}
         onPress={() => {
           if (!notification.isRead) markRead.mutate({ ids: [notification.id] });
-          router.push(needsEdit ? routes.edit : routes.view);
+          router.navigate(needsEdit ? routes.edit : routes.view);
         }}
       />
     );
@@ -63,7 +63,7 @@ function NotificationList(): ReactElement {
           art={bellArt}
           title="还没有通知"
           message="你发布的内容审核完，结果会出现在这里"
-          action={{ label: '看看我的发布', onPress: () => router.push('/my-posts') }}
+          action={{ label: '看看我的发布', onPress: () => router.navigate('/my-posts') }}
         />
       }
     />

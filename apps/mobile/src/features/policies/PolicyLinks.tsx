@@ -11,9 +11,13 @@ export function PolicyLinks(): ReactElement {
       <ListRow
         icon="document-text-outline"
         title="用户协议"
-        onPress={() => router.push('/policies/agreement')}
+        onPress={() => router.navigate('/policies/agreement')}
       />
-      <ListRow icon="lock-closed-outline" title="隐私政策" onPress={() => router.push('/policies/privacy')} />
+      <ListRow
+        icon="lock-closed-outline"
+        title="隐私政策"
+        onPress={() => router.navigate('/policies/privacy')}
+      />
       <MinorSafetyRow />
     </ListCard>
   );

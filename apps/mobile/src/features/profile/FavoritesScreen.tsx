@@ -105,7 +105,7 @@ function NoFavoritesView({ targetType }: { targetType: TargetType }): ReactEleme
       message="在详情页点“收藏”，下次更好找"
       action={{
         label: '去逛逛',
-        onPress: () => (isMerchant ? router.dismissTo('/') : router.push('/guides')),
+        onPress: () => (isMerchant ? router.dismissTo('/') : router.navigate('/guides')),
       }}
     />
   );

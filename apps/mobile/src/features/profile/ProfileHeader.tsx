@@ -25,7 +25,7 @@ export function ProfileHeader(): ReactElement {
     <View className="flex-row items-center gap-2 pb-4 pl-5 pr-3" style={{ paddingTop: top + 16 }}>
       <LightStatusBar />
       <Touchable
-        onPress={() => (isSignedIn ? router.push('/account') : requireSignIn())}
+        onPress={() => (isSignedIn ? router.navigate('/account') : requireSignIn())}
         className="flex-1 flex-row items-center gap-3"
       >
         <View className="rounded-full border-2 border-white/80">

@@ -21,13 +21,13 @@ export function ProfileMenu(): ReactElement {
           icon="pricetags-outline"
           title="分类信息"
           value="二手/招聘/求购"
-          onPress={() => router.push('/classifieds')}
+          onPress={() => router.navigate('/classifieds')}
         />
         <ListRow
           icon="shield-checkmark-outline"
           title="紧急求助"
           value="离线可用"
-          onPress={() => router.push('/emergency')}
+          onPress={() => router.navigate('/emergency')}
         />
       </ListCard>
       <ListCard>
@@ -47,18 +47,26 @@ export function ProfileMenu(): ReactElement {
           icon="color-palette-outline"
           title="偏好设置"
           value={THEME_LABELS[theme]}
-          onPress={() => router.push('/preferences')}
+          onPress={() => router.navigate('/preferences')}
         />
       </ListCard>
       <ListCard>
-        <ListRow icon="chatbox-ellipses-outline" title="意见反馈" onPress={() => router.push('/feedback')} />
-        <ListRow icon="headset-outline" title="联系客服" onPress={() => router.push('/support')} />
-        <ListRow icon="document-text-outline" title="协议与隐私" onPress={() => router.push('/policies')} />
+        <ListRow
+          icon="chatbox-ellipses-outline"
+          title="意见反馈"
+          onPress={() => router.navigate('/feedback')}
+        />
+        <ListRow icon="headset-outline" title="联系客服" onPress={() => router.navigate('/support')} />
+        <ListRow
+          icon="document-text-outline"
+          title="协议与隐私"
+          onPress={() => router.navigate('/policies')}
+        />
         <ListRow
           icon="information-circle-outline"
           title="关于柬邻"
           value={`版本 ${appVersion}`}
-          onPress={() => router.push('/about')}
+          onPress={() => router.navigate('/about')}
         />
       </ListCard>
     </>

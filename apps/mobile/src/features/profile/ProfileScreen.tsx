@@ -16,8 +16,8 @@ import { ProfileHeader } from './ProfileHeader';
 import { ProfileMenu } from './ProfileMenu';
 
 const TILES: Tile[] = [
-  { label: '我的收藏', art: heartArt, tint: 'red', onPress: () => router.push('/favorites') },
-  { label: '足迹', art: footprintsArt, tint: 'lavender', onPress: () => router.push('/history') },
+  { label: '我的收藏', art: heartArt, tint: 'red', onPress: () => router.navigate('/favorites') },
+  { label: '足迹', art: footprintsArt, tint: 'lavender', onPress: () => router.navigate('/history') },
   { label: '我的发布', art: memoArt, tint: 'amber', onPress: () => openMemberRoute('/my-posts') },
   { label: '我的店铺', art: storeArt, tint: 'blue', onPress: () => openMemberRoute('/shops') },
 ];

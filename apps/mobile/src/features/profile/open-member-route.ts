@@ -4,5 +4,5 @@ import { requireSignIn } from '@/components';
 
 /** Opens a screen that needs an account, after a sign-in if necessary. */
 export function openMemberRoute(href: Href): void {
-  requireSignIn(() => router.push(href));
+  requireSignIn(() => router.navigate(href));
 }

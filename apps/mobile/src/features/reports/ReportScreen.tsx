@@ -83,7 +83,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactElement {
             isDestructive
             title="有人身危险？请先报警"
             subtitle="这类举报会优先处理，但不能代替报警"
-            onPress={() => router.push('/emergency')}
+            onPress={() => router.navigate('/emergency')}
           />
         </ListCard>
       )}

@@ -12,13 +12,13 @@ export function useRouteTarget(): ReviewTarget {
 }
 
 export function openTargetDetail({ targetType, targetId }: ReviewTarget): void {
-  router.push(targetType === 'merchant' ? `/merchants/${targetId}` : `/attractions/${targetId}`);
+  router.navigate(targetType === 'merchant' ? `/merchants/${targetId}` : `/attractions/${targetId}`);
 }
 
 export function openReviewList(target: ReviewTarget): void {
-  router.push({ pathname: '/reviews', params: target });
+  router.navigate({ pathname: '/reviews', params: target });
 }
 
 export function openReviewEditor(target: ReviewTarget): void {
-  requireSignIn(() => router.push({ pathname: '/reviews/edit', params: target }));
+  requireSignIn(() => router.navigate({ pathname: '/reviews/edit', params: target }));
 }

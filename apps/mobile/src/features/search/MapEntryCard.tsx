@@ -10,7 +10,7 @@ import { Art, Card, Text, usePalette } from '@/design-system';
 export function MapEntryCard(): ReactElement {
   const palette = usePalette();
   return (
-    <Card onPress={() => router.push('/merchants/map')} className="h-28 justify-center gap-0.5">
+    <Card onPress={() => router.navigate('/merchants/map')} className="h-28 justify-center gap-0.5">
       <View aria-hidden className="absolute inset-y-0 right-0 w-[220px] overflow-hidden rounded-r-card">
         <Svg width={220} height={112}>
           <Rect width={220} height={112} fill={palette['surface-muted']} />

@@ -17,7 +17,7 @@ export function ProductResultsScreen(): ReactElement {
         unit="件"
         columnCount={2}
         renderItem={(product) => (
-          <Card onPress={() => router.push(`/merchants/${product.merchantId}`)} className="p-2.5">
+          <Card onPress={() => router.navigate(`/merchants/${product.merchantId}`)} className="p-2.5">
             <ProductTile product={product} categoryId={product.categoryId} caption={product.merchantName} />
           </Card>
         )}

@@ -40,7 +40,7 @@ export function RelatedContent({ query, correctedQuery }: RelatedContentProps): 
             return (
               <Touchable
                 key={id}
-                onPress={() => router.push(buildHref(id))}
+                onPress={() => router.navigate(buildHref(id))}
                 className="min-h-12 flex-row items-center gap-2"
               >
                 <Tag label={label} tone={tone} />

@@ -25,7 +25,9 @@ export function RelatedProducts({
     <TextButton
       hasChevron
       label={nextCursor ? '全部商品' : `全部 ${items.length} 件`}
-      onPress={() => router.push({ pathname: '/products', params: buildRouteParams({ query, allCities }) })}
+      onPress={() =>
+        router.navigate({ pathname: '/products', params: buildRouteParams({ query, allCities }) })
+      }
     />
   );
   return (
@@ -38,7 +40,7 @@ export function RelatedProducts({
             categoryId={product.categoryId}
             caption={product.merchantName}
             className="w-1/3 px-1"
-            onPress={() => router.push(`/merchants/${product.merchantId}`)}
+            onPress={() => router.navigate(`/merchants/${product.merchantId}`)}
           />
         ))}
       </View>

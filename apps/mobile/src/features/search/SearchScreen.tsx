@@ -59,7 +59,7 @@ export function SearchScreen(): ReactElement {
           <LabeledIconButton
             icon="map-outline"
             label="地图"
-            onPress={() => router.push({ pathname: '/merchants/map', params: buildRouteParams(filters) })}
+            onPress={() => router.navigate({ pathname: '/merchants/map', params: buildRouteParams(filters) })}
           />
         )}
       </View>

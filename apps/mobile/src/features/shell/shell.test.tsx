@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMerchant, buildPage } from '@test/builders';
 import { pressControl, TestApp } from '@test/render-app';
@@ -23,6 +23,17 @@ it('goes back to the home tab from a deep link', async () => {
   await pressControl('返回');
 
   expect(screen.getByRole('tab', { name: '首页' })).toBeSelected();
+});
+
+it('opens a screen once on a double tap', async () => {
+  await app.launch('/profile');
+  const row = await screen.findByRole('button', { name: /偏好设置/ });
+  fireEvent.press(row);
+  fireEvent.press(row);
+
+  await pressControl('返回');
+
+  expect(screen.getByRole('tab', { name: '我的' })).toBeSelected();
 });
 
 describe('when a screen throws', () => {

@@ -51,7 +51,7 @@ function ApplicationProgress({ state }: { state: Schemas['PostState'] }): ReactE
           size="small"
           variant="secondary"
           label={isRejected ? '修改后重新提交' : '修改申请'}
-          onPress={() => router.push(getPostRoutes(state).edit)}
+          onPress={() => router.navigate(getPostRoutes(state).edit)}
         />
       </View>
     </>

@@ -82,7 +82,7 @@ function AlreadyClaimedView({ shop }: { shop: Schemas['Shop'] }): ReactElement {
           art={shopArt}
           title="这家店已被认领"
           message="如果你才是店主，请联系客服核实"
-          action={{ label: '联系客服', onPress: () => router.push('/support') }}
+          action={{ label: '联系客服', onPress: () => router.navigate('/support') }}
         />
       )}
     </Screen>

@@ -59,13 +59,13 @@ function MyShops(): ReactElement {
               icon="search-outline"
               title="认领已有店铺"
               subtitle="在柬邻已经能搜到我的店"
-              onPress={() => router.push('/shops/find')}
+              onPress={() => router.navigate('/shops/find')}
             />
             <ListRow
               icon="storefront-outline"
               title="新店入驻"
               subtitle="还没有被收录，三步填好资料"
-              onPress={() => router.push('/shops/onboard')}
+              onPress={() => router.navigate('/shops/onboard')}
             />
           </ListCard>
         </View>
@@ -123,13 +123,13 @@ function OwnedShopCard({ shop }: { shop: Schemas['Shop'] }): ReactElement {
             variant="neutral"
             label="查看主页"
             className="min-h-11 flex-1 px-2"
-            onPress={() => router.push(`/merchants/${shop.id}`)}
+            onPress={() => router.navigate(`/merchants/${shop.id}`)}
           />
         )}
         <Button
           label="修改资料"
           className="min-h-11 flex-1 px-2"
-          onPress={() => router.push(`/shops/edit?merchantId=${shop.id}`)}
+          onPress={() => router.navigate(`/shops/edit?merchantId=${shop.id}`)}
         />
       </View>
     </Card>

@@ -19,14 +19,14 @@ export function OwnershipCard({
           icon="create-outline"
           title="修改店铺资料"
           subtitle="你是这家店的店主"
-          onPress={() => router.push(`/shops/edit?merchantId=${id}`)}
+          onPress={() => router.navigate(`/shops/edit?merchantId=${id}`)}
         />
       ) : (
         <ListRow
           icon="storefront-outline"
           title="我是店主，认领这家店"
           subtitle="免费更新电话、照片和商品"
-          onPress={() => requireSignIn(() => router.push(`/shops/claim?merchantId=${id}`))}
+          onPress={() => requireSignIn(() => router.navigate(`/shops/claim?merchantId=${id}`))}
         />
       )}
     </ListCard>

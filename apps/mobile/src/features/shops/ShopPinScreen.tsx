@@ -19,7 +19,7 @@ const usePinRequestStore = create<{ request?: PinRequest }>(() => ({}));
 
 export function openPinPicker(request: PinRequest): void {
   usePinRequestStore.setState({ request });
-  router.push('/shops/pin');
+  router.navigate('/shops/pin');
 }
 
 export function ShopPinScreen(): ReactElement {

@@ -46,7 +46,7 @@ export function ClaimableShopRow({ shop }: { shop: Shop }): ReactElement {
         variant="secondary"
         label="认领"
         aria-label={`认领${shop.name}`}
-        onPress={() => router.push(`/shops/claim?merchantId=${shop.id}`)}
+        onPress={() => router.navigate(`/shops/claim?merchantId=${shop.id}`)}
       />
     ) : (
       <Tag label={shop.ownership === 'viewer' ? '你的店铺' : '已被认领'} />

@@ -51,13 +51,13 @@ export function ConsentFields({ form: { control } }: { form: ConsentForm }): Rea
             role="link"
             color="primary"
             label="《用户协议》"
-            onPress={() => router.push('/policies/agreement')}
+            onPress={() => router.navigate('/policies/agreement')}
           />
           <TextButton
             role="link"
             color="primary"
             label="《隐私政策》"
-            onPress={() => router.push('/policies/privacy')}
+            onPress={() => router.navigate('/policies/privacy')}
           />
         </View>
       </View>

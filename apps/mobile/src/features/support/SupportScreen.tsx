@@ -24,7 +24,7 @@ export function SupportScreen(): ReactElement {
               人工查看和回复
             </Text>
           </View>
-          <Button size="small" label="去留言" onPress={() => router.push('/feedback')} />
+          <Button size="small" label="去留言" onPress={() => router.navigate('/feedback')} />
         </Card>
         <QueryState query={query} skeleton={<TextCardSkeletons count={1} />}>
           {(channels) =>
@@ -48,7 +48,7 @@ export function SupportScreen(): ReactElement {
             icon="medkit-outline"
             title="紧急求助"
             value="报警 · 急救"
-            onPress={() => router.push('/emergency')}
+            onPress={() => router.navigate('/emergency')}
           />
           <MinorSafetyRow />
         </ListCard>

@@ -17,7 +17,7 @@ type Attraction = Schemas['AttractionSummary'];
 const CAPTION_SCRIM = ['rgba(20, 8, 24, 0)', 'rgba(20, 8, 24, 0.6)', 'rgba(20, 8, 24, 0.8)'] as const;
 
 export function openAttraction({ id }: Attraction): void {
-  router.push(`/attractions/${id}`);
+  router.navigate(`/attractions/${id}`);
 }
 
 export function FeaturedAttractionCard({ attraction }: { attraction: Attraction }): ReactElement {

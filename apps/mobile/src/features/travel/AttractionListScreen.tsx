@@ -28,7 +28,7 @@ export function AttractionListScreen(): ReactElement {
   }
 
   function openMap(): void {
-    router.push({ pathname: '/attractions/map', params: filters.city && { city: filters.city } });
+    router.navigate({ pathname: '/attractions/map', params: filters.city && { city: filters.city } });
   }
 
   return (

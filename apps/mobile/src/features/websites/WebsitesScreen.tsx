@@ -29,7 +29,7 @@ export function WebsitesScreen(): ReactElement {
 
 function LinkCheckEntry(): ReactElement {
   return (
-    <Card onPress={() => router.push('/websites/check')} className="flex-row items-center gap-3 p-3">
+    <Card onPress={() => router.navigate('/websites/check')} className="flex-row items-center gap-3 p-3">
       <View className="h-9 w-9 items-center justify-center rounded-full bg-primary-subtle">
         <Icon name="shield-checkmark" size={18} color="primary" />
       </View>

@@ -20,7 +20,7 @@ interface GuideCardProps {
 export const GuideCard = memo(function GuideCard({ guide }: GuideCardProps): ReactElement {
   const hasThumbnail = guide.type === 'experience' || guide.cover !== undefined;
   return (
-    <Card testID="guide-card" onPress={() => router.push(`/guides/${guide.id}`)} className="gap-2.5">
+    <Card testID="guide-card" onPress={() => router.navigate(`/guides/${guide.id}`)} className="gap-2.5">
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1">
           <HighlightedHeading text={guide.title} highlights={guide.titleHighlights} numberOfLines={2} />

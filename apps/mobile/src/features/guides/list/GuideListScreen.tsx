@@ -29,7 +29,11 @@ export function GuideListScreen(): ReactElement {
     <Screen
       title={joinLabels('办事指南', section && GUIDE_SECTIONS[section].label)}
       headerRight={
-        <IconButton icon="search-outline" label="搜索指南" onPress={() => router.push('/guides/search')} />
+        <IconButton
+          icon="search-outline"
+          label="搜索指南"
+          onPress={() => router.navigate('/guides/search')}
+        />
       }
     >
       <PagedList

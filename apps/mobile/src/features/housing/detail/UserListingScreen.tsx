@@ -20,7 +20,7 @@ export function UserListingScreen(): ReactElement {
         icon="create-outline"
         label="编辑这条信息"
         className="flex-1"
-        onPress={() => router.push(`/housing/edit?id=${id}`)}
+        onPress={() => router.navigate(`/housing/edit?id=${id}`)}
       />
     </ActionBar>
   );

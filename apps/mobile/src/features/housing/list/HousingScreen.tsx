@@ -38,7 +38,7 @@ export function HousingScreen(): ReactElement {
   }
 
   function openMap(): void {
-    router.push({ pathname: '/housing/map', params: buildRouteParams(filters) });
+    router.navigate({ pathname: '/housing/map', params: buildRouteParams(filters) });
   }
 
   return (
@@ -78,7 +78,7 @@ export function HousingScreen(): ReactElement {
 }
 
 function openEditor({ source, deal }: ListingFilters): void {
-  requireSignIn(() => router.push({ pathname: '/housing/edit', params: { source, deal } }));
+  requireSignIn(() => router.navigate({ pathname: '/housing/edit', params: { source, deal } }));
 }
 
 function NoListingsView({ filters, onChange }: ListingFilterProps): ReactElement {

@@ -31,7 +31,9 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   return (
     <Card
       testID="listing-card"
-      onPress={() => router.push(source === 'agency' ? `/housing/agency/${id}` : `/housing/personal/${id}`)}
+      onPress={() =>
+        router.navigate(source === 'agency' ? `/housing/agency/${id}` : `/housing/personal/${id}`)
+      }
       className="flex-row gap-3 p-3"
     >
       <Photo

@@ -19,7 +19,11 @@ export function WantedCard({ listing }: { listing: ListingSummary }): ReactEleme
   const isRent = property.deal === 'rent';
 
   return (
-    <Card testID="listing-card" onPress={() => router.push(`/housing/personal/${id}`)} className="gap-2 pb-3">
+    <Card
+      testID="listing-card"
+      onPress={() => router.navigate(`/housing/personal/${id}`)}
+      className="gap-2 pb-3"
+    >
       <View className="flex-row items-center gap-3">
         <ArtCircle source={propertyType.art} tint={isRent ? 'blue' : 'amber'} size={46} />
         <View className="flex-1 gap-0.5">
