@@ -48,6 +48,7 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 	app := &App{Services: NewServices(dependencies), dependencies: dependencies, server: newServer(dependencies)}
 	app.metrics = metrics.NewRecorder(pool)
+	app.registerCORS()
 	app.registerProbes()
 	app.registerMiddleware()
 	app.registerNotificationSocket()
@@ -103,14 +104,18 @@ func (a *App) registerProbes() {
 	})
 }
 
+// registerCORS precedes the probes, because the app requests /healthz to detect the end of an outage.
+func (a *App) registerCORS() {
+	if a.dependencies.AllowOrigin != nil {
+		a.server.Use(cors.New(cors.Config{AllowOriginsFunc: a.dependencies.AllowOrigin, MaxAge: corsMaxAgeSeconds}))
+	}
+}
+
 func (a *App) registerMiddleware() {
 	a.server.Use(middleware.MeasureRequests(a.metrics))
 	a.server.Use(middleware.LogRequests(a.dependencies.Logger))
 	a.server.Use(middleware.RecoverPanics(a.dependencies.Logger))
 	a.server.Use(middleware.SetDefaultHeaders)
-	if a.dependencies.AllowOrigin != nil {
-		a.server.Use(cors.New(cors.Config{AllowOriginsFunc: a.dependencies.AllowOrigin, MaxAge: corsMaxAgeSeconds}))
-	}
 	a.server.Use(middleware.LimitRate(a.dependencies.RateLimitPerMinute))
 	a.server.Use(middleware.RejectEncodedBodies)
 	a.server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))

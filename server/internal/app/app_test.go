@@ -27,6 +27,18 @@ func TestProbesSucceedWithAReachableDatabase(t *testing.T) {
 	}
 }
 
+func TestLivenessProbeAnswersAnAllowedOrigin(t *testing.T) {
+	t.Parallel()
+	const origin = "http://localhost:8082"
+	server := apitest.NewServer(t, func(dependencies *app.Dependencies) {
+		dependencies.AllowOrigin = func(candidate string) bool { return candidate == origin }
+	})
+
+	response := server.WithHeader("Origin", origin).Get(t, server.URL+"/healthz")
+
+	assert.Equal(t, origin, response.Header.Get("Access-Control-Allow-Origin"))
+}
+
 func TestReadinessFailsWithoutTheDatabase(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
