@@ -117,8 +117,11 @@ describe('review section', () => {
 
 describe('review list', () => {
   it("opens from the rating at the top of the merchant's detail", async () => {
-    app.api.on('GET /merchants/merchant-1', buildMerchant({ id: 'merchant-1', rating: ONE_REVIEW.rating }));
-    await app.launch('/merchants/merchant-1');
+    app.api.on(
+      `GET /merchants/${MERCHANT_ID}`,
+      buildMerchant({ id: MERCHANT_ID, rating: ONE_REVIEW.rating }),
+    );
+    await app.launch(`/merchants/${MERCHANT_ID}`);
 
     await pressControl(/4\.0/);
 
