@@ -58,6 +58,19 @@ test('sign-in', async ({ page }) => {
   await captureScene(page, 'web-verify-email');
 });
 
+test('password reset', async ({ page }) => {
+  const { email } = await createMember(page.request);
+  await page.goto('/sign-in');
+  await page.getByRole('tab', { name: '邮箱' }).click();
+  await findField(page, '邮箱').fill(email);
+  await findButton(page, '忘记密码').click();
+  await captureScene(page, 'password-reset');
+  await findButton(page, '发送重置邮件').click();
+  await findText(page, '请查收邮件').waitFor();
+  await page.goto((await readLatestMessage(page.request, email)).link);
+  await captureScene(page, 'web-reset-password');
+});
+
 test('web pages', async ({ page }) => {
   for (const name of ['minor-safety', 'delete-account']) {
     await page.goto(`${API_URL}/pages/${name}`);
@@ -71,6 +84,8 @@ test('account', async ({ page }) => {
   await seedSession(page, member.token);
   await captureRoute(page, '/profile', /\d 台/);
   await captureRoute(page, '/account', '登录密码');
+  await findButton(page, /退出登录/).click();
+  await captureScene(page, 'sign-out-dialog');
   await captureRoute(page, '/account/delete', '这些内容将被删除');
   await captureRoute(page, '/devices', '本机');
 });
@@ -80,10 +95,13 @@ test('account forms', async ({ page }) => {
   await seedSession(page, member.token);
   await captureRoute(page, '/account/nickname', member.nickname);
   await captureRoute(page, '/account/phone', '先验证是你本人');
-  await findField(page, '当前密码').fill(member.password);
-  await findButton(page, '下一步').click();
-  await findText(page, '填写新手机号').waitFor();
-  await captureScene(page, 'account-new-phone');
+  for (const credential of ['phone', 'email', 'password']) {
+    await page.goto(`/account/${credential}`);
+    await findField(page, '当前密码').fill(member.password);
+    await findButton(page, '下一步').click();
+    await findText(page, /^第 2 步/).waitFor();
+    await captureScene(page, `account-new-${credential}`);
+  }
 });
 
 test('favorites and history', async ({ page }) => {
@@ -95,6 +113,8 @@ test('favorites and history', async ({ page }) => {
     await findButton(page, '返回').click();
   }
   await captureRoute(page, '/history', '今天');
+  await page.getByRole('tab', { name: '搜索记录' }).click();
+  await captureScene(page, 'history-empty');
   await page.goto('/favorites');
   await findText(page, '商家 3').waitFor();
   await captureScene(page, 'favorites-saved');
@@ -102,6 +122,7 @@ test('favorites and history', async ({ page }) => {
 
 test('policies', async ({ page }) => {
   await captureRoute(page, '/policies', '隐私要点');
+  await captureRoute(page, '/policies/agreement', /起生效/);
   await captureRoute(page, '/policies/privacy', /起生效/);
   await outdateAcceptedPolicy(await openAsNewMember(page, '/profile'));
   await page.reload();

@@ -56,6 +56,9 @@ test('question and editors', async ({ page }) => {
   await findButton(page, /^房东没给我做/).click();
   await findText(page, '回答 3').waitFor();
   await captureScene(page, 'question');
+  await findButton(page, '更多').click();
+  await captureScene(page, 'post-menu');
+  await findButton(page, '关闭').click();
   await findButton(page, '写回答').click();
   await captureScene(page, 'comment-editor');
   await page.goto('/guides/edit');

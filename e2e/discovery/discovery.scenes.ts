@@ -1,5 +1,4 @@
-import { disconnectApi, findButton, findText, seedLocation, waitForPersistedText } from '../support/app';
-import { API_URL } from '../support/environment';
+import { findButton, findText, seedLocation } from '../support/app';
 import { captureScene } from '../support/screenshots';
 import { test } from '../support/test';
 
@@ -34,6 +33,7 @@ test('merchant detail', async ({ page }) => {
   await captureScene(page, 'merchant-navigation-sheet');
   await findButton(page, '关闭').click();
   await findButton(page, /今天/).click();
+  await captureScene(page, 'merchant-hours');
   await findButton(page, /全部 \d+ 件/).click();
   await captureScene(page, 'merchant-products-sheet');
   await findButton(page, '关闭').click();
@@ -49,32 +49,9 @@ test('preferences', async ({ page }) => {
   await captureScene(page, 'preferences');
 });
 
-test('loading state', async ({ page }) => {
-  await page.route(`${API_URL}/**`, () => undefined);
+test('denied location', async ({ page }) => {
   await page.goto('/');
-  await page.getByRole('progressbar').waitFor();
-  await captureScene(page, 'state-loading');
-});
-
-test('offline states', async ({ page }) => {
-  await page.goto('/');
-  await waitForPersistedText(page, 'recommendedFirst');
-  await disconnectApi(page);
-  await page.reload();
-  await findText(page, /当前离线/).waitFor();
-  await captureScene(page, 'state-offline');
-  await findButton(page, '餐饮美食').click();
-  await captureScene(page, 'state-error');
-});
-
-test('removed merchant', async ({ page }) => {
-  await page.goto(`/merchants/${crypto.randomUUID()}`);
-  await findText(page, '内容已下架').waitFor();
-  await captureScene(page, 'state-removed');
-});
-
-test('unknown link', async ({ page }) => {
-  await page.goto('/unknown/link');
-  await findText(page, '找不到这个页面').waitFor();
-  await captureScene(page, 'state-unknown-link');
+  await findButton(page, '开启定位').click();
+  await findText(page, '没有获得定位权限').waitFor();
+  await captureScene(page, 'location-denied');
 });

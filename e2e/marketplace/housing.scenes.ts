@@ -6,9 +6,12 @@ import { test } from '../support/test';
 test.beforeEach(({ page }) => seedLocation(page));
 
 test('agency listings', async ({ page }) => {
-  await page.goto('/housing?sort=nearest');
+  await page.goto('/housing');
   await page.getByTestId('listing-card').first().waitFor();
   await captureScene(page, 'housing');
+  await findButton(page, '排序').click();
+  await captureScene(page, 'housing-sort');
+  await page.getByRole('radio', { name: '离我最近' }).click();
   await findButton(page, '金边').click();
   await captureScene(page, 'housing-areas');
   await findButton(page, /^查看/).click();

@@ -35,6 +35,8 @@ test.describe('owner', () => {
     await findButton(page, '下一步').click();
     await findButton(page, '都不是，继续入驻').waitFor();
     await captureScene(page, 'shop-duplicates');
+    await findButton(page, '都不是，继续入驻').click();
+    await captureScene(page, 'shop-onboarding-details');
   });
 
   test('shop editor', async ({ page }) => {
