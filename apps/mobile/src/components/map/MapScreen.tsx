@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Card, Text } from '@/design-system';
+import { Button, Card, SHADOWS, Text } from '@/design-system';
 
 import type { StateAction } from '../states/StateView';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
@@ -42,7 +42,11 @@ export function MapScreen({ toolbar, control, card, ...mapProps }: MapScreenProp
           style={{ bottom }}
           onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         >
-          {card}
+          {card ? (
+            <View className="rounded-card" style={{ boxShadow: SHADOWS.floating }}>
+              {card}
+            </View>
+          ) : null}
         </View>
       </MapCanvas>
       <View className="absolute inset-x-0" style={{ top: insets.top }}>

@@ -23,7 +23,7 @@ interface StateViewProps {
 /** An empty or failed state, with the next step. */
 export function StateView({ art = magnifierArt, title, message, action }: StateViewProps): ReactElement {
   return (
-    <View className="items-center gap-1.5 px-6 py-12">
+    <View className="items-center gap-1.5 px-6 py-10">
       <ArtCircle source={art} tint="green" size={96} />
       <Text role="heading" variant="heading" className="mt-2 text-center">
         {title}

@@ -95,7 +95,7 @@ function ClassifiedDetail({ classified, query }: ClassifiedDetailProps): ReactEl
         <JobFacts classified={classified} />
       ) : (
         <Notice tone="warning" icon="shield-checkmark">
-          在公共场所当面验货再付款，不要提前转账。
+          约在公共场所验货，不要提前转账。
         </Notice>
       )}
       <SectionCard title={CATEGORIES[category].bodyLabel}>

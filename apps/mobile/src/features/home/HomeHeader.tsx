@@ -12,7 +12,7 @@ export function HomeHeader(): ReactElement {
     <View className="gap-1.5 px-4 pb-2.5" style={{ paddingTop: top + 2 }}>
       <LightStatusBar />
       <View className="flex-row items-center gap-3">
-        <Text role="heading" variant="title" color="on-image" style={{ fontSize: 22 }}>
+        <Text role="heading" variant="title" color="on-image" className="shrink-0" style={{ fontSize: 22 }}>
           柬邻
         </Text>
         <LocationLabel />

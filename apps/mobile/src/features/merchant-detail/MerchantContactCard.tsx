@@ -14,7 +14,9 @@ export function MerchantContactCard({ merchant }: { merchant: Schemas['Merchant'
   const area = useCatalog().findArea(merchant.areaId);
   const distance = formatDistance(useSavedLocation(), merchant.location);
   const areaLabel = joinLabels(area?.city.name, area?.name);
-  const caption = joinLabels(merchant.address && areaLabel, distance && `距你 ${distance}`);
+  const caption = distance
+    ? joinLabels(merchant.address && area?.name, `距你 ${distance}`)
+    : merchant.address && areaLabel;
 
   return (
     <ListCard>

@@ -12,7 +12,7 @@ import {
   TextCardSkeletons,
   useSystemActions,
 } from '@/components';
-import { SectionCard, SkeletonGroup, Text } from '@/design-system';
+import { SectionCard, SkeletonGroup, Text, TextButton } from '@/design-system';
 import { MerchantArtCover, useMerchantQuery } from '@/features/merchants';
 import { ReviewSection, useRefreshReviews } from '@/features/reviews';
 import { OwnershipCard } from '@/features/shops';
@@ -68,11 +68,6 @@ function MerchantDetail({
       }
       headerActions={[
         { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(merchant, catalog)) },
-        {
-          icon: 'flag-outline',
-          label: '举报',
-          onPress: () => openReport({ targetType: 'merchant', targetId: merchant.id, title: merchant.name }),
-        },
       ]}
       footer={<MerchantActionBar merchant={merchant} />}
       onRefresh={refreshReviews}
@@ -105,6 +100,12 @@ function MerchantDetail({
       )}
       <ReviewSection targetType="merchant" targetId={merchant.id} />
       {!query.isPlaceholderData && <OwnershipCard merchant={merchant} />}
+      <TextButton
+        icon="flag-outline"
+        label="举报"
+        className="self-center px-4"
+        onPress={() => openReport({ targetType: 'merchant', targetId: merchant.id, title: merchant.name })}
+      />
     </DetailScreen>
   );
 }

@@ -22,7 +22,7 @@ export function ProductsCard({
       <ProductGrid products={products.slice(0, PREVIEW_PRODUCT_COUNT)} categoryId={categoryId} />
       <Sheet isOpen={isSheetOpen} title="全部商品" onClose={() => setIsSheetOpen(false)}>
         <Text variant="caption" color="foreground-muted" className="pb-3">
-          价格以店内为准。柬邻不提供下单和付款，请直接联系商家。
+          价格以店内为准，购买请直接联系商家。
         </Text>
         <ProductGrid products={products} categoryId={categoryId} />
       </Sheet>

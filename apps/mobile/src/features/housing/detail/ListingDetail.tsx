@@ -100,7 +100,7 @@ export function ListingDetail({
 }
 
 function getSafetyAdvice({ source, property }: Schemas['ListingSummary']): string {
-  if (source === 'wanted') return '先核实对方身份，当面签约，不要垫付费用。';
+  if (source === 'wanted') return '核实身份，当面签约，不要垫付费用。';
   return property.deal === 'rent'
     ? '先看房、核对产权和证件，再付押金。'
     : '先看房、请律师核验产权证，再付定金。';
