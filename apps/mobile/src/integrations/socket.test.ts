@@ -2,18 +2,20 @@ import { openSocket } from './socket';
 
 const listeners = { onOpen: jest.fn(), onMessage: jest.fn(), onClose: jest.fn() };
 
-let webSocket: WebSocket;
+let webSocket: { close: jest.Mock } & Partial<
+  Record<'onopen' | 'onmessage' | 'onclose', (event: object) => void>
+>;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  webSocket = { send: jest.fn(), close: jest.fn() } as unknown as WebSocket;
+  webSocket = { close: jest.fn() };
   Object.assign(globalThis, { WebSocket: jest.fn(() => webSocket) });
 });
 
 it('reports the text of a message', () => {
   openSocket('wss://api.test', listeners);
 
-  webSocket.onmessage?.({ data: '{"unreadCount":1}' } as MessageEvent);
+  webSocket.onmessage?.({ data: '{"unreadCount":1}' });
 
   expect(listeners.onMessage).toHaveBeenCalledWith('{"unreadCount":1}');
 });
@@ -21,7 +23,7 @@ it('reports the text of a message', () => {
 it('reports the close code', () => {
   openSocket('wss://api.test', listeners);
 
-  webSocket.onclose?.({ code: 4401 } as CloseEvent);
+  webSocket.onclose?.({ code: 4401 });
 
   expect(listeners.onClose).toHaveBeenCalledWith(4401);
 });
@@ -29,7 +31,7 @@ it('reports the close code', () => {
 it('closes again a socket that opens after it was closed', () => {
   openSocket('wss://api.test', listeners).close();
 
-  webSocket.onopen?.({} as Event);
+  webSocket.onopen?.({});
 
   expect(webSocket.close).toHaveBeenCalledTimes(2);
   expect(listeners.onOpen).not.toHaveBeenCalled();

@@ -7,8 +7,8 @@ import { type MapMarker, type MapPadding, type MapViewHandle, useIntegrations } 
 import { useSavedLocation } from '@/store/user-location.store';
 import type { Bounds } from '@/utils/geo';
 
-import { type StateAction, StateView } from '../states/StateView';
 import { UserLocationDot } from './MapPins';
+import { type StateAction, StateView } from '../states/StateView';
 
 const LOAD_TIMEOUT_MS = 12_000;
 

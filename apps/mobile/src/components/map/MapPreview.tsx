@@ -4,9 +4,9 @@ import { Pressable } from 'react-native';
 import { cn } from '@/utils/cn';
 import { getBoundsAround } from '@/utils/geo';
 
-import type { Destination } from '../navigation/map-apps';
 import { MapCanvas } from './MapCanvas';
 import { PointerPin } from './MapPins';
+import type { Destination } from '../navigation/map-apps';
 
 const PREVIEW_RADIUS_KM = 0.4;
 

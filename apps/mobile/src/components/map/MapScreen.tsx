@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Card, SHADOWS, Text } from '@/design-system';
 
-import type { StateAction } from '../states/StateView';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
+import type { StateAction } from '../states/StateView';
 
 const TOOLBAR_HEIGHT = 104;
 const CARD_CLEARANCE = 136;

@@ -1,5 +1,5 @@
-import lockArt from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import type { Schemas } from '@jianlin/api-schema';
+import lockArt from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { closeScreen, Screen } from '@/design-system';

@@ -13,9 +13,9 @@ import {
   Text,
 } from '@/design-system';
 
+import { useRefreshableScroll } from './use-refreshable-scroll';
 import { OfflineBanner } from '../states/OfflineBanner';
 import type { QuerySnapshot } from '../states/QueryState';
-import { useRefreshableScroll } from './use-refreshable-scroll';
 
 const COVER_HEIGHT = 216;
 const CARD_OVERLAP = 28;

@@ -12,9 +12,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlay } from './overlay';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
-import { useOverlay } from './overlay';
 
 /** Larger than a scroll view's touch slop, so that content which overflows scrolls instead of dragging the sheet. */
 const DRAG_ACTIVATION_OFFSET = 20;

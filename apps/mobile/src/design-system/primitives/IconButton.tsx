@@ -4,9 +4,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { cn } from '@/utils/cn';
 
 import { usePalette } from '../theme';
-import { SHADOWS } from '../tokens/effects';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { SHADOWS } from '../tokens/effects';
 
 const VARIANTS = {
   plain: { className: 'h-11 w-11 bg-transparent', color: 'foreground', iconSize: 23 },

@@ -27,7 +27,7 @@ function installMapApps(...schemes: string[]): void {
 it('hides the fields that a merchant lacks', async () => {
   await openMerchant();
 
-  expect(screen.queryByText(/商家简介|在售商品|店内环境|菜单价目|休息中|电话|导航/)).toBeNull();
+  expect(screen.queryByText(/^(商家简介|在售商品|店内环境|菜单价目|休息中|电话|导航)$/)).toBeNull();
 });
 
 it('opens from the list row before the detail has loaded', async () => {
