@@ -1,5 +1,5 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
 
 import { confirmAction, showToast } from '@/design-system';
 import { getErrorMessage } from '@/services/error-messages';
@@ -29,6 +29,14 @@ export function useBlockUser(): (user: Schemas['PostAuthor'], onBlocked?: () => 
     onBlocked?.();
     showToast('已屏蔽');
     // Invalidation would keep the user's posts in the cached lists, which stay readable offline.
-    await queryClient.resetQueries({ predicate: dependsOnViewer });
+    void queryClient.resetQueries({
+      predicate: (query) => dependsOnViewer(query) && !isDirectoryQuery(query),
+    });
+    void queryClient.invalidateQueries({ predicate: isDirectoryQuery });
   };
+}
+
+/** Merchants and attractions hold ratings but no posts. Keeping their data keeps their screens' scroll position. */
+function isDirectoryQuery({ queryKey: [domain] }: Query): boolean {
+  return domain === 'merchants' || domain === 'attractions';
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@jianlin/api-schema';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMerchant, buildPage } from '@test/builders';
 import { buildErrorResponse } from '@test/fake-api';
@@ -101,6 +101,23 @@ describe('review section', () => {
     await pressControl('写评价');
 
     expect(await screen.findByText('欢迎来到柬邻')).toBeVisible();
+  });
+
+  it("removes a blocked author's review without reloading the merchant's page", async () => {
+    app.signIn();
+    serveSummary(ONE_REVIEW);
+    app.api.on('PUT /me/blocks/member-1', () => {
+      app.api.on('GET /reviews', buildPage([]));
+      app.api.on(`GET /merchants/${MERCHANT_ID}`, () => new Promise(() => undefined));
+    });
+    await app.launch(`/merchants/${MERCHANT_ID}`);
+
+    await pressControl(/^更多操作/);
+    await pressControl('屏蔽发布者');
+    await pressControl('确认屏蔽');
+
+    await waitFor(() => expect(screen.queryByText('毛肚很脆')).not.toBeOnTheScreen());
+    expect(await screen.findByRole('button', { name: '收藏' })).toBeOnTheScreen();
   });
 
   it('loads again after a failure', async () => {
