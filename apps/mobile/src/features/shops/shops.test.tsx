@@ -44,6 +44,7 @@ const EVIDENCE: Schemas['ShopEvidence'] = {
   imageIds: [IMAGE.id],
 };
 const REJECTED_STATE = buildPostState({
+  id: randomUUID(),
   kind: 'shop_onboarding',
   status: 'rejected',
   rejectionReason: '租约看不清',
