@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../dev/scripts/environment';
 import {
   API_URL,
   CONSOLE_URL,
@@ -12,6 +11,7 @@ import {
   PREVIEW_URL,
   USES_DEV_SERVERS,
 } from './support/environment';
+import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../dev/scripts/environment';
 
 const BUILD_TIMEOUT_MS = 15 * 60_000;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/e2e');

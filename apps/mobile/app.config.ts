@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { API_URL, SENTRY_DSN, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_MAPS_ANDROID_API_KEY } = process.env;
+const API_URL = process.env.API_URL;
+const SENTRY_DSN = process.env.SENTRY_DSN;
+const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 if (!API_URL) {
   throw new Error('API_URL must be set to the origin of the server, such as https://jianlin.example');

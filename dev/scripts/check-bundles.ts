@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import demoAccounts from '../data/accounts.json';
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './environment';
+import demoAccounts from '../data/accounts.json';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];

@@ -1,5 +1,6 @@
-import type { Schemas } from '@jianlin/api-schema';
 import type { APIRequestContext, Page } from '@playwright/test';
+
+import type { Schemas } from '@jianlin/api-schema';
 
 import { getDistance } from '../../apps/mobile/src/utils/geo';
 import { BKK1, findButton, seedLocation } from '../support/app';

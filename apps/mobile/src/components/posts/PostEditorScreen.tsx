@@ -27,7 +27,6 @@ export function PostEditorScreen<Values extends FieldValues, Output>({
   actions = <PostSubmitButton editor={editor} />,
   children,
 }: PostEditorScreenProps<Values, Output>): ReactElement {
-  const isOffline = useIsOffline();
   const draftLabel = editor.hasDraft && (
     <Text variant="caption" color="foreground-muted" className="pr-1">
       草稿已存

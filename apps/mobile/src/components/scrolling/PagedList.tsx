@@ -5,10 +5,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { Text, TextButton, useBottomInset, usePalette } from '@/design-system';
 import type { Page, PagedQuery } from '@/services/paged-query';
 
+import { type RefreshHandler, useRefreshableScroll } from './use-refreshable-scroll';
 import { OfflineBanner } from '../states/OfflineBanner';
 import { getVisibleData, QueryFallback } from '../states/QueryState';
 import { ThumbnailCardSkeletons } from '../states/Skeletons';
-import { type RefreshHandler, useRefreshableScroll } from './use-refreshable-scroll';
 
 const FLOATING_BUTTON_CLEARANCE = 64;
 

@@ -1,5 +1,5 @@
-import packageArt from '@lobehub/fluent-emoji-3d/assets/1f4e6.webp';
 import antennaArt from '@lobehub/fluent-emoji-3d/assets/1f4e1.webp';
+import packageArt from '@lobehub/fluent-emoji-3d/assets/1f4e6.webp';
 import magnifierArt from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

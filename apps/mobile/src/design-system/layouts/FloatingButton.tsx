@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useBottomInset } from './Screen';
 import { Button } from '../primitives/Button';
 import { SHADOWS } from '../tokens/effects';
-import { useBottomInset } from './Screen';
 
 /** The create action over a list. Pass `hasFloatingButton` to the list, so that its end stays visible. */
 export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { Option } from '../primitives/ChipGroup';
-import { ListRow } from '../primitives/ListRow';
 import { DividedList } from './DividedList';
 import { Sheet } from './Sheet';
+import type { Option } from '../primitives/ChipGroup';
+import { ListRow } from '../primitives/ListRow';
 
 interface OptionSheetProps<Value> {
   isOpen: boolean;

@@ -4,8 +4,8 @@ import { View, type ViewProps } from 'react-native';
 import { cn } from '@/utils/cn';
 
 import { useColorScheme } from '../theme';
-import { SHADOWS } from '../tokens/effects';
 import { Touchable } from './Touchable';
+import { SHADOWS } from '../tokens/effects';
 
 interface CardProps extends ViewProps {
   /** Makes the whole card a button. */

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { cn } from '@/utils/cn';
 
-import { SHADOWS } from '../tokens/effects';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { SHADOWS } from '../tokens/effects';
 
 const VARIANTS = {
   subtle: { resting: 'bg-surface-muted', selected: 'bg-primary-subtle', selectedColor: 'primary' },

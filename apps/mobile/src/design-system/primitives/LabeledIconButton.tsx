@@ -7,11 +7,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { SPRING_CONFIG } from '../tokens/effects';
-import type { ColorName } from '../tokens/palette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { SPRING_CONFIG } from '../tokens/effects';
+import type { ColorName } from '../tokens/palette';
 
 interface LabeledIconButtonProps {
   icon: IconName;

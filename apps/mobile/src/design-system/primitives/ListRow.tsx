@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
-import { TONES } from '../tokens/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { TONES } from '../tokens/tones';
 
 interface ListRowProps {
   title: string;

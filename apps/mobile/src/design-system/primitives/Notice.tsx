@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
-import { type Tone, TONES } from '../tokens/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { type Tone, TONES } from '../tokens/tones';
 
 interface NoticeProps extends PropsWithChildren {
   tone?: Tone;

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { cn } from '@/utils/cn';
 
-import { SHADOWS } from '../tokens/effects';
 import { Icon } from './Icon';
 import { TextInput, type TextInputProps } from './TextInput';
 import { Touchable } from './Touchable';
+import { SHADOWS } from '../tokens/effects';
 
 const VARIANTS = {
   outlined: 'border border-primary bg-surface',

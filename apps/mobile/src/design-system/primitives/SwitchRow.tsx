@@ -4,9 +4,9 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
 import { cn } from '@/utils/cn';
 
-import { SPRING_CONFIG } from '../tokens/effects';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { SPRING_CONFIG } from '../tokens/effects';
 
 interface SwitchRowProps {
   label: string;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { cn } from '@/utils/cn';
 
-import type { ColorName } from '../tokens/palette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import type { ColorName } from '../tokens/palette';
 
 interface TextButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;

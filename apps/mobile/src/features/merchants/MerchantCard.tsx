@@ -4,8 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HighlightedHeading, Photo, RatingSummary } from '@/components';
-import { ArtCover, Card, Tag, Text } from '@/design-system';
 import { getCategoryArt } from '@/constants/category-art';
+import { ArtCover, Card, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
 import { useCityId, useSavedLocation } from '@/store/user-location.store';
 import { formatDistance } from '@/utils/geo';
