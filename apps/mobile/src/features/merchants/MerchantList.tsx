@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PagedList } from '@/components';
 import type { PagedQuery } from '@/services/paged-query';
 
-import type { MerchantFilters } from './filters/merchant-filters';
+import { hasNarrowingFilter, type MerchantFilters } from './filters/merchant-filters';
 import { NoMatchesView } from './filters/NoMatchesView';
 import { MerchantCard } from './MerchantCard';
 
@@ -54,7 +54,8 @@ export function MerchantList({
       )}
       empty={
         <View className="gap-3">
-          {related}
+          {/* The other results ignore the filters, and would push the filter to relax off the screen. */}
+          {!hasNarrowingFilter(filters) && related}
           {noMatchesView}
         </View>
       }
