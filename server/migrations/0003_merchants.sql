@@ -61,6 +61,9 @@ CREATE INDEX merchants_area_index ON merchants (city_id, area_id) WHERE status =
 CREATE INDEX merchants_category_index ON merchants (category_id, area_id, city_id) WHERE status = 'active';
 CREATE INDEX merchants_map_index ON merchants (lat, lng) INCLUDE (city_id, category_id, area_id) WHERE status = 'active';
 
+-- The nearest sort within districts reads this one without visiting the table.
+CREATE INDEX merchants_area_position_index ON merchants (area_id) INCLUDE (id, position, city_id, category_id) WHERE status = 'active';
+
 CREATE TABLE products (
     id          uuid PRIMARY KEY,
     merchant_id uuid NOT NULL REFERENCES merchants ON DELETE CASCADE,

@@ -96,7 +96,10 @@ func (o DistanceOrder[Row]) NewLocatedSegment(query *gorm.DB) cursor.Segment[Row
 func (o DistanceOrder[Row]) takeNearest(query *gorm.DB, limit int) *gorm.DB {
 	if o.IsRegional {
 		// No index provides the order of this expression.
-		return query.Order(clause.OrderBy{Expression: gorm.Expr("("+distanceExpression+") + 0, id", o.Origin.formatCube())}).Limit(limit)
+		order := clause.OrderBy{Expression: gorm.Expr("("+distanceExpression+") + 0, id", o.Origin.formatCube())}
+		// Sorting only the ids reads a covering index, not the table row of every match.
+		query = query.Session(&gorm.Session{})
+		return query.Where("id = ANY(ARRAY(?))", query.Select("id").Order(order).Limit(limit))
 	}
 	// WITH TIES keeps the KNN index scan; ORDER BY distance, id disables it.
 	return query.Order("distance").Clauses(fetchWithTies(limit))
