@@ -22,12 +22,13 @@ import (
 const (
 	// A larger body breaks the connection, which a client cannot tell from being offline. Handlers enforce
 	// their own, lower limits with a proper response.
-	maxBodyBytes      = 16 << 20
-	maxHeaderBytes    = 32 << 10
-	transferTimeout   = time.Minute
-	idleTimeout       = 2 * time.Minute
-	readinessTimeout  = 2 * time.Second
-	corsMaxAgeSeconds = 3600
+	maxBodyBytes          = 16 << 20
+	maxHeaderBytes        = 32 << 10
+	maxConcurrentRequests = 512
+	transferTimeout       = time.Minute
+	idleTimeout           = 2 * time.Minute
+	readinessTimeout      = 2 * time.Second
+	corsMaxAgeSeconds     = 3600
 )
 
 // App is the API server.
@@ -117,6 +118,7 @@ func (a *App) registerMiddleware() {
 	a.server.Use(middleware.RecoverPanics(a.dependencies.Logger))
 	a.server.Use(middleware.SetDefaultHeaders)
 	a.server.Use(middleware.LimitRate(a.dependencies.RateLimitPerMinute))
+	a.server.Use(middleware.LimitConcurrency(maxConcurrentRequests))
 	a.server.Use(middleware.RejectEncodedBodies)
 	a.server.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 }

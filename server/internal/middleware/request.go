@@ -84,6 +84,21 @@ func LimitRate(requestsPerMinute int) fiber.Handler {
 	})
 }
 
+// LimitConcurrency answers 503 while maxRequestCount requests are in progress. Without it, an overloaded server
+// queues requests for a database connection until they all time out.
+func LimitConcurrency(maxRequestCount int) fiber.Handler {
+	semaphore := make(chan struct{}, maxRequestCount)
+	return func(c *fiber.Ctx) error {
+		select {
+		case semaphore <- struct{}{}:
+			defer func() { <-semaphore }()
+			return c.Next()
+		default:
+			return apierror.Unavailable("service_unavailable", fmt.Sprintf("%d requests are in progress", maxRequestCount))
+		}
+	}
+}
+
 // PrepareContext gives the handler's context a deadline and the caller's IP address.
 func PrepareContext(timeout time.Duration) fiber.Handler {
 	return func(c *fiber.Ctx) error {
