@@ -17,6 +17,7 @@ import (
 	"jianlin/server/internal/modules/notification"
 	"jianlin/server/internal/modules/webpage"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/database"
 )
 
 const (
@@ -43,12 +44,8 @@ type App struct {
 
 // New builds the services and registers every route.
 func New(dependencies Dependencies) (*App, error) {
-	pool, err := dependencies.DB.DB()
-	if err != nil {
-		return nil, err
-	}
 	app := &App{Services: NewServices(dependencies), dependencies: dependencies, server: newServer(dependencies)}
-	app.metrics = metrics.NewRecorder(pool)
+	app.metrics = metrics.NewRecorder(database.ListPools(dependencies.DB))
 	app.registerCORS()
 	app.registerProbes()
 	app.registerMiddleware()

@@ -27,14 +27,13 @@ type Recorder struct {
 	jobRuns          *prometheus.CounterVec
 }
 
-// NewRecorder returns a Recorder that also reports the Go runtime, the process and the connection pool.
-func NewRecorder(pool *sql.DB) *Recorder {
+// NewRecorder returns a Recorder that also reports the Go runtime, the process and the connection pools.
+func NewRecorder(poolsByName map[string]*sql.DB) *Recorder {
 	registry := prometheus.NewRegistry()
-	registry.MustRegister(
-		collectors.NewGoCollector(),
-		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
-		collectors.NewDBStatsCollector(pool, "jianlin"),
-	)
+	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
+	for name, pool := range poolsByName {
+		registry.MustRegister(collectors.NewDBStatsCollector(pool, name))
+	}
 	return &Recorder{
 		registry: registry,
 		requestDurations: promauto.With(registry).NewHistogramVec(prometheus.HistogramOpts{

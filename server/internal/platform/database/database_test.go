@@ -20,7 +20,7 @@ func TestOpenNamesTheAddressAndTheVariableButNotThePassword(t *testing.T) {
 	closedAddress := listener.Addr().String()
 	require.NoError(t, listener.Close())
 
-	_, err = database.Open(t.Context(), "postgres://jianlin:s3cret@"+closedAddress+"/jianlin", 1)
+	_, err = database.Open(t.Context(), "postgres://jianlin:s3cret@"+closedAddress+"/jianlin", 2)
 
 	assert.ErrorContains(t, err, closedAddress+"; start it or set DATABASE_URL")
 	assert.NotContains(t, err.Error(), "s3cret")
