@@ -29,8 +29,8 @@ func (s *Service) listAgencyListings(ctx context.Context, request ListRequest) (
 	if request.Origin == nil {
 		return cursor.Page[AgencyListing]{}, apierror.InvalidField("X-User-Location", "required")
 	}
-	getID := func(listing AgencyListing) uuid.UUID { return listing.ID }
-	return cursor.Fetch(request.Page, geo.OrderByDistance(query, *request.Origin, 0, getID)...)
+	order := geo.DistanceOrder[AgencyListing]{Origin: *request.Origin, GetID: func(listing AgencyListing) uuid.UUID { return listing.ID }}
+	return cursor.Fetch(request.Page, order.ScanIndex(query)...)
 }
 
 // loadMarkers returns the pins and clusters of the agency listings in viewport that match filter.
@@ -83,7 +83,7 @@ func (s *Service) listHiddenListings(ctx context.Context, request cursor.Request
 }
 
 func (s *Service) queryAgencyListings(ctx context.Context, filter Filter) *gorm.DB {
-	query := s.db.WithContext(ctx).Model(&AgencyListing{}).
-		Where("NOT EXISTS (SELECT FROM hidden_listings WHERE listing_id = agency_listings.id)")
+	// NOT IN hashes the hidden ids once; NOT EXISTS would scan their small table again for every listing.
+	query := s.db.WithContext(ctx).Model(&AgencyListing{}).Where("id NOT IN (SELECT listing_id FROM hidden_listings)")
 	return filter.applyTo(query, "agency_listings")
 }

@@ -1,10 +1,14 @@
 package merchant
 
 import (
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
 
+	"jianlin/server/api"
+	"jianlin/server/internal/modules/catalog"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/geo"
 	"jianlin/server/internal/platform/hours"
 	"jianlin/server/internal/platform/searchtext"
@@ -13,7 +17,7 @@ import (
 // Filter selects active merchants. A zero field does not filter.
 type Filter struct {
 	Query       searchtext.Query
-	CityID      string
+	CityID      api.CityID
 	CategoryID  string
 	AreaIDs     []string
 	OpenAt      time.Time
@@ -29,10 +33,10 @@ type Filter struct {
 func (f Filter) matchAttributes(db *gorm.DB, taxonomy taxonomy) *gorm.DB {
 	query := geo.WithinBounds(f.Bounds)(Active(db.Table(tableName)))
 	if f.CityID != "" {
-		query = query.Where("city_id = ?", f.CityID)
+		query = query.Where("city_id = ?", database.Literal(f.CityID))
 	}
 	if f.CategoryID != "" {
-		query = query.Where("category_id IN ?", taxonomy.listCategoryTree(f.CategoryID))
+		query = taxonomy.matchCategories(query, f.CategoryID)
 	}
 	if len(f.AreaIDs) > 0 {
 		query = query.Where("area_id IN ?", f.AreaIDs)
@@ -45,7 +49,7 @@ func (f Filter) matchAttributes(db *gorm.DB, taxonomy taxonomy) *gorm.DB {
 		query = query.Where("joined_at >= ?", f.JoinedSince)
 	}
 	if f.Recommended != nil {
-		query = matchRecommended(query, *f.Recommended)
+		query = query.Where("recommended = ?", *f.Recommended)
 	}
 	return query.Session(&gorm.Session{})
 }
@@ -57,6 +61,33 @@ func (f Filter) matchRadius(db *gorm.DB) *gorm.DB {
 	return geo.WithinRadius(*f.Origin, f.RadiusKm)(db)
 }
 
-func matchRecommended(db *gorm.DB, isRecommended bool) *gorm.DB {
-	return db.Where("recommended = ?", isRecommended)
+// matchCategories keeps the merchants of the categories and of their subcategories. An unknown id matches nothing.
+func (t taxonomy) matchCategories(query *gorm.DB, categoryIDs ...string) *gorm.DB {
+	var treeIDs []database.Literal
+	for _, category := range t.categories {
+		if slices.Contains(categoryIDs, category.ID) || slices.Contains(categoryIDs, api.GetValue(category.ParentID)) {
+			treeIDs = append(treeIDs, database.Literal(category.ID))
+		}
+	}
+	return query.Where("category_id IN ?", treeIDs)
+}
+
+// reusePlan gives query a generic plan, unless the filter has a parameter whose value decides the best index.
+// The city and the categories are literals, and the caller must make sure that Query does not decide it.
+func (f Filter) reusePlan(query *gorm.DB) *gorm.DB {
+	if len(f.AreaIDs) > 0 || f.Bounds != nil || f.RadiusKm > 0 || !f.OpenAt.IsZero() || !f.JoinedSince.IsZero() || f.Recommended != nil {
+		return query
+	}
+	return database.UseGenericPlan(query)
+}
+
+// includesArea reports whether every condition on place, selected or typed, admits the whole of area.
+func (f Filter) includesArea(area catalog.Area) bool {
+	return f.Bounds == nil && (f.CityID == "" || string(f.CityID) == area.CityID) && isSelected(f.AreaIDs, area.ID) &&
+		isSelected(f.Query.ListLabels(cityLabelPrefix), area.CityID) && isSelected(f.Query.ListLabels(areaLabelPrefix), area.ID)
+}
+
+// isSelected treats an empty selection as everything.
+func isSelected(selectedIDs []string, id string) bool {
+	return len(selectedIDs) == 0 || slices.Contains(selectedIDs, id)
 }

@@ -83,7 +83,7 @@ func parseFilter(params api.ListMerchantsParams, now time.Time) (Filter, error) 
 
 	filter := Filter{
 		Query:       searchtext.ParseOptionalQuery(params.Query),
-		CityID:      string(api.GetValue(params.City)),
+		CityID:      api.GetValue(params.City),
 		CategoryID:  api.GetValue(params.CategoryID),
 		AreaIDs:     api.GetValue(params.AreaIds),
 		Recommended: params.Recommended,

@@ -28,6 +28,15 @@ func (s *Service) FindCategories(ctx context.Context, query searchtext.Query) ([
 	}), nil
 }
 
+func namesPlace(query searchtext.Query) bool {
+	return len(query.ListLabels(cityLabelPrefix))+len(query.ListLabels(areaLabelPrefix)) > 0
+}
+
+// namesIndustry reports whether the query names a category that has subcategories.
+func (t taxonomy) namesIndustry(query searchtext.Query) bool {
+	return slices.ContainsFunc(query.ListLabels(categoryLabelPrefix), func(id string) bool { return len(t.childIDsByCategory[id]) > 0 })
+}
+
 func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) {
 	if loaded := s.catalog.Load(); loaded != nil {
 		return loaded, nil

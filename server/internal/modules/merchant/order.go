@@ -19,38 +19,77 @@ type Order struct {
 	RecommendedFirst bool
 }
 
+// listBuilder chooses the queries of one merchant list.
+type listBuilder struct {
+	order    Order
+	filter   Filter
+	taxonomy taxonomy
+}
+
 // buildSegments orders those merchants of candidates that match the filter's Query and RadiusKm.
-func (o Order) buildSegments(candidates *gorm.DB, filter Filter) []cursor.Segment[summaryRow] {
-	matches := filter.Query.Match(tableName)(candidates)
+func (b listBuilder) buildSegments(candidates *gorm.DB) []cursor.Segment[summaryRow] {
 	switch {
-	case o.Sort == api.MerchantSortNearest:
-		return o.orderByDistance(matches.Select(summaryColumns).Session(&gorm.Session{}), filter)
-	case filter.RadiusKm > 0:
-		inRadius := filter.matchRadius(candidates).Session(&gorm.Session{})
-		unlocated := geo.Unlocated(candidates).Session(&gorm.Session{})
-		filter.RadiusKm = 0
-		return slices.Concat(o.buildSegments(inRadius, filter), o.buildSegments(unlocated, filter))
-	case o.Sort == api.MerchantSortNewest:
-		return []cursor.Segment[summaryRow]{orderByJoinTime(matches)}
-	case filter.Query.IsBlank():
-		return []cursor.Segment[summaryRow]{orderByPriority(matches)}
+	case b.order.Sort == api.MerchantSortNearest:
+		return b.orderByDistance(candidates)
+	case b.filter.RadiusKm > 0:
+		return slices.Concat(b.orderWithoutDistance(b.filter.matchRadius(candidates)), b.orderWithoutDistance(geo.Unlocated(candidates)))
 	default:
-		return orderByRelevance(candidates, filter.Query)
+		return b.orderWithoutDistance(candidates)
 	}
 }
 
-func (o Order) orderByDistance(matches *gorm.DB, filter Filter) []cursor.Segment[summaryRow] {
-	groups := []*gorm.DB{matches}
-	if o.RecommendedFirst {
-		groups = []*gorm.DB{matchRecommended(matches, true), matchRecommended(matches, false)}
+func (b listBuilder) orderWithoutDistance(candidates *gorm.DB) []cursor.Segment[summaryRow] {
+	switch {
+	case b.order.Sort == api.MerchantSortNewest:
+		return []cursor.Segment[summaryRow]{orderByJoinTime(b.filter.Query.Match(tableName)(candidates))}
+	case b.filter.Query.IsBlank():
+		return []cursor.Segment[summaryRow]{orderByPriority(b.filter.reusePlan(candidates))}
+	default:
+		return b.orderByRelevance(candidates.Session(&gorm.Session{}))
 	}
-	order := geo.DistanceOrder[summaryRow]{
-		Origin:     *filter.Origin,
-		RadiusKm:   filter.RadiusKm,
-		GetID:      summaryRow.getID,
-		IsRegional: len(filter.AreaIDs) > 0 || filter.Bounds != nil || filter.Query.HasLabel(areaLabelPrefix),
+}
+
+func (b listBuilder) orderByDistance(candidates *gorm.DB) []cursor.Segment[summaryRow] {
+	order := geo.DistanceOrder[summaryRow]{Origin: *b.filter.Origin, RadiusKm: b.filter.RadiusKm, GetID: summaryRow.getID}
+	matches := b.filter.Query.Match(tableName)(candidates).Select(summaryColumns).Session(&gorm.Session{})
+
+	var segments []cursor.Segment[summaryRow]
+	if b.order.RecommendedFirst {
+		const isPromoted = "(recommended AND position IS NOT NULL)"
+		segments = order.SortRows(b.filter.reusePlan(matches.Where(isPromoted)))
+		matches = matches.Where("NOT " + isPromoted)
 	}
-	return append(api.MapItems(groups, order.NewLocatedSegment), order.NewUnlocatedSegment(matches))
+	query := b.filter.Query
+	// The matches of such a query may be few, to be sorted, or so many that the index scan is faster.
+	isBroad := namesPlace(query) || b.taxonomy.namesIndustry(query)
+	if !isBroad {
+		matches = b.filter.reusePlan(matches)
+	}
+	if (isBroad || query.IsBlank()) && b.filter.includesArea(b.taxonomy.findNearestArea(order.Origin)) {
+		return append(segments, order.ScanIndex(matches)...)
+	}
+	return append(segments, order.SortRows(matches)...)
+}
+
+// orderByRelevance ranks the merchants whose own text matches. Those that match only by their category or
+// district follow in the default order: for 金边 they are the whole city.
+func (b listBuilder) orderByRelevance(candidates *gorm.DB) []cursor.Segment[summaryRow] {
+	ownText, labelsOnly := b.filter.Query.SplitByLabels()
+	segments := []cursor.Segment[summaryRow]{orderByRank(b.filter.reusePlan(ownText.Match(tableName)(candidates)), b.filter.Query)}
+	if labelsOnly.IsBlank() {
+		return segments
+	}
+	return append(segments, orderByPriority(b.matchLabels(candidates, labelsOnly)))
+}
+
+// matchLabels selects the matches of a query that only labels satisfy. Unless it names a place, they all lie in its
+// categories, and an index lists each of those in the default order.
+func (b listBuilder) matchLabels(candidates *gorm.DB, query searchtext.Query) *gorm.DB {
+	if namesPlace(query) {
+		return query.Match(tableName)(candidates)
+	}
+	inCategories := b.taxonomy.matchCategories(candidates, query.ListLabels(categoryLabelPrefix)...)
+	return b.filter.reusePlan(query.MatchWithoutIndex(tableName)(inCategories))
 }
 
 func orderByPriority(matches *gorm.DB) cursor.Segment[summaryRow] {
@@ -65,20 +104,10 @@ func orderByJoinTime(matches *gorm.DB) cursor.Segment[summaryRow] {
 		cursor.NewKey("id", summaryRow.getID))
 }
 
-// orderByRelevance ranks the merchants whose own text matches. Those that match only by their category or
-// district follow in the default order: for 金边 they are the whole city.
-func orderByRelevance(candidates *gorm.DB, query searchtext.Query) []cursor.Segment[summaryRow] {
-	ownText, labelsOnly := query.SplitByLabels()
+func orderByRank(matches *gorm.DB, query searchtext.Query) cursor.Segment[summaryRow] {
 	// priority is under 100, so it only breaks ties.
-	ranked := candidates.Scopes(ownText.Match(tableName)).
-		Select(summaryColumns+", 100 * ? - priority AS rank", query.BuildRank(tableName, "octet_length(name)"))
-	segments := []cursor.Segment[summaryRow]{
-		cursor.Ascending(candidates.Session(&gorm.Session{NewDB: true}).Table("(?) AS ranked", ranked),
-			cursor.NewKey("rank", func(row summaryRow) int { return row.Rank }),
-			cursor.NewKey("id", summaryRow.getID)),
-	}
-	if labelsOnly.IsBlank() {
-		return segments
-	}
-	return append(segments, orderByPriority(candidates.Scopes(labelsOnly.Match(tableName))))
+	ranked := matches.Select(summaryColumns+", 100 * ? - priority AS rank", query.BuildRank(tableName, "octet_length(name)"))
+	return cursor.Ascending(matches.Session(&gorm.Session{NewDB: true}).Table("(?) AS ranked", ranked),
+		cursor.NewKey("rank", func(row summaryRow) int { return row.Rank }),
+		cursor.NewKey("id", summaryRow.getID))
 }

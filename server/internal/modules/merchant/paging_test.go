@@ -45,7 +45,7 @@ func listIDs(t *testing.T, server *apitest.Server, parameters string) []uuid.UUI
 
 func TestTiedMerchantsAppearOnceDespiteAnInsertAfterTheFirstPage(t *testing.T) {
 	t.Parallel()
-	for _, parameters := range []string{"sort=default", "sort=newest", "sort=nearest", "query=ceshi"} {
+	for _, parameters := range []string{"sort=default", "sort=newest", "sort=nearest", "query=ceshi", "query=ceshi&sort=nearest"} {
 		t.Run(parameters, func(t *testing.T) {
 			t.Parallel()
 			server := apitest.NewServer(t)
@@ -66,7 +66,33 @@ func TestUnlocatedMerchantsAreLastInTheNearestSort(t *testing.T) {
 	server := apitest.NewServer(t)
 	ids := createTiedMerchants(t, server)
 
-	assert.ElementsMatch(t, ids[40:], listIDs(t, server, "sort=nearest")[40:])
+	for _, parameters := range []string{"sort=nearest", "sort=nearest&query=ceshi", "sort=nearest&query=ceshi&radiusKm=2"} {
+		assert.ElementsMatch(t, ids[40:], listIDs(t, server, parameters)[40:], parameters)
+	}
+}
+
+func TestUnlocatedRecommendedMerchantFollowsTheLocatedOnes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := server.CreateMerchants(t,
+		merchant.Merchant{Recommended: true, Location: locateNorthOfOrigin(2)},
+		merchant.Merchant{Location: locateNorthOfOrigin(1)},
+		merchant.Merchant{Recommended: true},
+	)
+
+	assert.Equal(t, getMerchantIDs(expected), listIDs(t, server, "sort=nearest&recommendedFirst=true"))
+}
+
+func TestNearestSortOrdersACityThatTheUserIsNotIn(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	created := server.CreateMerchants(t,
+		merchant.Merchant{AreaID: "svay-dangkum", Location: locateNorthOfOrigin(202)},
+		merchant.Merchant{AreaID: "svay-dangkum", Location: locateNorthOfOrigin(201)},
+		merchant.Merchant{AreaID: "daun-penh", Location: locateNorthOfOrigin(1)},
+	)
+
+	assert.Equal(t, []uuid.UUID{created[1].ID, created[0].ID}, listIDs(t, server, "sort=nearest&city=siem-reap&limit=1"))
 }
 
 func TestDefaultOrderFavoursWhatAChineseReaderCanUse(t *testing.T) {
@@ -123,7 +149,9 @@ func TestNearestSortFollowsTheHaversineDistance(t *testing.T) {
 		return cmp.Compare(computeHaversine(first.Location), computeHaversine(second.Location))
 	})
 
-	assert.Equal(t, getMerchantIDs(expected), listIDs(t, server, "sort=nearest"))
+	for _, parameters := range []string{"sort=nearest", "sort=nearest&query=ceshi"} {
+		assert.Equal(t, getMerchantIDs(expected), listIDs(t, server, parameters), parameters)
+	}
 }
 
 func FuzzForgedCursorNeverFails(f *testing.F) {

@@ -1,8 +1,10 @@
 package merchant
 
 import (
+	"cmp"
 	"context"
 	"errors"
+	"math"
 	"regexp"
 	"slices"
 
@@ -12,6 +14,7 @@ import (
 	"jianlin/server/content"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/geo"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -28,6 +31,7 @@ var placeNamePattern = regexp.MustCompile(`^(?:ខណ្ឌ|សង្កាត�
 type taxonomy struct {
 	synonyms           synonyms
 	categories         []catalog.Category
+	areas              []catalog.Area
 	cityIDByArea       map[string]string
 	parentIDByCategory map[string]string
 	childIDsByCategory map[string][]string
@@ -53,6 +57,7 @@ func loadTaxonomy(ctx context.Context, db *gorm.DB) (taxonomy, error) {
 	}
 	for _, city := range cities {
 		loaded.addPlace(cityLabelPrefix+city.ID, append(city.Aliases, city.Name, city.EnglishName, api.GetValue(city.KhmerName))...)
+		loaded.areas = append(loaded.areas, city.Areas...)
 		for _, area := range city.Areas {
 			loaded.cityIDByArea[area.ID] = city.ID
 			loaded.addPlace(areaLabelPrefix+area.ID, append(area.Aliases, area.Name, area.EnglishName, api.GetValue(area.KhmerName))...)
@@ -86,9 +91,10 @@ func (t taxonomy) listLabelIDs(merchant *Merchant) []string {
 	return labelIDs
 }
 
-// listCategoryTree returns the category and its subcategories.
-func (t taxonomy) listCategoryTree(categoryID string) []string {
-	return slices.Concat([]string{categoryID}, t.childIDsByCategory[categoryID])
+// findNearestArea returns the area whose centre is nearest to point.
+func (t taxonomy) findNearestArea(point geo.Point) catalog.Area {
+	getDistance := func(area catalog.Area) float64 { return math.Hypot(area.Lat-point.Lat, area.Lng-point.Lng) }
+	return slices.MinFunc(t.areas, func(first, second catalog.Area) int { return cmp.Compare(getDistance(first), getDistance(second)) })
 }
 
 func (t taxonomy) addPlace(labelID string, names ...string) {

@@ -35,16 +35,6 @@ type gridCell struct {
 
 const boundsColumns = "min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east"
 
-// WithinBounds is a GORM scope for the located rows inside bounds. Nil keeps every row.
-func WithinBounds(bounds *Bounds) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		if bounds == nil {
-			return db
-		}
-		return db.Where("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?", bounds.South, bounds.North, bounds.West, bounds.East)
-	}
-}
-
 // LoadMarkers groups the located rows of query that lie inside viewport. A nil viewport is the extent of all of them.
 func LoadMarkers[Row any](query *gorm.DB, viewport *Bounds) (Markers[Row], error) {
 	query = query.Session(&gorm.Session{}).Where("lat IS NOT NULL").Session(&gorm.Session{})
@@ -59,7 +49,7 @@ func LoadMarkers[Row any](query *gorm.DB, viewport *Bounds) (Markers[Row], error
 	var cells []gridCell
 	err := query.Scopes(WithinBounds(viewport)).
 		Select("count(*) AS row_count, sum(lat) / count(*) AS lat, sum(lng) / count(*) AS lng, " + boundsColumns).
-		Group(fmt.Sprintf("floor(lat / %[1]g::float8), floor(lng / %[1]g::float8)", cellDegrees)).
+		Group(fmt.Sprintf("(lat / %[1]g::float8)::int, (lng / %[1]g::float8)::int", cellDegrees)).
 		Scan(&cells).Error
 	if err != nil {
 		return Markers[Row]{}, fmt.Errorf("load marker cells: %w", err)

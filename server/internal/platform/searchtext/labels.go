@@ -86,9 +86,15 @@ func (q Query) WithLabels(labels Labels) Query {
 	return q
 }
 
-// HasLabel reports whether WithLabels added a label whose id starts with idPrefix.
-func (q Query) HasLabel(idPrefix string) bool {
-	return slices.ContainsFunc(q.labelIDs, func(labelID string) bool { return strings.HasPrefix(labelID, idPrefix) })
+// ListLabels returns, without idPrefix, the ids that start with it among the labels that WithLabels added.
+func (q Query) ListLabels(idPrefix string) []string {
+	var ids []string
+	for _, labelID := range q.labelIDs {
+		if id, hasPrefix := strings.CutPrefix(labelID, idPrefix); hasPrefix {
+			ids = append(ids, id)
+		}
+	}
+	return ids
 }
 
 // findIDs returns the labels that one tsquery operand of the query joinedText matches.

@@ -85,6 +85,14 @@ func (q Query) Match(table string) func(*gorm.DB) *gorm.DB {
 	}
 }
 
+// MatchWithoutIndex is Match for rows that another condition has already narrowed to nearly the same set.
+// PostgreSQL would multiply the two selectivities, and sort all the rows that it then expects to be few.
+func (q Query) MatchWithoutIndex(table string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where("ts_match_vq("+table+".text_tokens, ?)", q.expanded)
+	}
+}
+
 // MatchName is a GORM scope for the rows whose names alone match the query.
 func (q Query) MatchName(table string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
