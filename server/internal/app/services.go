@@ -115,11 +115,11 @@ func NewServices(dependencies Dependencies) *Services {
 	services.Classified = classified.NewService(db, services.Post)
 
 	services.Search = search.NewService(db, now, services.Merchant,
-		services.Guide.SearchContent,
-		services.Attraction.SearchContent,
-		services.Website.SearchContent,
-		services.Housing.SearchContent,
-		services.Classified.SearchContent,
+		search.ContentSource{Tables: []string{"guides"}, Search: services.Guide.SearchContent},
+		search.ContentSource{Tables: []string{"attractions"}, Search: services.Attraction.SearchContent},
+		search.ContentSource{Tables: []string{"websites"}, Search: services.Website.SearchContent},
+		search.ContentSource{Tables: []string{"agency_listings", "user_listings"}, Search: services.Housing.SearchContent},
+		search.ContentSource{Tables: []string{"classifieds"}, Search: services.Classified.SearchContent},
 	)
 	services.Favorite = favorite.NewService(db, services.Merchant, services.Guide, now)
 	services.Deletion = deletion.NewService(db, services.ImageStore, dependencies.Logger)

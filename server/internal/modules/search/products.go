@@ -10,6 +10,7 @@ import (
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -32,7 +33,8 @@ func (s *Service) SearchProducts(ctx context.Context, query searchtext.Query, ci
 		return api.ProductMatchPage{}, err
 	}
 	categoryIDs := api.MapItems(categories, func(category catalog.Category) string { return category.ID })
-	products := s.selectMerchants(ctx, cityID).Joins("JOIN products ON products.merchant_id = merchants.id").Session(&gorm.Session{})
+	products := database.UseGenericPlan(s.selectMerchants(ctx, cityID)).
+		Joins("JOIN products ON products.merchant_id = merchants.id").Session(&gorm.Session{})
 	named := products.Scopes(query.MatchName("products")).
 		Select(productColumns+", ? AS rank", query.BuildRank("products", "octet_length(products.name)"))
 	related := products.Select(productColumns).

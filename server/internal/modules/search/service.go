@@ -12,6 +12,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/merchant"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -19,12 +20,8 @@ const (
 	maxTermCount               = 10
 	maxCategorySuggestionCount = 3
 	// suggestedRowCount exceeds maxTermCount, because branches repeat a name.
-	suggestedRowCount      = 50
-	maxMatchCountPerSource = 5
+	suggestedRowCount = 50
 )
-
-// ContentSource returns the best matches, at most limit, among the content of one module that the caller may see.
-type ContentSource func(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error)
 
 // Service implements everything on the search screen except the merchant list.
 type Service struct {
@@ -54,26 +51,10 @@ func (s *Service) ListSuggestions(ctx context.Context, query searchtext.Query, c
 	return selectDistinctTerms(categoryNames[:min(len(categoryNames), maxCategorySuggestionCount)], merchantNames), nil
 }
 
-// SearchContent returns the best few matches of each source.
-func (s *Service) SearchContent(ctx context.Context, query searchtext.Query) ([]api.ContentMatch, error) {
-	matches := []api.ContentMatch{}
-	if query.IsBlank() {
-		return matches, nil
-	}
-	for _, searchSource := range s.sources {
-		sourceMatches, err := searchSource(ctx, query, maxMatchCountPerSource)
-		if err != nil {
-			return nil, err
-		}
-		matches = append(matches, sourceMatches...)
-	}
-	return matches, nil
-}
-
 // findMerchantsByName returns the id and name of the active merchants whose names match best.
 func (s *Service) findMerchantsByName(ctx context.Context, query searchtext.Query, cityID string) ([]merchant.Merchant, error) {
 	var merchants []merchant.Merchant
-	err := s.selectMerchants(ctx, cityID).Scopes(query.MatchName("merchants")).
+	err := database.UseGenericPlan(s.selectMerchants(ctx, cityID)).Scopes(query.MatchName("merchants")).
 		Select("id, name, ? AS rank", query.BuildRank("merchants", "octet_length(name)")).
 		Order("rank, id").Limit(suggestedRowCount).Find(&merchants).Error
 	if err != nil {

@@ -23,7 +23,7 @@ func (s *Service) ListTrendingTerms(ctx context.Context) ([]string, error) {
 		return nil, err
 	}
 	var countedTerms []string
-	err = s.db.WithContext(ctx).Table("search_counts").
+	err = database.UseGenericPlan(s.db.WithContext(ctx)).Table("search_counts").
 		Where("day > ?", s.formatDay(-trendingDayCount)).
 		Where("merchant_id IS NULL OR term = (?)", s.selectMerchants(ctx, "").Select("name").Where("id = merchant_id")).
 		Group("term").Order("sum(search_count) DESC, term").Limit(maxTermCount).Pluck("term", &countedTerms).Error
