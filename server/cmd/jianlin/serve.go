@@ -20,8 +20,12 @@ import (
 	"jianlin/server/migrations"
 )
 
-// defaultMemoryLimitBytes is a soft limit. Without one, a burst of uploads doubles the heap before it is collected.
-const defaultMemoryLimitBytes = 400 << 20
+const (
+	// defaultMemoryLimitBytes is a soft limit. Without one, a burst of uploads multiplies the heap before it is collected.
+	defaultMemoryLimitBytes = 400 << 20
+	// defaultGCPercent spaces out collections: the live heap is so small that Go's 100 runs one every hundred requests.
+	defaultGCPercent = 200
+)
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -31,6 +35,9 @@ func newServeCommand() *cobra.Command {
 		RunE: func(command *cobra.Command, _ []string) error {
 			if os.Getenv("GOMEMLIMIT") == "" {
 				debug.SetMemoryLimit(defaultMemoryLimitBytes)
+			}
+			if os.Getenv("GOGC") == "" {
+				debug.SetGCPercent(defaultGCPercent)
 			}
 			return runServer(command.Context())
 		},
