@@ -11,6 +11,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -50,7 +51,7 @@ func (s *Service) listPage(ctx context.Context, filter Filter, request cursor.Re
 // getClassified returns a visible classified, or the caller's own in any status.
 func (s *Service) getClassified(ctx context.Context, id uuid.UUID) (Classified, error) {
 	var row Classified
-	err := s.queryClassifieds(ctx).Scopes(s.posts.VisibleOrOwn(ctx)).Take(&row, "posts.id = ?", id).Error
+	err := database.UseGenericPlan(s.queryClassifieds(ctx)).Scopes(s.posts.VisibleOrOwn(ctx)).Take(&row, "posts.id = ?", id).Error
 	return row, err
 }
 
@@ -58,7 +59,7 @@ func (s *Service) getClassified(ctx context.Context, id uuid.UUID) (Classified, 
 func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, limit int) ([]api.ContentMatch, error) {
 	var rows []Classified
 	matches := s.queryClassifieds(ctx).Scopes(s.posts.VisibleIgnoringParent(ctx), query.Match(tableName), query.OrderByRelevance(tableName))
-	if err := matches.Limit(limit).Find(&rows).Error; err != nil {
+	if err := database.UseGenericPlan(matches).Limit(limit).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("search classifieds: %w", err)
 	}
 	return api.MapItems(rows, func(row Classified) api.ContentMatch {

@@ -12,6 +12,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/searchtext"
 	"jianlin/server/internal/platform/textlimit"
 )
@@ -107,7 +108,7 @@ func (s *Service) countComments(ctx context.Context, guideIDs []uuid.UUID) (map[
 		ParentID     uuid.UUID
 		CommentCount int
 	}
-	err := s.queryVisibleComments(ctx).Select("posts.parent_id, count(*) AS comment_count").
+	err := database.UseGenericPlan(s.queryVisibleComments(ctx)).Select("posts.parent_id, count(*) AS comment_count").
 		Where("posts.parent_id IN ?", guideIDs).Group("posts.parent_id").Find(&groups).Error
 	if err != nil {
 		return nil, fmt.Errorf("count the comments of %d guides: %w", len(guideIDs), err)

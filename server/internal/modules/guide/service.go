@@ -11,6 +11,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/identity"
 	"jianlin/server/internal/platform/textlimit"
 )
@@ -126,7 +127,8 @@ func (s *Service) SetUsefulVote(ctx context.Context, id uuid.UUID, isUseful bool
 
 func (s *Service) loadGuide(ctx context.Context, id uuid.UUID, scope post.Scope, columns []string) (guideRow, error) {
 	var row guideRow
-	if err := s.db.WithContext(ctx).Scopes(post.WithDetail(tableName, columns...), scope).Take(&row, "posts.id = ?", id).Error; err != nil {
+	guides := database.UseGenericPlan(s.db.WithContext(ctx)).Scopes(post.WithDetail(tableName, columns...), scope)
+	if err := guides.Take(&row, "posts.id = ?", id).Error; err != nil {
 		return guideRow{}, fmt.Errorf("load guide %s: %w", id, err)
 	}
 	return row, nil

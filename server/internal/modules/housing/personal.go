@@ -12,6 +12,7 @@ import (
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/contact"
 	"jianlin/server/internal/platform/cursor"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/identity"
 )
 
@@ -33,7 +34,7 @@ func (s *Service) listUserListings(ctx context.Context, source api.ListingSource
 // getUserListing returns a visible listing, or the caller's own in any status.
 func (s *Service) getUserListing(ctx context.Context, id uuid.UUID) (UserListing, error) {
 	var listing UserListing
-	err := s.db.WithContext(ctx).Scopes(post.WithDetail("user_listings"), s.posts.VisibleOrOwn(ctx)).
+	err := database.UseGenericPlan(s.db.WithContext(ctx)).Scopes(post.WithDetail("user_listings"), s.posts.VisibleOrOwn(ctx)).
 		Take(&listing, "posts.id = ?", id).Error
 	if err != nil {
 		return UserListing{}, fmt.Errorf("load user listing %s: %w", id, err)

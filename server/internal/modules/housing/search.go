@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -17,7 +18,7 @@ func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, lim
 		return nil, fmt.Errorf("search agency listings: %w", err)
 	}
 	var userListings []UserListing
-	err = s.queryUserListings(ctx, filter).Select("posts.id, title, telegram").
+	err = database.UseGenericPlan(s.queryUserListings(ctx, filter)).Select("posts.id, title, telegram").
 		Scopes(query.OrderByRelevance("user_listings")).Limit(limit).Find(&userListings).Error
 	if err != nil {
 		return nil, fmt.Errorf("search user listings: %w", err)

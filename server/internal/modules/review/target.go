@@ -8,6 +8,7 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/platform/database"
 )
 
 // Target identifies what a review is about.
@@ -47,7 +48,7 @@ func (r targetRow) isOwnedBy(userID uuid.UUID) bool {
 func (s *Service) loadTarget(ctx context.Context, target Target) (targetRow, error) {
 	source := targetSources[target.Type]
 	var row targetRow
-	err := s.db.WithContext(ctx).Table(source.table).Select(source.columns).
+	err := database.UseGenericPlan(s.db.WithContext(ctx)).Table(source.table).Select(source.columns).
 		Where(source.visibleCondition).Take(&row, "id = ?", target.ID).Error
 	if err != nil {
 		return targetRow{}, fmt.Errorf("load %s %s: %w", target.Type, target.ID, err)

@@ -15,6 +15,7 @@ import (
 	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/modules/post"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/identity"
 	"jianlin/server/internal/platform/ratelimit"
 )
@@ -73,7 +74,7 @@ func (s *Service) readPublicFile(ctx context.Context, id uuid.UUID, variant medi
 	visiblePost := s.db.Model(&post.Post{}).Select("1").Where("posts.id = images.post_id").
 		Scopes(post.VisibleTo(uuid.Nil, s.now()))
 	var count int64
-	err := s.db.WithContext(ctx).Table("images").
+	err := database.UseGenericPlan(s.db.WithContext(ctx)).Table("images").
 		Where("id = ? AND (("+visibleOwnerCondition+") OR EXISTS (?))", id, visiblePost).
 		Count(&count).Error
 	if err != nil {
