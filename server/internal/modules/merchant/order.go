@@ -50,8 +50,14 @@ func (b listBuilder) orderWithoutDistance(candidates *gorm.DB) []cursor.Segment[
 }
 
 func (b listBuilder) orderByDistance(candidates *gorm.DB) []cursor.Segment[summaryRow] {
-	order := geo.DistanceOrder[summaryRow]{Origin: *b.filter.Origin, RadiusKm: b.filter.RadiusKm, GetID: summaryRow.getID}
-	matches := b.filter.Query.Match(tableName)(candidates).Select(summaryColumns).Session(&gorm.Session{})
+	query := b.filter.Query
+	order := geo.DistanceOrder[summaryRow]{
+		Origin:           *b.filter.Origin,
+		RadiusKm:         b.filter.RadiusKm,
+		GetID:            summaryRow.getID,
+		HasCoveringIndex: query.IsBlank() && (b.filter.CategoryID != "" || len(b.filter.AreaIDs) > 0),
+	}
+	matches := query.Match(tableName)(candidates).Select(summaryColumns).Session(&gorm.Session{})
 
 	var segments []cursor.Segment[summaryRow]
 	if b.order.RecommendedFirst {
@@ -59,8 +65,7 @@ func (b listBuilder) orderByDistance(candidates *gorm.DB) []cursor.Segment[summa
 		segments = order.SortRows(b.filter.reusePlan(matches.Where(isPromoted)))
 		matches = matches.Where("NOT " + isPromoted)
 	}
-	query := b.filter.Query
-	// The matches of such a query may be few, to be sorted, or so many that the index scan is faster.
+	// A name or a subcategory has few enough matches to sort. For a broader query, that depends on its text.
 	isBroad := namesPlace(query) || b.taxonomy.namesIndustry(query)
 	if !isBroad {
 		matches = b.filter.reusePlan(matches)

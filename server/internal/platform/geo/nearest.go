@@ -21,6 +21,9 @@ type DistanceOrder[Row any] struct {
 	Origin   Point
 	RadiusKm int
 	GetID    func(Row) uuid.UUID
+	// HasCoveringIndex says that one index holds id, position and every filtered column. Only the ids are then
+	// sorted, which does not read the table.
+	HasCoveringIndex bool
 }
 
 type measuredRow[Row any] struct {
@@ -49,31 +52,37 @@ func (o DistanceOrder[Row]) SortRows(query *gorm.DB) []cursor.Segment[Row] {
 // newSegment pages query by distance and id. narrowRows may leave out any row that is not among the nearest limit.
 func (o DistanceOrder[Row]) newSegment(query *gorm.DB, distance clause.Expr, narrowRows func(measured *gorm.DB, limit int) *gorm.DB) cursor.Segment[Row] {
 	query = query.Session(&gorm.Session{})
+	selection := cmp.Or(strings.Join(query.Statement.Selects, ", "), "*") + ", ? AS distance"
 	return func(after cursor.Keys, limit int) ([]cursor.Entry[Row], error) {
-		// Sorting only the ids can read a covering index instead of the table.
-		measured := query.Select("id, ? AS distance", distance)
+		remaining := query
 		if len(after) > 0 {
 			var afterDistance float64
 			var afterID uuid.UUID
 			if err := after.Decode(&afterDistance, &afterID); err != nil {
 				return nil, err
 			}
-			measured = measured.Where("(?, id) > (?, ?)", distance, afterDistance, afterID)
+			remaining = query.Where("(?, id) > (?, ?)", distance, afterDistance, afterID)
 		}
-		pageIDs := query.Session(&gorm.Session{NewDB: true}).Table("(?) AS measured", narrowRows(measured, limit)).
-			Select("id").Order("distance, id").Clauses(fetchFirst{limit, "ONLY"})
-		if o.RadiusKm > 0 {
-			// Inside the subquery, a short last page would scan the whole index.
-			pageIDs = pageIDs.Where("distance <= ? OR distance = ?", toChordLength(o.RadiusKm), unlocatedDistance)
+		if !o.HasCoveringIndex {
+			return o.loadEntries(o.takePage(narrowRows(remaining.Select(selection, distance), limit), limit))
 		}
-		return o.loadEntries(query.Where("id = ANY(ARRAY(?))", pageIDs), distance)
+		pageIDs := o.takePage(narrowRows(remaining.Select("id, ? AS distance", distance), limit), limit).Select("id")
+		return o.loadEntries(query.Select(selection, distance).Where("id = ANY(ARRAY(?))", pageIDs).Order("distance, id"))
 	}
 }
 
-func (o DistanceOrder[Row]) loadEntries(query *gorm.DB, distance clause.Expr) ([]cursor.Entry[Row], error) {
-	columns := cmp.Or(strings.Join(query.Statement.Selects, ", "), "*")
+// takePage applies the radius outside measured, where a short last page would scan the whole index.
+func (o DistanceOrder[Row]) takePage(measured *gorm.DB, limit int) *gorm.DB {
+	page := measured.Session(&gorm.Session{NewDB: true}).Table("(?) AS measured", measured)
+	if o.RadiusKm > 0 {
+		page = page.Where("distance <= ? OR distance = ?", toChordLength(o.RadiusKm), unlocatedDistance)
+	}
+	return page.Order("distance, id").Clauses(fetchFirst{limit, "ONLY"})
+}
+
+func (o DistanceOrder[Row]) loadEntries(page *gorm.DB) ([]cursor.Entry[Row], error) {
 	var rows []measuredRow[Row]
-	if err := query.Select(columns+", ? AS distance", distance).Order("distance, id").Find(&rows).Error; err != nil {
+	if err := page.Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("load nearest rows: %w", err)
 	}
 	entries := make([]cursor.Entry[Row], len(rows))
