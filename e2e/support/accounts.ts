@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { APIRequestContext, Page } from '@playwright/test';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
 
 import type { Schemas } from '@jianlin/api-schema';
 
@@ -23,19 +23,28 @@ interface InboxMessage {
   link: string;
 }
 
+const readCountByRecipient = new Map<string, number>();
+
 export function buildUniqueEmail(): string {
   return `member-${randomUUID().slice(0, 8)}@jianlin.test`;
 }
 
-/** Returns the last SMS or mail that the dev server sent to `recipient`. */
+async function listMessages(request: APIRequestContext, recipient: string): Promise<InboxMessage[]> {
+  const response = await request.get(`${API_URL}/dev/inbox`, { params: { format: 'json', to: recipient } });
+  return (await response.json()) as InboxMessage[];
+}
+
+/** Returns the last SMS or mail to `recipient`. Mail leaves after the response, so it waits for an unread message. */
 export async function readLatestMessage(
   request: APIRequestContext,
   recipient: string,
 ): Promise<InboxMessage> {
-  const response = await request.get(`${API_URL}/dev/inbox`, { params: { format: 'json', to: recipient } });
-  const [message] = (await response.json()) as InboxMessage[];
-  if (!message) throw new Error(`the dev inbox has no message to ${recipient}`);
-  return message;
+  await expect
+    .poll(async () => (await listMessages(request, recipient)).length, `a new message to ${recipient}`)
+    .toBeGreaterThan(readCountByRecipient.get(recipient) ?? 0);
+  const messages = (await listMessages(request, recipient)) as [InboxMessage, ...InboxMessage[]];
+  readCountByRecipient.set(recipient, messages.length);
+  return messages[0];
 }
 
 /** Signs up and verifies a new member through the API. */

@@ -30,7 +30,7 @@ const (
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
-		Short: "Serve the API and run the periodic jobs until SIGINT or SIGTERM",
+		Short: "Serve the API, deliver mail and run the periodic jobs until SIGINT or SIGTERM",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			if os.Getenv("GOMEMLIMIT") == "" {
@@ -74,12 +74,10 @@ func runServer(ctx context.Context) error {
 		TrustedProxies:     settings.TrustedProxies,
 	}
 
-	smtpSender, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
+	mailSender, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
 	if err != nil {
 		return err
 	}
-	mailSender := mail.NewBackgroundSender(smtpSender, dependencies.Logger)
-	defer mailSender.Close()
 	dependencies.Account = buildAccountSettings(settings, mailSender)
 
 	if settings.PartnerFeedURL != "" {

@@ -78,10 +78,23 @@ func BuildDevice() api.DeviceRegistration {
 	return api.DeviceRegistration{InstallationID: uuid.New(), Name: "iPhone 16", Platform: api.DevicePlatformIos}
 }
 
+// DeliverDueMail makes one attempt at each mail that is due.
+func (s *Server) DeliverDueMail(t testing.TB) {
+	t.Helper()
+	require.NoError(t, s.Services.Account.DeliverDueMail(t.Context(), s.Dependencies.Logger))
+}
+
+// ListMessages delivers the due mail and returns the messages to recipient, or all if it is empty, newest first.
+func (s *Server) ListMessages(t testing.TB, recipient string) []fakes.InboxMessage {
+	t.Helper()
+	s.DeliverDueMail(t)
+	return s.Inbox.ListMessages(recipient)
+}
+
 // GetLatestMessage returns the last SMS or mail sent to recipient, and stops the test if there is none.
 func (s *Server) GetLatestMessage(t testing.TB, recipient string) fakes.InboxMessage {
 	t.Helper()
-	messages := s.Inbox.ListMessages(recipient)
+	messages := s.ListMessages(t, recipient)
 	require.NotEmpty(t, messages, "expected a message to %s", recipient)
 	return messages[0]
 }
@@ -98,6 +111,13 @@ func (c *Client) SignInWithPhone(t testing.TB, phone, code string) Response {
 	t.Helper()
 	consent := api.SignUpConsent{AgeConfirmed: true, PolicyAccepted: true}
 	return c.Post(t, "/auth/phone-sessions", api.PhoneSignIn{Phone: phone, Code: code, Consent: consent, Device: BuildDevice()})
+}
+
+// SignUpWithEmail requests the verification link of a new account.
+func (c *Client) SignUpWithEmail(t testing.TB, email, password string) Response {
+	t.Helper()
+	consent := api.SignUpConsent{AgeConfirmed: true, PolicyAccepted: true}
+	return c.Post(t, "/auth/sign-ups", api.EmailSignUp{Email: email, Password: password, Consent: consent})
 }
 
 // SignInWithEmail submits a password from a new installation.

@@ -20,7 +20,8 @@ import (
 	"jianlin/server/internal/app"
 )
 
-// Server is a running API. Its embedded Client is a visitor. Periodic jobs do not run: a test calls their services.
+// Server is a running API. Its embedded Client is a visitor. Periodic jobs and mail delivery do not run: a test calls
+// their services.
 type Server struct {
 	*Client
 	// URL is the server's origin.

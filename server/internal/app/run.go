@@ -15,7 +15,7 @@ import (
 // shutdownTimeout exceeds the deadline of a request.
 const shutdownTimeout = 20 * time.Second
 
-// Run serves HTTP on address and runs the periodic jobs until ctx ends.
+// Run serves HTTP on address, delivers mail and runs the periodic jobs until ctx ends.
 func (a *App) Run(ctx context.Context, address string) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
@@ -25,6 +25,7 @@ func (a *App) Run(ctx context.Context, address string) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Serve(ctx, listener) })
+	group.Go(func() error { return a.Services.Account.RunMailDelivery(ctx, a.dependencies.Logger) })
 	group.Go(func() error {
 		return jobs.RunScheduler(ctx, a.dependencies.DB, a.dependencies.Logger, api.MapItems(a.listJobs(), a.metrics.CountRuns))
 	})

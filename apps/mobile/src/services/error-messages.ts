@@ -18,7 +18,6 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_password: '密码不正确',
   invalid_password_length: '密码需要 8 到 72 位，一个汉字算 3 位',
   invalid_sms_code: '验证码不正确或已过期',
-  mail_unavailable: '邮件暂时发不出去，请稍后再试',
   password_locked: '密码错误次数太多，请 15 分钟后再试',
   phone_taken: '这个手机号已绑定其他账号',
   policy_acceptance_required: '请先确认更新后的用户协议和隐私政策',

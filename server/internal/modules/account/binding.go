@@ -73,11 +73,7 @@ func (s *Service) requestEmailBinding(ctx context.Context, binding api.EmailBind
 		return s.sendAlreadyRegisteredMail(ctx, *owner)
 	}
 	token := EmailToken{Purpose: LinkVerification, Email: email, UserID: &user.ID, PasswordHash: &passwordHash}
-	return s.sendLink(ctx, token, mailContent{
-		Subject:     "验证邮箱，绑定柬邻账号",
-		Body:        "请打开下面的链接，输入你的柬邻登录密码，即可把这个邮箱绑定到账号。",
-		ActionLabel: "验证邮箱",
-	})
+	return s.scheduleLinkMail(ctx, mailEmailBinding, token)
 }
 
 // changePassword sets the caller's password and signs out their other devices.

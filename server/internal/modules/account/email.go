@@ -45,11 +45,7 @@ func (s *Service) signUpWithEmail(ctx context.Context, request api.EmailSignUp) 
 		return err
 	}
 	token := EmailToken{Purpose: LinkVerification, Email: email, PasswordHash: &passwordHash, PolicyVersion: policyVersion}
-	return s.sendLink(ctx, token, mailContent{
-		Subject:     "验证邮箱，完成柬邻注册",
-		Body:        "欢迎来到柬邻。请打开下面的链接，输入你刚才在应用里设置的密码，即可完成注册。",
-		ActionLabel: "验证邮箱",
-	})
+	return s.scheduleLinkMail(ctx, mailSignUp, token)
 }
 
 // VerifyEmail spends a verification link. It needs the password that came with the request for the link, so the
@@ -81,9 +77,5 @@ func (s *Service) VerifyEmail(ctx context.Context, secret, password string) erro
 }
 
 func (s *Service) sendAlreadyRegisteredMail(ctx context.Context, owner User) error {
-	return s.sendLink(ctx, EmailToken{Purpose: LinkPasswordReset, Email: *owner.Email, UserID: &owner.ID}, mailContent{
-		Subject:     "这个邮箱已经有柬邻账号",
-		Body:        "有人想用这个邮箱注册或绑定柬邻账号，但它已经属于一个账号。你可以直接用它登录；忘记密码的话，可以在这里重置。",
-		ActionLabel: "重置密码",
-	})
+	return s.scheduleLinkMail(ctx, mailAlreadyRegistered, EmailToken{Purpose: LinkPasswordReset, Email: *owner.Email, UserID: &owner.ID})
 }

@@ -17,15 +17,9 @@ import (
 
 const otherPassword = "another password"
 
-func signUp(t *testing.T, server *apitest.Server, email, password string) apitest.Response {
-	t.Helper()
-	consent := api.SignUpConsent{AgeConfirmed: true, PolicyAccepted: true}
-	return server.Post(t, "/auth/sign-ups", api.EmailSignUp{Email: email, Password: password, Consent: consent})
-}
-
 func requestVerificationLink(t *testing.T, server *apitest.Server, password string) string {
 	t.Helper()
-	signUp(t, server, memberEmail, password).RequireSuccess(t)
+	server.SignUpWithEmail(t, memberEmail, password).RequireSuccess(t)
 	return server.GetLatestMessage(t, memberEmail).Link
 }
 
@@ -117,7 +111,7 @@ func TestSignUpWithRegisteredAddressIsRevealedOnlyByMail(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.SignInMember(t, apitest.WithEmail(t, memberEmail, memberPassword))
 
-	response := signUp(t, server, memberEmail, otherPassword)
+	response := server.SignUpWithEmail(t, memberEmail, otherPassword)
 
 	assert.Equal(t, http.StatusNoContent, response.StatusCode)
 	assert.Equal(t, "这个邮箱已经有柬邻账号", server.GetLatestMessage(t, memberEmail).Subject)
@@ -139,7 +133,7 @@ func TestSignUpRefusesPasswordOfWrongLength(t *testing.T) {
 	server := apitest.NewServer(t)
 
 	for _, password := range []string{"1234567", strings.Repeat("a", 73), strings.Repeat("密", 25)} {
-		assert.Equal(t, "invalid_password_length", signUp(t, server, memberEmail, password).DecodeError(t).Code)
+		assert.Equal(t, "invalid_password_length", server.SignUpWithEmail(t, memberEmail, password).DecodeError(t).Code)
 	}
 }
 
@@ -148,10 +142,10 @@ func TestAddressReceivesFiveMailsPerHour(t *testing.T) {
 	server := apitest.NewServer(t)
 
 	for range 6 {
-		signUp(t, server, memberEmail, memberPassword)
+		server.SignUpWithEmail(t, memberEmail, memberPassword)
 	}
 
-	assert.Len(t, server.Inbox.ListMessages(memberEmail), 5)
+	assert.Len(t, server.ListMessages(t, memberEmail), 5)
 }
 
 func TestNormalizeEmailAcceptsChineseKeyboardInput(t *testing.T) {
@@ -261,7 +255,7 @@ func TestResetForUnknownAddressSucceedsWithoutMail(t *testing.T) {
 	response := server.Post(t, "/auth/password-resets", api.PasswordResetRequest{Email: memberEmail})
 
 	assert.Equal(t, http.StatusNoContent, response.StatusCode)
-	assert.Empty(t, server.Inbox.ListMessages(""))
+	assert.Empty(t, server.ListMessages(t, ""))
 }
 
 func TestCleanupJobErasesAbandonedSignUps(t *testing.T) {

@@ -4,18 +4,13 @@ import (
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
-	_ "embed"
+	"encoding/hex"
 	"errors"
-	"fmt"
-	"html/template"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"jianlin/server/internal/integrations/mail"
-	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/ratelimit"
 )
@@ -26,10 +21,15 @@ const (
 	PasswordResetPagePath = "/pages/reset-password"
 )
 
-const (
-	verificationLinkLifetime = 24 * time.Hour
-	resetLinkLifetime        = time.Hour
-)
+type linkRule struct {
+	pagePath string
+	lifetime time.Duration
+}
+
+var linkRuleByPurpose = map[LinkPurpose]linkRule{
+	LinkVerification:  {pagePath: VerificationPagePath, lifetime: 24 * time.Hour},
+	LinkPasswordReset: {pagePath: PasswordResetPagePath, lifetime: time.Hour},
+}
 
 var mailRecipientLimit = ratelimit.Rule{Name: "mail_recipient", Limit: 5, Window: time.Hour}
 
@@ -38,17 +38,7 @@ var (
 	ErrLinkExpired = errors.New("the link is unknown or expired")
 	// ErrLinkUsed reports a link whose action is already done.
 	ErrLinkUsed = errors.New("the link is already used")
-
-	//go:embed mail.tmpl
-	mailHTML     string
-	mailTemplate = template.Must(template.New("mail").Parse(mailHTML))
 )
-
-type mailContent struct {
-	Subject     string
-	Body        string
-	ActionLabel string
-}
 
 // GetEmailToken returns the token of a usable link without spending it.
 func (s *Service) GetEmailToken(ctx context.Context, purpose LinkPurpose, secret string) (EmailToken, error) {
@@ -94,31 +84,19 @@ func (s *Service) prepareMailRequest(ctx context.Context, emailInput string) (st
 	return email, owner, err
 }
 
-// sendLink stores token under a new secret and mails the link to token.Email.
-func (s *Service) sendLink(ctx context.Context, token EmailToken, content mailContent) error {
-	pagePath, lifetime := VerificationPagePath, verificationLinkLifetime
-	if token.Purpose == LinkPasswordReset {
-		pagePath, lifetime = PasswordResetPagePath, resetLinkLifetime
-	}
-	secret := rand.Text()
-	token.TokenHash, token.ExpiresAt = hashLinkSecret(secret), s.now().Add(lifetime)
-	if err := s.db.WithContext(ctx).Create(&token).Error; err != nil {
-		return err
-	}
+// scheduleLinkMail stores token with a mail that is due at once. RunMailDelivery sends it, so that the SMTP server
+// neither delays a response nor reveals through timing that an address has an account.
+func (s *Service) scheduleLinkMail(ctx context.Context, kind MailKind, token EmailToken) error {
+	seed, now := rand.Text(), s.now()
+	token.TokenHash = hashLinkSecret(s.deriveLinkSecret(seed))
+	token.ExpiresAt = now.Add(linkRuleByPurpose[token.Purpose].lifetime)
+	token.MailKind, token.SecretSeed, token.NextAttemptAt = kind, &seed, &now
+	return s.db.WithContext(ctx).Create(&token).Error
+}
 
-	// The secret is in the query because request logs record paths.
-	linkURL := s.publicURL + pagePath + "?token=" + secret
-	footnote := fmt.Sprintf("链接在 %.0f 小时内有效。如果不是你本人操作，请忽略这封邮件。", lifetime.Hours())
-	var html strings.Builder
-	if err := mailTemplate.Execute(&html, map[string]any{"Content": content, "URL": linkURL, "Footnote": footnote}); err != nil {
-		return fmt.Errorf("render mail: %w", err)
-	}
-	text := strings.Join([]string{content.Body, linkURL, footnote}, "\n\n")
-	message := mail.Message{To: token.Email, Subject: content.Subject, Text: text, HTML: html.String()}
-	if err := s.settings.MailSender.Send(ctx, message); err != nil {
-		return errors.Join(apierror.Unavailable("mail_unavailable", "mail cannot be queued"), err)
-	}
-	return nil
+// deriveLinkSecret gives every attempt on every replica the same secret, which the database alone does not yield.
+func (s *Service) deriveLinkSecret(seed string) string {
+	return hex.EncodeToString(s.computeHMAC("email-link:" + seed))
 }
 
 func deletePendingLinks(tx *gorm.DB, userID uuid.UUID) error {

@@ -57,7 +57,17 @@ const (
 	LinkPasswordReset LinkPurpose = "password_reset"
 )
 
-// EmailToken is the stored side of a mailed link.
+// MailKind selects the text of the mail that carries a link.
+type MailKind string
+
+const (
+	mailSignUp            MailKind = "sign_up"
+	mailEmailBinding      MailKind = "email_binding"
+	mailAlreadyRegistered MailKind = "already_registered"
+	mailPasswordReset     MailKind = "password_reset"
+)
+
+// EmailToken is the stored side of a mailed link, and the delivery state of its mail.
 type EmailToken struct {
 	TokenHash []byte
 	Purpose   LinkPurpose
@@ -70,4 +80,10 @@ type EmailToken struct {
 	PolicyVersion int
 	ExpiresAt     time.Time
 	UsedAt        *time.Time
+
+	MailKind     MailKind
+	AttemptCount int
+	// SecretSeed and NextAttemptAt are nil once the SMTP server has accepted or permanently refused the mail.
+	SecretSeed    *string
+	NextAttemptAt *time.Time
 }

@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
 	"time"
@@ -49,14 +50,15 @@ func (s *Service) AuthenticateEmail(ctx context.Context, emailInput, password st
 // requestPasswordReset mails a reset link if the address has an account, and succeeds either way.
 func (s *Service) requestPasswordReset(ctx context.Context, emailInput string) error {
 	email, user, err := s.prepareMailRequest(ctx, emailInput)
-	if err != nil || user == nil {
+	if err != nil {
 		return err
 	}
-	return s.sendLink(ctx, EmailToken{Purpose: LinkPasswordReset, Email: email, UserID: &user.ID}, mailContent{
-		Subject:     "重置你的柬邻密码",
-		Body:        "我们收到了重置密码的请求。设置新密码后，所有设备都会退出登录。",
-		ActionLabel: "设置新密码",
-	})
+	if user == nil {
+		// Committing an expired token without an address takes as long as scheduling the mail would have.
+		expiredToken := EmailToken{TokenHash: hashLinkSecret(rand.Text()), Purpose: LinkPasswordReset, ExpiresAt: s.now()}
+		return s.db.WithContext(ctx).Create(&expiredToken).Error
+	}
+	return s.scheduleLinkMail(ctx, mailPasswordReset, EmailToken{Purpose: LinkPasswordReset, Email: email, UserID: &user.ID})
 }
 
 // ResetPassword spends a reset link, sets the password and signs out every device.

@@ -2,9 +2,7 @@ package account
 
 import (
 	"context"
-	"crypto/hmac"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"math/big"
@@ -159,9 +157,7 @@ func (s *Service) parseRecipient(phoneInput string) (string, error) {
 
 // hashCode is keyed, because a plain hash of six digits is reversed by trying them all.
 func (s *Service) hashCode(number, code string) []byte {
-	mac := hmac.New(sha256.New, s.secret)
-	mac.Write([]byte("sms:" + number + ":" + code))
-	return mac.Sum(nil)
+	return s.computeHMAC("sms:" + number + ":" + code)
 }
 
 func normalizePhone(phoneInput string) (string, error) {

@@ -3,6 +3,8 @@ package account
 
 import (
 	"context"
+	"crypto/hmac"
+	"crypto/sha256"
 	"errors"
 	"time"
 
@@ -104,6 +106,13 @@ func findUserByEmail(db *gorm.DB, email string) (*User, error) {
 func (s *Service) buildAddressCounter(ctx context.Context, name string) ratelimit.Counter {
 	rule := ratelimit.Rule{Name: name, Limit: s.settings.AddressHourlyLimit, Window: time.Hour}
 	return ratelimit.Counter{Rule: rule, Subject: ratelimit.GetAddressSubject(ctx)}
+}
+
+// computeHMAC signs message, which must start with a prefix for its use because all uses share the secret.
+func (s *Service) computeHMAC(message string) []byte {
+	mac := hmac.New(sha256.New, s.secret)
+	mac.Write([]byte(message))
+	return mac.Sum(nil)
 }
 
 func requireConsent(consent api.SignUpConsent) error {
