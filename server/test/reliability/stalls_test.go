@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"sync"
 	"sync/atomic"
+	"syscall"
 	"testing"
 
 	"github.com/google/uuid"
@@ -68,14 +69,13 @@ func assertServesDuringStall(t *testing.T, stalled *stalledServer, expectedCount
 
 func TestStalledSMTPServerBlocksNothingElse(t *testing.T) {
 	stalled := startStalledServer(t)
-	r := startDeployment(t, "SMTP_URL=smtp://"+stalled.address).replicas[0]
+	d := startDeployment(t, "SMTP_URL=smtp://"+stalled.address)
+	// Two replicas would share the mail, and neither would hold more than its pool size.
+	d.replicas[1].stopWithSignal(syscall.SIGTERM)
+	r := d.replicas[0]
 
 	for index := range stalledRequestCount {
-		r.Post(t, "/auth/sign-ups", api.EmailSignUp{
-			Email:    fmt.Sprintf("member%d@example.com", index),
-			Password: uuid.NewString(),
-			Consent:  api.SignUpConsent{AgeConfirmed: true, PolicyAccepted: true},
-		}).RequireSuccess(t)
+		r.SignUpWithEmail(t, fmt.Sprintf("member%d@example.com", index), uuid.NewString()).RequireSuccess(t)
 	}
 
 	assertServesDuringStall(t, stalled, stalledRequestCount, r)
