@@ -1,6 +1,14 @@
 components:
   parameters:
     ID: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    BaseVersion:
+      name: baseVersion
+      in: query
+      description: >-
+        The version that was edited, or `absent` for a creation. If the stored version differs, the answer is 409
+        `stale_profile`, unless the submitted content is already stored, as after a retry. Without it, the save is
+        unconditional.
+      schema: { $ref: '#/components/schemas/ContentVersion' }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 1024 } }
     Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 50, default: 20 } }
     Query: { name: query, in: query, schema: { type: string, maxLength: 100 } }
@@ -40,6 +48,10 @@ components:
       properties:
         field: { type: string }
         rule: { type: string }
+    ContentVersion:
+      type: string
+      maxLength: 64
+      description: An opaque value that changes with the content that staff can edit.
     CityID:
       type: string
       enum: [phnom-penh, sihanoukville, siem-reap, kampot, battambang]

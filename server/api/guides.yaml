@@ -83,6 +83,7 @@ paths:
       summary: Create or replace an editorial guide and publish it at once
       parameters:
         - $ref: 'common.yaml#/components/parameters/ID'
+        - $ref: 'common.yaml#/components/parameters/BaseVersion'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/EditorialGuideInput' } } }
@@ -228,9 +229,10 @@ components:
       allOf:
         - $ref: '#/components/schemas/EditorialGuideContent'
         - type: object
-          required: [id, images, usefulCount, updatedAt]
+          required: [id, version, images, usefulCount, updatedAt]
           properties:
             id: { type: string, format: uuid }
+            version: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
             images: { type: array, items: { $ref: 'common.yaml#/components/schemas/Image' } }
             usefulCount: { type: integer }
             updatedAt: { type: string, format: date-time }

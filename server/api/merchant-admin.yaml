@@ -23,8 +23,8 @@ paths:
         - $ref: 'common.yaml#/components/parameters/ID'
         - name: profileVersion
           in: query
-          description: The version that was edited. If the profile has changed since, the answer is 409 `stale_profile`.
-          schema: { type: string, maxLength: 64 }
+          description: The version that was edited, with the rules of the other saves' `baseVersion`.
+          schema: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: 'shops.yaml#/components/schemas/ShopProfile' } } }
@@ -66,6 +66,7 @@ paths:
       description: The new owner's review of the merchant is deleted, as it is when a claim is approved.
       parameters:
         - $ref: 'common.yaml#/components/parameters/ID'
+        - $ref: 'common.yaml#/components/parameters/BaseVersion'
       requestBody:
         required: true
         content:
@@ -82,15 +83,16 @@ components:
     AdminMerchantFilter: { type: string, enum: [recommended, claimed, hidden] }
     AdminMerchant:
       type: object
-      required: [id, hidden, recommended, profile, profileVersion, images]
+      required: [id, hidden, recommended, ownerVersion, profile, profileVersion, images]
       properties:
         id: { type: string, format: uuid }
         externalId: { type: string, description: The 编号 of an imported merchant. }
         hidden: { type: boolean }
         recommended: { type: boolean }
         owner: { $ref: 'posts.yaml#/components/schemas/PostAuthor' }
+        ownerVersion: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
         profile: { $ref: 'shops.yaml#/components/schemas/ShopProfile' }
-        profileVersion: { type: string }
+        profileVersion: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
         images:
           type: array
           description: The images that the profile's ids name.

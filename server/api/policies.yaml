@@ -23,6 +23,9 @@ paths:
     post:
       operationId: publishPolicy
       summary: Publish a version that every member must accept before posting
+      description: >-
+        Repeating a publication returns the published version. Other text under a published number is refused with 409
+        `stale_profile`, and a skipped number with 409 `stale_policy_version`.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PolicyPublication' } } }
@@ -59,7 +62,7 @@ components:
       properties:
         version:
           type: integer
-          description: The latest version plus one. Any other is refused with 409, so a retry never publishes twice.
+          description: The version that was edited, plus one.
           minimum: 1
           maximum: 1000000
         agreement: { $ref: '#/components/schemas/PolicyText' }

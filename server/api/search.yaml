@@ -68,11 +68,13 @@ paths:
       responses:
         '200':
           description: The pinned terms.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SearchTerms' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/PinnedSearchTerms' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
     put:
       operationId: replacePinnedSearchTerms
       summary: Replace the pinned terms
+      parameters:
+        - $ref: 'common.yaml#/components/parameters/BaseVersion'
       requestBody:
         required: true
         content:
@@ -85,7 +87,7 @@ paths:
       responses:
         '200':
           description: The pinned terms, trimmed and without blanks or repeats.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SearchTerms' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/PinnedSearchTerms' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
 components:
   schemas:
@@ -94,6 +96,13 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { type: string } }
+    PinnedSearchTerms:
+      allOf:
+        - $ref: '#/components/schemas/SearchTerms'
+        - type: object
+          required: [version]
+          properties:
+            version: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
     ProductMatch:
       allOf:
         - $ref: 'merchants.yaml#/components/schemas/Product'

@@ -19,7 +19,7 @@ paths:
       responses:
         '200':
           description: The channels in display order.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SupportChannelList' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/SupportChannelSettings' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
   feedbackList:
     get:
@@ -50,13 +50,15 @@ paths:
     put:
       operationId: replaceSupportChannels
       summary: Replace all support channels
+      parameters:
+        - $ref: 'common.yaml#/components/parameters/BaseVersion'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/SupportChannelList' } } }
       responses:
         '200':
           description: The channels with normalized values.
-          content: { application/json: { schema: { $ref: '#/components/schemas/SupportChannelList' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/SupportChannelSettings' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
 components:
   schemas:
@@ -104,3 +106,10 @@ components:
       required: [items]
       properties:
         items: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/SupportChannel' } }
+    SupportChannelSettings:
+      allOf:
+        - $ref: '#/components/schemas/SupportChannelList'
+        - type: object
+          required: [version]
+          properties:
+            version: { $ref: 'common.yaml#/components/schemas/ContentVersion' }

@@ -57,6 +57,9 @@ paths:
     post:
       operationId: createAttraction
       summary: Add an attraction
+      description: >-
+        The id is derived from the body, so a retry creates the attraction once. If it has been edited since, the answer is
+        409 `stale_profile`.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/AttractionInput' } } }
@@ -67,16 +70,18 @@ paths:
         default: { $ref: 'common.yaml#/components/responses/Failure' }
   adminAttraction:
     put:
-      operationId: updateAttraction
-      summary: Replace an attraction's fields. An attraction is hidden rather than deleted, which keeps its reviews
+      operationId: saveAttraction
+      summary: Create an attraction under a client-chosen id, or replace its fields
+      description: An attraction is hidden rather than deleted, which keeps its reviews.
       parameters:
         - $ref: 'common.yaml#/components/parameters/ID'
+        - $ref: 'common.yaml#/components/parameters/BaseVersion'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/AttractionInput' } } }
       responses:
         '200':
-          description: The updated attraction.
+          description: The saved attraction.
           content: { application/json: { schema: { $ref: '#/components/schemas/AdminAttraction' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
 components:
@@ -206,9 +211,10 @@ components:
       allOf:
         - $ref: '#/components/schemas/AttractionFields'
         - type: object
-          required: [id, photos]
+          required: [id, version, photos]
           properties:
             id: { type: string, format: uuid }
+            version: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
             photos: { type: array, items: { $ref: '#/components/schemas/AttractionPhoto' } }
     AdminAttractionPage:
       type: object

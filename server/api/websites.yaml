@@ -13,6 +13,9 @@ paths:
     post:
       operationId: createWebsite
       summary: Add a website
+      description: >-
+        The id is derived from the body, so a retry creates the website once. If it has been edited since, the answer is
+        409 `stale_profile`.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/WebsiteInput' } } }
@@ -23,16 +26,17 @@ paths:
         default: { $ref: 'common.yaml#/components/responses/Failure' }
   adminWebsite:
     put:
-      operationId: updateWebsite
-      summary: Replace a website's fields
+      operationId: saveWebsite
+      summary: Create a website under a client-chosen id, or replace its fields
       parameters:
         - $ref: 'common.yaml#/components/parameters/ID'
+        - $ref: 'common.yaml#/components/parameters/BaseVersion'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/WebsiteInput' } } }
       responses:
         '200':
-          description: The updated website.
+          description: The saved website.
           content: { application/json: { schema: { $ref: '#/components/schemas/Website' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
     delete:
@@ -90,9 +94,10 @@ components:
       allOf:
         - $ref: '#/components/schemas/WebsiteInput'
         - type: object
-          required: [id]
+          required: [id, version]
           properties:
             id: { type: string, format: uuid }
+            version: { $ref: 'common.yaml#/components/schemas/ContentVersion' }
     WebsiteList:
       type: object
       required: [items]

@@ -21,6 +21,7 @@ export function buildAttraction(overrides: Partial<Schemas['Attraction']> = {}):
 export function buildWebsite(overrides: Partial<Schemas['Website']> = {}): Schemas['Website'] {
   return {
     id: randomUUID(),
+    version: '1',
     category: '入境与签证',
     title: '电子签证',
     url: 'https://www.evisa.gov.kh/',

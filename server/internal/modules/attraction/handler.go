@@ -104,11 +104,11 @@ func (h *Handler) CreateAttraction(ctx context.Context, request api.CreateAttrac
 	return api.CreateAttraction201JSONResponse(h.toAPIAdminAttraction(attraction)), nil
 }
 
-// UpdateAttraction implements PUT /admin/attractions/{id}.
-func (h *Handler) UpdateAttraction(ctx context.Context, request api.UpdateAttractionRequestObject) (api.UpdateAttractionResponseObject, error) {
-	attraction, err := h.service.updateAttraction(ctx, request.ID, *request.Body)
+// SaveAttraction implements PUT /admin/attractions/{id}.
+func (h *Handler) SaveAttraction(ctx context.Context, request api.SaveAttractionRequestObject) (api.SaveAttractionResponseObject, error) {
+	attraction, err := h.service.saveAttraction(ctx, request.ID, *request.Body, request.Params.BaseVersion)
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateAttraction200JSONResponse(h.toAPIAdminAttraction(attraction)), nil
+	return api.SaveAttraction200JSONResponse(h.toAPIAdminAttraction(attraction)), nil
 }

@@ -9,6 +9,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/modules/media"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/geo"
 	"jianlin/server/internal/platform/searchtext"
@@ -65,4 +66,10 @@ func (a Attraction) buildTokens(city catalog.City) searchtext.Tokens {
 		Keywords: slices.Concat([]string{city.Name, city.EnglishName}, city.Aliases, a.Tags),
 		Body:     []string{a.Intro},
 	})
+}
+
+// computeVersion leaves out the tokens, which are derived and which lists do not load.
+func computeVersion(attraction Attraction) string {
+	attraction.Tokens = searchtext.Tokens{}
+	return contentversion.Compute(attraction)
 }

@@ -36,6 +36,7 @@ func toAPIPhoto(photo Photo) api.AttractionPhoto {
 func (h *Handler) toAPIAdminAttraction(attraction Attraction) api.AdminAttraction {
 	return api.AdminAttraction{
 		ID:        attraction.ID,
+		Version:   computeVersion(attraction),
 		City:      api.CityID(attraction.CityID),
 		Name:      attraction.Name,
 		Aliases:   attraction.Aliases,

@@ -1,16 +1,17 @@
 package attraction
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/media"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/identity"
 	"jianlin/server/internal/platform/searchtext"
@@ -66,44 +67,47 @@ func (s *Service) getAttraction(ctx context.Context, id uuid.UUID) (Attraction, 
 	return attraction, err
 }
 
-// createAttraction adds an attraction for the staff member in ctx.
-func (s *Service) createAttraction(ctx context.Context, input api.AttractionInput) (created Attraction, err error) {
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		created, err = saveAttraction(ctx, tx, Attraction{ID: uuid.New()}, input, "attraction.create")
-		return err
-	})
-	return created, err
+// createAttraction adds an attraction under an id that is derived from input, so that a retry addresses the same row.
+func (s *Service) createAttraction(ctx context.Context, input api.AttractionInput) (Attraction, error) {
+	return s.saveAttraction(ctx, contentversion.DeriveID(input), input, new(contentversion.Absent))
 }
 
-// updateAttraction replaces an attraction for the staff member in ctx.
-func (s *Service) updateAttraction(ctx context.Context, id uuid.UUID, input api.AttractionInput) (updated Attraction, err error) {
+// saveAttraction creates or replaces an attraction for the staff member in ctx.
+func (s *Service) saveAttraction(ctx context.Context, id uuid.UUID, input api.AttractionInput, baseVersion *string) (Attraction, error) {
+	attraction, err := buildAttraction(s.db.WithContext(ctx), id, input)
+	if err != nil {
+		return Attraction{}, err
+	}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var current Attraction
-		if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&current, "id = ?", id).Error; err != nil {
-			return fmt.Errorf("load attraction %s: %w", id, err)
+		stored, storedVersion, err := contentversion.LockRecord(tx, id, computeVersion)
+		if err != nil {
+			return err
 		}
-		updated, err = saveAttraction(ctx, tx, current, input, "attraction.update")
-		return err
+		attraction.Photos, err = resolvePhotos(tx, identity.MustGetUser(ctx).ID, input.Photos, stored.listImages())
+		if err != nil {
+			// A stale form can name a photo that has been removed since, so the conflict takes precedence.
+			return cmp.Or(contentversion.CheckBase(baseVersion, storedVersion), err)
+		}
+		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeVersion(attraction)); isRetry || err != nil {
+			return err
+		}
+		action := "attraction.update"
+		if storedVersion == contentversion.Absent {
+			action = "attraction.create"
+		}
+		return writeWithAudit(ctx, tx, attraction, action)
 	})
-	return updated, err
+	return attraction, err
 }
 
-func saveAttraction(ctx context.Context, tx *gorm.DB, current Attraction, input api.AttractionInput, auditAction string) (Attraction, error) {
-	attraction, err := buildAttraction(tx, current.ID, input)
-	if err != nil {
-		return Attraction{}, err
-	}
-	attraction.Photos, err = resolvePhotos(tx, identity.MustGetUser(ctx).ID, input.Photos, current.listImages())
-	if err != nil {
-		return Attraction{}, err
-	}
+func writeWithAudit(ctx context.Context, tx *gorm.DB, attraction Attraction, action string) error {
 	if err := tx.Save(&attraction).Error; err != nil {
-		return Attraction{}, fmt.Errorf("save attraction %s: %w", attraction.ID, err)
+		return fmt.Errorf("save attraction %s: %w", attraction.ID, err)
 	}
 	if err := media.PublishImages(tx, attraction.ID, attraction.listImages()); err != nil {
-		return Attraction{}, err
+		return err
 	}
-	return attraction, audit.Record(ctx, tx, audit.Entry{Action: auditAction, TargetID: attraction.ID.String(), Summary: attraction.Name})
+	return audit.Record(ctx, tx, audit.Entry{Action: action, TargetID: attraction.ID.String(), Summary: attraction.Name})
 }
 
 func (s *Service) queryAttractions(ctx context.Context, filter Filter) *gorm.DB {

@@ -48,10 +48,11 @@ func insertLaunchGuide(tx *gorm.DB, slug string, savedAt time.Time) error {
 	if err != nil {
 		return err
 	}
-	submission, err := buildEditorialSubmission(DeriveLaunchID(guide.Slug), guide.EditorialGuideInput)
+	input, err := normalizeEditorial(guide.EditorialGuideInput)
 	if err != nil {
 		return err
 	}
+	submission := buildEditorialSubmission(DeriveLaunchID(guide.Slug), input)
 	backdatedTx := tx.Session(&gorm.Session{NowFunc: func() time.Time { return savedAt }})
 	_, err = post.SaveEditorial(backdatedTx, uuid.Nil, submission, savedAt)
 	return err

@@ -1,6 +1,7 @@
 package guide
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -10,6 +11,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/modules/post"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/identity"
 	"jianlin/server/internal/platform/searchtext"
@@ -36,12 +38,20 @@ func (s *Service) getEditorial(ctx context.Context, id uuid.UUID) (api.Editorial
 }
 
 // saveEditorial creates or replaces an editorial guide and publishes it. Its votes and comments stay.
-func (s *Service) saveEditorial(ctx context.Context, id uuid.UUID, input api.EditorialGuideInput) (api.EditorialGuide, error) {
-	submission, err := buildEditorialSubmission(id, input)
+func (s *Service) saveEditorial(ctx context.Context, id uuid.UUID, input api.EditorialGuideInput, baseVersion *string) (api.EditorialGuide, error) {
+	input, err := normalizeEditorial(input)
 	if err != nil {
 		return api.EditorialGuide{}, err
 	}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		_, storedVersion, err := contentversion.LockRecord(tx, id, computeEditorialVersion, post.WithDetail(tableName, detailColumns...), keepEditorial)
+		if err != nil {
+			return err
+		}
+		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, contentversion.Compute(input)); isRetry || err != nil {
+			return err
+		}
+		submission := buildEditorialSubmission(id, input)
 		if _, err := post.SaveEditorial(tx, identity.MustGetUser(ctx).ID, submission, tx.NowFunc()); err != nil {
 			return err
 		}
@@ -71,29 +81,44 @@ func keepEditorial(db *gorm.DB) *gorm.DB {
 	return db.Where("posts.author_id IS NULL")
 }
 
-func buildEditorialSubmission(id uuid.UUID, input api.EditorialGuideInput) (post.Submission, error) {
-	title, err := textlimit.Trim("title", input.Title, minTitleLength, maxTitleLength)
-	if err != nil {
-		return post.Submission{}, err
-	}
-	summary, err := textlimit.Trim("summary", input.Summary, minSummaryLength, excerptLength)
-	if err != nil {
-		return post.Submission{}, err
-	}
-	blocks, err := normalizeEach("blocks", input.Blocks, normalizeBlock)
-	if err != nil {
-		return post.Submission{}, err
-	}
-	links, err := normalizeEach("links", input.Links, normalizeLink)
-	if err != nil {
-		return post.Submission{}, err
-	}
+// normalizeEditorial checks and trims input. No list in the result is nil.
+func normalizeEditorial(input api.EditorialGuideInput) (api.EditorialGuideInput, error) {
+	title, titleErr := textlimit.Trim("title", input.Title, minTitleLength, maxTitleLength)
+	summary, summaryErr := textlimit.Trim("summary", input.Summary, minSummaryLength, excerptLength)
+	blocks, blocksErr := normalizeEach("blocks", input.Blocks, normalizeBlock)
+	links, linksErr := normalizeEach("links", input.Links, normalizeLink)
+	return api.EditorialGuideInput{
+		Section:  input.Section,
+		City:     input.City,
+		Title:    title,
+		Summary:  summary,
+		Blocks:   blocks,
+		Links:    links,
+		ImageIds: new(append([]uuid.UUID{}, api.GetValue(input.ImageIds)...)),
+	}, cmp.Or(titleErr, summaryErr, blocksErr, linksErr)
+}
+
+// computeEditorialVersion returns the version of the normalized input that row was saved from.
+func computeEditorialVersion(row guideRow) string {
+	return contentversion.Compute(api.EditorialGuideInput{
+		Section:  row.Section,
+		City:     row.CityID,
+		Title:    row.Title,
+		Summary:  row.Body,
+		Blocks:   row.Blocks,
+		Links:    row.Links,
+		ImageIds: new(row.Images.ListIDs()),
+	})
+}
+
+// buildEditorialSubmission takes an input that normalizeEditorial returned.
+func buildEditorialSubmission(id uuid.UUID, input api.EditorialGuideInput) post.Submission {
 	return post.Submission{
 		ID:       id,
 		Kind:     post.KindGuide,
-		Title:    title,
+		Title:    input.Title,
 		Subtitle: sectionNames[input.Section],
-		Body:     summary,
+		Body:     input.Summary,
 		ImageIDs: api.GetValue(input.ImageIds),
 		Detail: &Guide{
 			PostID:     id,
@@ -101,16 +126,17 @@ func buildEditorialSubmission(id uuid.UUID, input api.EditorialGuideInput) (post
 			Type:       api.GuideTypeExperience,
 			Section:    input.Section,
 			CityID:     input.City,
-			Blocks:     blocks,
-			Links:      links,
-			Tokens:     buildTokens(input.Section, title, append(listTexts(blocks), summary)...),
+			Blocks:     input.Blocks,
+			Links:      input.Links,
+			Tokens:     buildTokens(input.Section, input.Title, append(listTexts(input.Blocks), input.Summary)...),
 		},
-	}, nil
+	}
 }
 
 func toAPIEditorial(row guideRow) api.EditorialGuide {
 	return api.EditorialGuide{
 		ID:          row.ID,
+		Version:     computeEditorialVersion(row),
 		Section:     row.Section,
 		City:        row.CityID,
 		Title:       row.Title,

@@ -56,7 +56,7 @@ func (h *Handler) GetEditorialGuide(ctx context.Context, request api.GetEditoria
 
 // SaveEditorialGuide implements PUT /admin/guides/{id}.
 func (h *Handler) SaveEditorialGuide(ctx context.Context, request api.SaveEditorialGuideRequestObject) (api.SaveEditorialGuideResponseObject, error) {
-	guide, err := h.service.saveEditorial(ctx, request.ID, *request.Body)
+	guide, err := h.service.saveEditorial(ctx, request.ID, *request.Body, request.Params.BaseVersion)
 	return api.SaveEditorialGuide200JSONResponse(guide), err
 }
 

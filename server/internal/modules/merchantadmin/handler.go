@@ -37,8 +37,9 @@ func (h *Handler) ListAdminMerchants(ctx context.Context, request api.ListAdminM
 			Hidden:         row.Status == merchant.StatusHidden,
 			Recommended:    row.Recommended,
 			Owner:          ownersByID[api.GetValue(row.OwnerID)],
+			OwnerVersion:   computeOwnerVersion(row.OwnerID),
 			Profile:        shop.ReadProfile(row),
-			ProfileVersion: computeProfileVersion(row),
+			ProfileVersion: computeProfileVersion(*row),
 			Images:         h.signer.SignImages(row.ListImages()),
 		}
 	})
@@ -62,5 +63,5 @@ func (h *Handler) SetMerchantRecommendation(ctx context.Context, request api.Set
 
 // SetMerchantOwner implements PUT /admin/merchants/{id}/owner.
 func (h *Handler) SetMerchantOwner(ctx context.Context, request api.SetMerchantOwnerRequestObject) (api.SetMerchantOwnerResponseObject, error) {
-	return api.SetMerchantOwner204Response{}, h.service.setOwner(ctx, request.ID, request.Body.OwnerID)
+	return api.SetMerchantOwner204Response{}, h.service.setOwner(ctx, request.ID, request.Body.OwnerID, request.Params.BaseVersion)
 }

@@ -151,6 +151,27 @@ func TestOmittedOwnerMakesTheMerchantUnclaimed(t *testing.T) {
 	assert.Equal(t, api.OwnershipUnclaimed, f.GetMerchant(t, f.merchantID).Ownership)
 }
 
+func TestStaleOwnerChangeIsRefused(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	pathSuffix := "/owner?baseVersion=" + f.getAdminMerchant(t).OwnerVersion
+	f.putMerchant(t, pathSuffix, map[string]any{"ownerId": f.SignInMember(t).ID}).RequireSuccess(t)
+
+	response := f.putMerchant(t, pathSuffix, map[string]any{"ownerId": f.SignInMember(t).ID})
+
+	assert.Equal(t, "stale_profile", response.DecodeError(t).Code)
+}
+
+func TestRetriedOwnerChangeSucceeds(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	pathSuffix := "/owner?baseVersion=" + f.getAdminMerchant(t).OwnerVersion
+	body := map[string]any{"ownerId": f.SignInMember(t).ID}
+	f.putMerchant(t, pathSuffix, body).RequireSuccess(t)
+
+	assert.Equal(t, http.StatusNoContent, f.putMerchant(t, pathSuffix, body).StatusCode)
+}
+
 func TestUnknownOwnerIsRefused(t *testing.T) {
 	t.Parallel()
 	response := newFixture(t).putMerchant(t, "/owner", map[string]any{"ownerId": uuid.New()})

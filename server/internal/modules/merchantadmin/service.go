@@ -2,9 +2,9 @@
 package merchantadmin
 
 import (
+	"cmp"
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,6 +14,7 @@ import (
 	"jianlin/server/internal/modules/merchant"
 	"jianlin/server/internal/modules/shop"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/contentversion"
 )
 
 // Service applies staff changes to merchants, each with its audit entry.
@@ -26,25 +27,25 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-func (s *Service) saveProfile(ctx context.Context, id uuid.UUID, profile api.ShopProfile, expectedVersion *string) error {
-	var storedCount int64
-	if err := s.db.WithContext(ctx).Model(&merchant.Merchant{}).Where("id = ?", id).Count(&storedCount).Error; err != nil {
-		return fmt.Errorf("find merchant %s: %w", id, err)
-	}
-	if storedCount > 0 {
-		return s.updateMerchant(ctx, id, "merchant.update", func(tx *gorm.DB, target *merchant.Merchant) error {
-			if err := checkProfileVersion(target, expectedVersion); err != nil {
-				return err
-			}
-			return shop.WriteProfile(ctx, tx, target, profile)
-		})
-	}
+func (s *Service) saveProfile(ctx context.Context, id uuid.UUID, profile api.ShopProfile, baseVersion *string) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		created := &merchant.Merchant{ID: id}
-		if err := shop.WriteProfile(ctx, tx, created, profile); err != nil {
+		target, storedVersion, err := contentversion.LockRecord(tx, id, computeProfileVersion, merchant.WithProducts)
+		if err != nil {
 			return err
 		}
-		return saveAndAudit(ctx, tx, created, "merchant.create")
+		target.ID = id
+		if err := shop.WriteProfile(ctx, tx, &target, profile); err != nil {
+			// A stale form can name an image that has been removed since, so the conflict takes precedence.
+			return cmp.Or(contentversion.CheckBase(baseVersion, storedVersion), err)
+		}
+		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeProfileVersion(target)); isRetry || err != nil {
+			return err
+		}
+		action := "merchant.update"
+		if storedVersion == contentversion.Absent {
+			action = "merchant.create"
+		}
+		return saveAndAudit(ctx, tx, &target, action)
 	})
 }
 
@@ -53,10 +54,7 @@ func (s *Service) setVisibility(ctx context.Context, id uuid.UUID, isHidden bool
 	if isHidden {
 		action, status = "merchant.hide", merchant.StatusHidden
 	}
-	return s.updateMerchant(ctx, id, action, func(_ *gorm.DB, target *merchant.Merchant) error {
-		target.Status = status
-		return nil
-	})
+	return s.updateMerchant(ctx, id, action, func(target *merchant.Merchant) { target.Status = status })
 }
 
 func (s *Service) setRecommendation(ctx context.Context, id uuid.UUID, isRecommended bool) error {
@@ -64,15 +62,23 @@ func (s *Service) setRecommendation(ctx context.Context, id uuid.UUID, isRecomme
 	if isRecommended {
 		action = "merchant.recommend"
 	}
-	return s.updateMerchant(ctx, id, action, func(_ *gorm.DB, target *merchant.Merchant) error {
-		target.Recommended = isRecommended
-		return nil
-	})
+	return s.updateMerchant(ctx, id, action, func(target *merchant.Merchant) { target.Recommended = isRecommended })
 }
 
-func (s *Service) setOwner(ctx context.Context, id uuid.UUID, ownerID *uuid.UUID) error {
-	err := s.updateMerchant(ctx, id, "merchant.change_owner", func(tx *gorm.DB, target *merchant.Merchant) error {
-		return shop.AssignOwner(tx, target, ownerID)
+func (s *Service) setOwner(ctx context.Context, id uuid.UUID, ownerID *uuid.UUID, baseVersion *string) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		target, err := merchant.LoadForUpdate(tx, id)
+		if err != nil {
+			return err
+		}
+		storedVersion := computeOwnerVersion(target.OwnerID)
+		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeOwnerVersion(ownerID)); isRetry || err != nil {
+			return err
+		}
+		if err := shop.AssignOwner(tx, target, ownerID); err != nil {
+			return err
+		}
+		return saveAndAudit(ctx, tx, target, "merchant.change_owner")
 	})
 	if errors.Is(err, gorm.ErrForeignKeyViolated) {
 		return apierror.InvalidField("ownerId", "unknownUser")
@@ -80,15 +86,13 @@ func (s *Service) setOwner(ctx context.Context, id uuid.UUID, ownerID *uuid.UUID
 	return err
 }
 
-func (s *Service) updateMerchant(ctx context.Context, id uuid.UUID, action string, applyChange func(*gorm.DB, *merchant.Merchant) error) error {
+func (s *Service) updateMerchant(ctx context.Context, id uuid.UUID, action string, applyChange func(*merchant.Merchant)) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		target, err := merchant.LoadForUpdate(tx, id)
 		if err != nil {
 			return err
 		}
-		if err := applyChange(tx, target); err != nil {
-			return err
-		}
+		applyChange(target)
 		return saveAndAudit(ctx, tx, target, action)
 	})
 }

@@ -1,8 +1,8 @@
 package policy_test
 
 import (
-	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -83,10 +83,24 @@ func TestOnlyLatestVersionCanBeAccepted(t *testing.T) {
 	}
 }
 
-func TestRepeatedPublicationIsRefused(t *testing.T) {
+func TestRetriedPublicationReturnsThePublishedVersion(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	publishVersion(t, server, 2).RequireSuccess(t)
+	expected := apitest.DecodeJSON[api.Policy](t, server.Get(t, "/policy"))
+	server.Clock.Advance(time.Minute)
 
-	assert.Equal(t, http.StatusConflict, publishVersion(t, server, 2).StatusCode)
+	assert.Equal(t, expected, apitest.DecodeJSON[api.Policy](t, publishVersion(t, server, 2)))
+}
+
+func TestOtherTextUnderAPublishedNumberIsRefused(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, "stale_profile", publishVersion(t, apitest.NewServer(t), 1).DecodeError(t).Code)
+}
+
+func TestPublicationThatSkipsANumberIsRefused(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, "stale_policy_version", publishVersion(t, apitest.NewServer(t), 3).DecodeError(t).Code)
 }

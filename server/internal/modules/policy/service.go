@@ -11,6 +11,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/identity"
 )
@@ -61,6 +62,10 @@ func (s *Service) publishVersion(ctx context.Context, publication api.PolicyPubl
 		if err != nil {
 			return err
 		}
+		if version.Number <= latestNumber {
+			version, err = loadRetriedVersion(tx, version)
+			return err
+		}
 		if version.Number != latestNumber+1 {
 			return newStaleVersionError(latestNumber+1, version.Number)
 		}
@@ -71,6 +76,20 @@ func (s *Service) publishVersion(ctx context.Context, publication api.PolicyPubl
 		return audit.Record(ctx, tx, entry)
 	})
 	return version, err
+}
+
+// loadRetriedVersion returns the published version with the number of submitted, or a 409 if their texts differ.
+func loadRetriedVersion(tx *gorm.DB, submitted Version) (Version, error) {
+	var published Version
+	if err := tx.Take(&published, "version = ?", submitted.Number).Error; err != nil {
+		return Version{}, fmt.Errorf("load policy version %d: %w", submitted.Number, err)
+	}
+	_, err := contentversion.CheckSave(new(contentversion.Absent), computeContentVersion(published), computeContentVersion(submitted))
+	return published, err
+}
+
+func computeContentVersion(version Version) string {
+	return contentversion.Compute([]string{version.Agreement, version.PrivacyPolicy, version.ChangeSummary})
 }
 
 func newStaleVersionError(expected, actual int) error {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/searchtext"
 )
@@ -53,11 +54,11 @@ func (h *Handler) SearchContent(ctx context.Context, request api.SearchContentRe
 // ListPinnedSearchTerms implements GET /admin/pinned-search-terms.
 func (h *Handler) ListPinnedSearchTerms(ctx context.Context, _ api.ListPinnedSearchTermsRequestObject) (api.ListPinnedSearchTermsResponseObject, error) {
 	terms, err := h.service.ListPinnedTerms(ctx)
-	return api.ListPinnedSearchTerms200JSONResponse{Items: terms}, err
+	return api.ListPinnedSearchTerms200JSONResponse{Items: terms, Version: contentversion.Compute(terms)}, err
 }
 
 // ReplacePinnedSearchTerms implements PUT /admin/pinned-search-terms.
 func (h *Handler) ReplacePinnedSearchTerms(ctx context.Context, request api.ReplacePinnedSearchTermsRequestObject) (api.ReplacePinnedSearchTermsResponseObject, error) {
-	terms, err := h.service.ReplacePinnedTerms(ctx, request.Body.Items)
-	return api.ReplacePinnedSearchTerms200JSONResponse{Items: terms}, err
+	terms, err := h.service.ReplacePinnedTerms(ctx, request.Body.Items, request.Params.BaseVersion)
+	return api.ReplacePinnedSearchTerms200JSONResponse{Items: terms, Version: contentversion.Compute(terms)}, err
 }

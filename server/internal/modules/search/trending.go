@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/internal/modules/audit"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/searchtext"
 )
@@ -64,17 +65,31 @@ func (s *Service) DeleteExpiredCounts(ctx context.Context) error {
 
 // ListPinnedTerms returns the editors' terms in display order.
 func (s *Service) ListPinnedTerms(ctx context.Context) ([]string, error) {
+	return loadPinnedTerms(s.db.WithContext(ctx))
+}
+
+func loadPinnedTerms(db *gorm.DB) ([]string, error) {
 	terms := []string{}
-	if err := s.db.WithContext(ctx).Model(&pinnedSearchTerm{}).Order("sort_order").Pluck("term", &terms).Error; err != nil {
+	if err := db.Model(&pinnedSearchTerm{}).Order("sort_order").Pluck("term", &terms).Error; err != nil {
 		return nil, fmt.Errorf("list pinned terms: %w", err)
 	}
 	return terms, nil
 }
 
 // ReplacePinnedTerms stores terms without blanks or repeats, and returns what it stored.
-func (s *Service) ReplacePinnedTerms(ctx context.Context, terms []string) ([]string, error) {
+func (s *Service) ReplacePinnedTerms(ctx context.Context, terms []string, baseVersion *string) ([]string, error) {
 	terms = selectDistinctTerms(terms)
 	return terms, s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := database.AcquireLock(tx, "pinned-search-terms"); err != nil {
+			return err
+		}
+		stored, err := loadPinnedTerms(tx)
+		if err != nil {
+			return err
+		}
+		if isRetry, err := contentversion.CheckSave(baseVersion, contentversion.Compute(stored), contentversion.Compute(terms)); isRetry || err != nil {
+			return err
+		}
 		if err := writePinnedTerms(tx, terms); err != nil {
 			return fmt.Errorf("replace pinned terms: %w", err)
 		}
@@ -83,9 +98,6 @@ func (s *Service) ReplacePinnedTerms(ctx context.Context, terms []string) ([]str
 }
 
 func writePinnedTerms(tx *gorm.DB, terms []string) error {
-	if err := database.AcquireLock(tx, "pinned-search-terms"); err != nil {
-		return err
-	}
 	if err := tx.Exec("DELETE FROM pinned_search_terms").Error; err != nil {
 		return err
 	}

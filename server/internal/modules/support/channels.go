@@ -12,6 +12,7 @@ import (
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/platform/apierror"
 	"jianlin/server/internal/platform/contact"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/phone"
 	"jianlin/server/internal/platform/textlimit"
@@ -21,13 +22,17 @@ const maxWeChatIDLength = 40
 
 // ListChannels returns the channels in display order. There are none until the staff add some.
 func (s *Service) ListChannels(ctx context.Context) ([]Channel, error) {
-	var channels []Channel
-	err := s.db.WithContext(ctx).Order("sort_order").Find(&channels).Error
+	return loadChannels(s.db.WithContext(ctx))
+}
+
+func loadChannels(db *gorm.DB) ([]Channel, error) {
+	channels := []Channel{}
+	err := db.Order("sort_order").Find(&channels).Error
 	return channels, err
 }
 
 // replaceChannels makes inputs the complete list of channels.
-func (s *Service) replaceChannels(ctx context.Context, inputs []api.SupportChannel) ([]Channel, error) {
+func (s *Service) replaceChannels(ctx context.Context, inputs []api.SupportChannel, baseVersion *string) ([]Channel, error) {
 	channels := make([]Channel, len(inputs))
 	for index, input := range inputs {
 		value, err := normalizeChannelValue(input)
@@ -40,6 +45,13 @@ func (s *Service) replaceChannels(ctx context.Context, inputs []api.SupportChann
 
 	return channels, s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.AcquireLock(tx, "support_channels"); err != nil {
+			return err
+		}
+		stored, err := loadChannels(tx)
+		if err != nil {
+			return err
+		}
+		if isRetry, err := contentversion.CheckSave(baseVersion, contentversion.Compute(stored), contentversion.Compute(channels)); isRetry || err != nil {
 			return err
 		}
 		if err := tx.Exec("DELETE FROM support_channels").Error; err != nil {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/cursor"
 )
 
@@ -37,13 +38,13 @@ func (h *Handler) SetFeedbackStatus(ctx context.Context, request api.SetFeedback
 // ListSupportChannels implements GET /support-channels.
 func (h *Handler) ListSupportChannels(ctx context.Context, _ api.ListSupportChannelsRequestObject) (api.ListSupportChannelsResponseObject, error) {
 	channels, err := h.service.ListChannels(ctx)
-	return api.ListSupportChannels200JSONResponse{Items: api.MapItems(channels, toAPIChannel)}, err
+	return api.ListSupportChannels200JSONResponse(toAPIChannelSettings(channels)), err
 }
 
 // ReplaceSupportChannels implements PUT /admin/support-channels.
 func (h *Handler) ReplaceSupportChannels(ctx context.Context, request api.ReplaceSupportChannelsRequestObject) (api.ReplaceSupportChannelsResponseObject, error) {
-	channels, err := h.service.replaceChannels(ctx, request.Body.Items)
-	return api.ReplaceSupportChannels200JSONResponse{Items: api.MapItems(channels, toAPIChannel)}, err
+	channels, err := h.service.replaceChannels(ctx, request.Body.Items, request.Params.BaseVersion)
+	return api.ReplaceSupportChannels200JSONResponse(toAPIChannelSettings(channels)), err
 }
 
 func toAPIFeedback(feedback Feedback) api.Feedback {
@@ -57,6 +58,10 @@ func toAPIFeedback(feedback Feedback) api.Feedback {
 		Handled:   feedback.IsHandled,
 		CreatedAt: feedback.CreatedAt,
 	}
+}
+
+func toAPIChannelSettings(channels []Channel) api.SupportChannelSettings {
+	return api.SupportChannelSettings{Items: api.MapItems(channels, toAPIChannel), Version: contentversion.Compute(channels)}
 }
 
 func toAPIChannel(channel Channel) api.SupportChannel {

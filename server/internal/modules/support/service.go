@@ -56,7 +56,8 @@ func (s *Service) submitFeedback(ctx context.Context, id uuid.UUID, submission a
 	if user, isSignedIn := identity.GetUser(ctx); isSignedIn {
 		feedback.UserID = &user.ID
 	}
-	return s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&feedback).Error
+	updateCategory := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns([]string{"category"})}
+	return s.db.WithContext(ctx).Clauses(updateCategory).Create(&feedback).Error
 }
 
 // listFeedback returns one page, newest first. A nil isHandled selects both states.

@@ -68,6 +68,18 @@ func TestRetryAfterEditKeepsEditedText(t *testing.T) {
 	assert.Equal(t, "地图打不开，一直是空白", listOpenFeedback(t, server)[0].Text)
 }
 
+func TestRetryWithAnotherCategoryUpdatesTheFeedback(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	id := uuid.New()
+	submitFeedback(t, server.Client, id, "地图打不开").RequireSuccess(t)
+
+	server.Put(t, "/feedback/"+id.String(), api.FeedbackSubmission{Category: api.FeedbackCategoryOther, Text: "地图打不开"}).RequireSuccess(t)
+
+	categories := api.MapItems(listOpenFeedback(t, server), func(feedback api.Feedback) api.FeedbackCategory { return feedback.Category })
+	assert.Equal(t, []api.FeedbackCategory{api.FeedbackCategoryOther}, categories)
+}
+
 func TestBlankFeedbackIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

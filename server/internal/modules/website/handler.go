@@ -34,13 +34,13 @@ func (h *Handler) CreateWebsite(ctx context.Context, request api.CreateWebsiteRe
 	return api.CreateWebsite201JSONResponse(toAPIWebsite(website)), nil
 }
 
-// UpdateWebsite implements PUT /admin/websites/{id}.
-func (h *Handler) UpdateWebsite(ctx context.Context, request api.UpdateWebsiteRequestObject) (api.UpdateWebsiteResponseObject, error) {
-	website, err := h.service.updateWebsite(ctx, request.ID, *request.Body)
+// SaveWebsite implements PUT /admin/websites/{id}.
+func (h *Handler) SaveWebsite(ctx context.Context, request api.SaveWebsiteRequestObject) (api.SaveWebsiteResponseObject, error) {
+	website, err := h.service.saveWebsite(ctx, request.ID, *request.Body, request.Params.BaseVersion)
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateWebsite200JSONResponse(toAPIWebsite(website)), nil
+	return api.SaveWebsite200JSONResponse(toAPIWebsite(website)), nil
 }
 
 // DeleteWebsite implements DELETE /admin/websites/{id}.
@@ -51,6 +51,7 @@ func (h *Handler) DeleteWebsite(ctx context.Context, request api.DeleteWebsiteRe
 func toAPIWebsite(website Website) api.Website {
 	return api.Website{
 		ID:        website.ID,
+		Version:   computeVersion(website),
 		Category:  website.Category,
 		Title:     website.Title,
 		URL:       website.URL,

@@ -4,6 +4,7 @@ package website
 import (
 	"github.com/google/uuid"
 
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -18,4 +19,10 @@ type Website struct {
 	Keywords  string
 	SortOrder int
 	searchtext.Tokens
+}
+
+// computeVersion leaves out the tokens, which are derived and which lists do not load.
+func computeVersion(website Website) string {
+	website.Tokens = searchtext.Tokens{}
+	return contentversion.Compute(website)
 }

@@ -11,6 +11,7 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/platform/apierror"
+	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/searchtext"
 )
 
@@ -41,46 +42,51 @@ func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, lim
 	}), err
 }
 
-// createWebsite adds a website for the staff member in ctx.
+// createWebsite adds a website under an id that is derived from input, so that a retry addresses the same row.
 func (s *Service) createWebsite(ctx context.Context, input api.WebsiteInput) (Website, error) {
-	website, err := buildWebsite(uuid.New(), input)
-	if err != nil {
-		return Website{}, err
-	}
-	return website, s.writeWithAudit(ctx, "website.create", &website, func(tx *gorm.DB) *gorm.DB {
-		return tx.Create(&website)
-	})
+	return s.saveWebsite(ctx, contentversion.DeriveID(input), input, new(contentversion.Absent))
 }
 
-// updateWebsite replaces a website for the staff member in ctx.
-func (s *Service) updateWebsite(ctx context.Context, id uuid.UUID, input api.WebsiteInput) (Website, error) {
+// saveWebsite creates or replaces a website for the staff member in ctx.
+func (s *Service) saveWebsite(ctx context.Context, id uuid.UUID, input api.WebsiteInput, baseVersion *string) (Website, error) {
 	website, err := buildWebsite(id, input)
 	if err != nil {
 		return Website{}, err
 	}
-	return website, s.writeWithAudit(ctx, "website.update", &website, func(tx *gorm.DB) *gorm.DB {
-		return tx.Where("id = ?", id).Select("*").Updates(&website)
+	return website, s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		_, storedVersion, err := contentversion.LockRecord(tx, id, computeVersion)
+		if err != nil {
+			return err
+		}
+		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeVersion(website)); isRetry || err != nil {
+			return err
+		}
+		if err := tx.Save(&website).Error; err != nil {
+			return fmt.Errorf("save website %s: %w", id, err)
+		}
+		action := "website.update"
+		if storedVersion == contentversion.Absent {
+			action = "website.create"
+		}
+		return recordAuditEntry(ctx, tx, action, website)
 	})
 }
 
 // deleteWebsite removes a website for the staff member in ctx.
 func (s *Service) deleteWebsite(ctx context.Context, id uuid.UUID) error {
-	var website Website
-	return s.writeWithAudit(ctx, "website.delete", &website, func(tx *gorm.DB) *gorm.DB {
-		return tx.Clauses(clause.Returning{}).Delete(&website, "id = ?", id)
-	})
-}
-
-// writeWithAudit commits write together with an audit entry that describes website as write leaves it.
-func (s *Service) writeWithAudit(ctx context.Context, action string, website *Website, write func(tx *gorm.DB) *gorm.DB) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		result := write(tx)
+		var website Website
+		result := tx.Clauses(clause.Returning{}).Delete(&website, "id = ?", id)
 		if result.Error != nil {
-			return fmt.Errorf("%s: %w", action, result.Error)
+			return fmt.Errorf("delete website %s: %w", id, result.Error)
 		}
 		if result.RowsAffected == 0 {
 			return apierror.NotFound("website")
 		}
-		return audit.Record(ctx, tx, audit.Entry{Action: action, TargetID: website.ID.String(), Summary: website.Title + " " + website.URL})
+		return recordAuditEntry(ctx, tx, "website.delete", website)
 	})
+}
+
+func recordAuditEntry(ctx context.Context, tx *gorm.DB, action string, website Website) error {
+	return audit.Record(ctx, tx, audit.Entry{Action: action, TargetID: website.ID.String(), Summary: website.Title + " " + website.URL})
 }

@@ -9,7 +9,10 @@ beforeEach(() => {
 });
 
 it("opens the server's Telegram channel", async () => {
-  app.api.on('GET /support-channels', { items: [{ kind: 'telegram', value: 'example_support' }] });
+  app.api.on('GET /support-channels', {
+    items: [{ kind: 'telegram', value: 'example_support' }],
+    version: '1',
+  });
   await app.launch('/support');
 
   await pressControl('打开 Telegram');
@@ -18,7 +21,7 @@ it("opens the server's Telegram channel", async () => {
 });
 
 it('leads to the feedback form when no channel is configured', async () => {
-  app.api.on('GET /support-channels', { items: [] });
+  app.api.on('GET /support-channels', { items: [], version: '1' });
   await app.launch('/support');
 
   await pressControl('去留言');
