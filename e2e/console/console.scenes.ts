@@ -61,3 +61,13 @@ test('console import report', async ({ consolePage }) => {
   await findButton(consolePage, '确认导入').waitFor();
   await captureConsoleScene(consolePage, 'import-report');
 });
+
+test('console stale save', async ({ consolePage }) => {
+  const json = { code: 'stale_profile', message: 'the stored version differs' };
+  await consolePage.route('**/admin/websites/*', (route) => route.fulfill({ status: 409, json }));
+  await consolePage.goto('websites');
+  await findButton(consolePage, '编辑').first().click();
+  await findButton(consolePage, '保存').click();
+  await consolePage.getByRole('link', { name: '在新标签页打开最新内容' }).waitFor();
+  await captureConsoleScene(consolePage, 'stale-save');
+});

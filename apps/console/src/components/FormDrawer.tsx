@@ -3,9 +3,10 @@ import { Button, Drawer, Flex, Form, type FormInstance, Modal } from 'antd';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router';
 
-import { ApiError, getViolationMessage } from '@/services/api-error';
+import { ApiError, getErrorCode, getViolationMessage } from '@/services/api-error';
 import { useWriteMutation } from '@/services/query-hooks';
 
+import { ConflictAlert } from './ConflictAlert';
 import { IMAGE_UPLOAD_MUTATION_KEY } from './ImagesInput';
 
 interface FormDrawerProps<Values> {
@@ -19,7 +20,10 @@ interface FormDrawerProps<Values> {
   children: ReactNode;
 }
 
-/** The console's editor. It shows the server's violations at their fields, and asks before it discards changes. */
+/**
+ * The console's editor. It shows the server's violations at their fields, keeps the form after a stale save, and asks
+ * before it discards changes.
+ */
 export function FormDrawer<Values>({
   title,
   initialValues,
@@ -62,12 +66,15 @@ export function FormDrawer<Values>({
       size={width}
       onClose={requestClose}
       footer={
-        <Flex justify="end" gap={8} style={{ padding: 8 }}>
-          <Button onClick={requestClose}>取消</Button>
-          <Button type="primary" loading={isBusy} onClick={form.submit}>
-            {submitLabel}
-          </Button>
-        </Flex>
+        <>
+          {getErrorCode(mutation.error) === 'stale_profile' && <ConflictAlert />}
+          <Flex justify="end" gap={8} style={{ padding: 8 }}>
+            <Button onClick={requestClose}>取消</Button>
+            <Button type="primary" loading={isBusy} onClick={form.submit}>
+              {submitLabel}
+            </Button>
+          </Flex>
+        </>
       }
     >
       <Form

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+/** The base version of a new item. With it, a retried creation cannot overwrite a later edit of the item. */
+export const ABSENT_VERSION = 'absent';
+
 export interface EditorProps<Item> {
   /** The id to save under. A new item gets one when its editor opens, so a retried save creates it once. */
   id: string;

@@ -6,7 +6,7 @@ import { FormDrawer } from '@/components/FormDrawer';
 import { FieldRow, LocationField, SelectField, SortOrderField, TextField } from '@/components/FormFields';
 import { ImagesInput } from '@/components/ImagesInput';
 import { ListField } from '@/components/ListField';
-import type { EditorProps } from '@/components/use-editor';
+import { ABSENT_VERSION, type EditorProps } from '@/components/use-editor';
 import { toLabelOptions } from '@/constants/labels';
 import { toEntryOptions, useCatalog } from '@/services/catalog';
 
@@ -15,6 +15,7 @@ import { LIGHTING_LABELS, SCENE_LABELS } from './labels';
 import { saveAttraction } from './queries';
 
 export function AttractionEditor({
+  id,
   item: attraction,
   onClose,
 }: EditorProps<Schemas['AdminAttraction']>): ReactElement {
@@ -22,7 +23,9 @@ export function AttractionEditor({
     <FormDrawer<AttractionFormValues>
       title={attraction ? '编辑景点' : '新增景点'}
       initialValues={attraction ? toFormValues(attraction) : EMPTY_FORM_VALUES}
-      onSubmit={(values) => saveAttraction(attraction?.id, toAttractionInput(values))}
+      onSubmit={(values) =>
+        saveAttraction(id, toAttractionInput(values), attraction?.version ?? ABSENT_VERSION)
+      }
       onClose={onClose}
     >
       <FieldRow>

@@ -12,8 +12,12 @@ export function useAttractionsQuery(filters: {
   );
 }
 
-export function saveAttraction(id: string | undefined, body: Schemas['AttractionInput']): Promise<unknown> {
-  return id
-    ? readData(api.PUT('/admin/attractions/{id}', { params: { path: { id } }, body }))
-    : readData(api.POST('/admin/attractions', { body }));
+export function saveAttraction(
+  id: string,
+  body: Schemas['AttractionInput'],
+  baseVersion: string,
+): Promise<unknown> {
+  return readData(
+    api.PUT('/admin/attractions/{id}', { params: { path: { id }, query: { baseVersion } }, body }),
+  );
 }

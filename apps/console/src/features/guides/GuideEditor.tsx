@@ -6,7 +6,7 @@ import { FormDrawer } from '@/components/FormDrawer';
 import { FieldRow, SelectField, TextField } from '@/components/FormFields';
 import { ImagesInput } from '@/components/ImagesInput';
 import { ListField } from '@/components/ListField';
-import type { EditorProps } from '@/components/use-editor';
+import { ABSENT_VERSION, type EditorProps } from '@/components/use-editor';
 import { toLabelOptions } from '@/constants/labels';
 import { toEntryOptions, useCatalog } from '@/services/catalog';
 
@@ -46,7 +46,7 @@ export function GuideEditor({
       submitLabel="发布"
       width={920}
       initialValues={guide ?? { blocks: [NEW_BLOCK], links: [], images: [] }}
-      onSubmit={(values) => saveGuide(id, toGuideInput(values))}
+      onSubmit={(values) => saveGuide(id, toGuideInput(values), guide?.version ?? ABSENT_VERSION)}
       onClose={onClose}
     >
       <TextField name="title" label="标题" isRequired maxLength={50} placeholder="4 到 50 个字" />

@@ -9,8 +9,14 @@ export function useGuidesQuery(query?: string): PagedQuery<Schemas['EditorialGui
   );
 }
 
-export function saveGuide(id: string, guide: Schemas['EditorialGuideInput']): Promise<unknown> {
-  return readData(api.PUT('/admin/guides/{id}', { params: { path: { id } }, body: guide }));
+export function saveGuide(
+  id: string,
+  guide: Schemas['EditorialGuideInput'],
+  baseVersion: string,
+): Promise<unknown> {
+  return readData(
+    api.PUT('/admin/guides/{id}', { params: { path: { id }, query: { baseVersion } }, body: guide }),
+  );
 }
 
 export function deleteGuide(id: string): Promise<unknown> {

@@ -6,7 +6,7 @@ import { FormDrawer } from '@/components/FormDrawer';
 import { FieldRow, LocationField, SelectField, TextField } from '@/components/FormFields';
 import { ImagesInput } from '@/components/ImagesInput';
 import { ListField } from '@/components/ListField';
-import type { EditorProps } from '@/components/use-editor';
+import { ABSENT_VERSION, type EditorProps } from '@/components/use-editor';
 import { toEntryOptions, useCatalog } from '@/services/catalog';
 
 import { EMPTY_FORM_VALUES, type MerchantFormValues, toFormValues, toProfile } from './form-values';
@@ -24,7 +24,7 @@ export function MerchantEditor({
     <FormDrawer<MerchantFormValues>
       title={merchant ? '编辑商家' : '新增商家'}
       initialValues={merchant ? toFormValues(merchant) : EMPTY_FORM_VALUES}
-      onSubmit={(values) => saveMerchant(id, toProfile(values), merchant?.profileVersion)}
+      onSubmit={(values) => saveMerchant(id, toProfile(values), merchant?.profileVersion ?? ABSENT_VERSION)}
       onClose={onClose}
     >
       <TextField

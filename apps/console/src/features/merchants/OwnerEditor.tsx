@@ -14,7 +14,7 @@ interface OwnerFormValues {
 }
 
 export function OwnerEditor({
-  merchant: { id, owner, profile },
+  merchant: { id, owner, ownerVersion, profile },
   onClose,
 }: {
   merchant: Schemas['AdminMerchant'];
@@ -33,7 +33,7 @@ export function OwnerEditor({
       title="变更店主"
       width={520}
       initialValues={{ owner: owner && { value: owner.id, label: owner.nickname } }}
-      onSubmit={(values) => setOwner(id, values.owner?.value)}
+      onSubmit={(values) => setOwner(id, values.owner?.value, ownerVersion)}
       onClose={onClose}
     >
       <Form.Item name="owner" label={`“${profile.name}”的店主`} extra="清空后保存，这家店会回到未认领状态">

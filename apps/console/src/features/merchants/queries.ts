@@ -14,7 +14,7 @@ export function useMerchantsQuery(
 export function saveMerchant(
   id: string,
   profile: Schemas['ShopProfile'],
-  profileVersion?: string,
+  profileVersion: string,
 ): Promise<unknown> {
   return readData(
     api.PUT('/admin/merchants/{id}', { params: { path: { id }, query: { profileVersion } }, body: profile }),
@@ -36,6 +36,11 @@ export function toggleRecommendation({ id, recommended }: Schemas['AdminMerchant
   );
 }
 
-export function setOwner(id: string, ownerId: string | undefined): Promise<unknown> {
-  return readData(api.PUT('/admin/merchants/{id}/owner', { params: { path: { id } }, body: { ownerId } }));
+export function setOwner(id: string, ownerId: string | undefined, baseVersion: string): Promise<unknown> {
+  return readData(
+    api.PUT('/admin/merchants/{id}/owner', {
+      params: { path: { id }, query: { baseVersion } },
+      body: { ownerId },
+    }),
+  );
 }

@@ -10,10 +10,11 @@ import { ListField } from '@/components/ListField';
 
 import { savePinnedTerms } from './queries';
 
-export function PinnedTermsCard({ items }: Schemas['SearchTerms']): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
+export function PinnedTermsCard({ items, version }: Schemas['PinnedSearchTerms']): ReactElement {
+  // The open editor keeps the version that it started from, although a reload changes `version`.
+  const [baseVersion, setBaseVersion] = useState<string>();
   return (
-    <Card title="置顶热搜" extra={<RowButton onClick={() => setIsEditing(true)}>编辑热搜</RowButton>}>
+    <Card title="置顶热搜" extra={<RowButton onClick={() => setBaseVersion(version)}>编辑热搜</RowButton>}>
       {items.length === 0 && <EmptyState title="没有置顶的搜索词" hint="置顶的词会排在“热门搜索”最前面" />}
       <Flex gap={12} wrap>
         {items.map((term, index) => (
@@ -25,13 +26,13 @@ export function PinnedTermsCard({ items }: Schemas['SearchTerms']): ReactElement
           </span>
         ))}
       </Flex>
-      {isEditing && (
-        <FormDrawer
+      {baseVersion && (
+        <FormDrawer<Schemas['SearchTerms']>
           title="置顶热搜"
           width={480}
           initialValues={{ items }}
-          onSubmit={savePinnedTerms}
-          onClose={() => setIsEditing(false)}
+          onSubmit={(values) => savePinnedTerms(values, baseVersion)}
+          onClose={() => setBaseVersion(undefined)}
         >
           <ListField
             name="items"

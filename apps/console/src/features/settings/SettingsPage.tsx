@@ -12,8 +12,8 @@ export function SettingsPage(): ReactElement {
   const channelsQuery = useSupportChannelsQuery();
   return (
     <PageLayout title="热搜与客服" description="App 的搜索页和“联系客服”页显示的内容">
-      <QueryState query={termsQuery}>{({ items }) => <PinnedTermsCard items={items} />}</QueryState>
-      <QueryState query={channelsQuery}>{({ items }) => <SupportChannelsCard items={items} />}</QueryState>
+      <QueryState query={termsQuery}>{(terms) => <PinnedTermsCard {...terms} />}</QueryState>
+      <QueryState query={channelsQuery}>{(channels) => <SupportChannelsCard {...channels} />}</QueryState>
     </PageLayout>
   );
 }

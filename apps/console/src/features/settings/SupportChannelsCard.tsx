@@ -19,27 +19,28 @@ const KIND_LABELS: Record<Schemas['SupportChannelKind'], string> = {
   email: '邮箱',
 };
 
-export function SupportChannelsCard({ items }: Schemas['SupportChannelList']): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
+export function SupportChannelsCard({ items, version }: Schemas['SupportChannelSettings']): ReactElement {
+  // The open editor keeps the version that it started from, although a reload changes `version`.
+  const [baseVersion, setBaseVersion] = useState<string>();
   const rows = items.map(({ kind, value, note }, key) => ({
     key,
     label: KIND_LABELS[kind],
     children: <TitleCell title={value} detail={note} />,
   }));
   return (
-    <Card title="客服渠道" extra={<RowButton onClick={() => setIsEditing(true)}>编辑渠道</RowButton>}>
+    <Card title="客服渠道" extra={<RowButton onClick={() => setBaseVersion(version)}>编辑渠道</RowButton>}>
       {rows.length === 0 ? (
         <EmptyState title="还没有客服渠道" hint="请至少添加一个，用户才能找到人工客服" />
       ) : (
         <Descriptions bordered column={1} items={rows} styles={{ label: { width: 140 } }} />
       )}
-      {isEditing && (
-        <FormDrawer
+      {baseVersion && (
+        <FormDrawer<Schemas['SupportChannelList']>
           title="客服渠道"
           width={800}
           initialValues={{ items }}
-          onSubmit={saveSupportChannels}
-          onClose={() => setIsEditing(false)}
+          onSubmit={(values) => saveSupportChannels(values, baseVersion)}
+          onClose={() => setBaseVersion(undefined)}
         >
           <ListField
             name="items"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { FormDrawer } from '@/components/FormDrawer';
 import { FieldRow, SelectField, SortOrderField, TextField } from '@/components/FormFields';
-import type { EditorProps } from '@/components/use-editor';
+import { ABSENT_VERSION, type EditorProps } from '@/components/use-editor';
 import { toLabelOptions } from '@/constants/labels';
 
 import { saveWebsite } from './queries';
@@ -36,13 +36,13 @@ interface WebsiteEditorProps extends EditorProps<Schemas['Website']> {
   categories: string[];
 }
 
-export function WebsiteEditor({ item: website, categories, onClose }: WebsiteEditorProps): ReactElement {
+export function WebsiteEditor({ id, item: website, categories, onClose }: WebsiteEditorProps): ReactElement {
   return (
     <FormDrawer<Schemas['WebsiteInput']>
       title={website ? '编辑网站' : '新增网站'}
       width={520}
       initialValues={website ?? { icon: 'globe', keywords: '', sortOrder: 1000 }}
-      onSubmit={(values) => saveWebsite(website?.id, values)}
+      onSubmit={(values) => saveWebsite(id, values, website?.version ?? ABSENT_VERSION)}
       onClose={onClose}
     >
       <TextField name="title" label="名称" isRequired maxLength={40} />

@@ -7,10 +7,14 @@ export function useWebsitesQuery(): UseQueryResult<Schemas['WebsiteList']> {
   return useQuery({ queryKey: ['websites'], queryFn: () => readData(api.GET('/websites')) });
 }
 
-export function saveWebsite(id: string | undefined, body: Schemas['WebsiteInput']): Promise<unknown> {
-  return id
-    ? readData(api.PUT('/admin/websites/{id}', { params: { path: { id } }, body }))
-    : readData(api.POST('/admin/websites', { body }));
+export function saveWebsite(
+  id: string,
+  body: Schemas['WebsiteInput'],
+  baseVersion: string,
+): Promise<unknown> {
+  return readData(
+    api.PUT('/admin/websites/{id}', { params: { path: { id }, query: { baseVersion } }, body }),
+  );
 }
 
 export function deleteWebsite(id: string): Promise<unknown> {
