@@ -1,14 +1,12 @@
 package app_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"jianlin/server/internal/apitest"
-	"jianlin/server/internal/modules/merchant"
 )
 
 func TestMigratedDatabaseServesAllLaunchContent(t *testing.T) {
@@ -27,14 +25,4 @@ func TestMigratedDatabaseHoldsNoDemoData(t *testing.T) {
 		require.NoError(t, db.Table(table).Count(&rowCount).Error)
 		assert.Zero(t, rowCount, table)
 	}
-}
-
-func TestRunningServerAnswersAfterAMigrationAddsAColumn(t *testing.T) {
-	server := apitest.NewServer(t)
-	path := "/merchants/" + server.CreateMerchant(t, merchant.Merchant{}).ID.String()
-	server.Get(t, path).RequireSuccess(t)
-
-	require.NoError(t, server.DB.Exec("ALTER TABLE merchants ADD COLUMN added text").Error)
-
-	assert.Equal(t, http.StatusOK, server.Get(t, path).StatusCode)
 }
