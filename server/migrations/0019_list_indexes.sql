@@ -9,4 +9,14 @@ CREATE INDEX merchants_nearest_index ON merchants USING gist (point(lng, lat), p
 CREATE INDEX agency_listings_nearest_index ON agency_listings USING gist (point(lng, lat), position)
     WHERE position IS NOT NULL;
 
+-- Without an index of its own, the nearest sort of a smaller city passes every row of Phnom Penh for a user there.
+CREATE INDEX merchants_nearest_sihanoukville_index ON merchants USING gist (point(lng, lat), position)
+    WHERE status = 'active' AND position IS NOT NULL AND city_id = 'sihanoukville';
+CREATE INDEX merchants_nearest_siem_reap_index ON merchants USING gist (point(lng, lat), position)
+    WHERE status = 'active' AND position IS NOT NULL AND city_id = 'siem-reap';
+CREATE INDEX agency_listings_nearest_sihanoukville_index ON agency_listings USING gist (point(lng, lat), position)
+    WHERE position IS NOT NULL AND city_id = 'sihanoukville';
+CREATE INDEX agency_listings_nearest_siem_reap_index ON agency_listings USING gist (point(lng, lat), position)
+    WHERE position IS NOT NULL AND city_id = 'siem-reap';
+
 DROP INDEX merchants_position_index, agency_listings_position_index;
