@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/api"
-	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/geo"
 	"jianlin/server/internal/platform/hours"
@@ -79,15 +78,4 @@ func (f Filter) reusePlan(query *gorm.DB) *gorm.DB {
 		return query
 	}
 	return database.UseGenericPlan(query)
-}
-
-// includesArea reports whether every condition on place, selected or typed, admits the whole of area.
-func (f Filter) includesArea(area catalog.Area) bool {
-	return f.Bounds == nil && (f.CityID == "" || string(f.CityID) == area.CityID) && isSelected(f.AreaIDs, area.ID) &&
-		isSelected(f.Query.ListLabels(cityLabelPrefix), area.CityID) && isSelected(f.Query.ListLabels(areaLabelPrefix), area.ID)
-}
-
-// isSelected treats an empty selection as everything.
-func isSelected(selectedIDs []string, id string) bool {
-	return len(selectedIDs) == 0 || slices.Contains(selectedIDs, id)
 }

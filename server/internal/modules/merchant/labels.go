@@ -5,6 +5,7 @@ import (
 	"maps"
 	"slices"
 
+	"jianlin/server/api"
 	"jianlin/server/internal/modules/catalog"
 	"jianlin/server/internal/platform/searchtext"
 )
@@ -29,12 +30,23 @@ func (s *Service) FindCategories(ctx context.Context, query searchtext.Query) ([
 }
 
 func namesPlace(query searchtext.Query) bool {
-	return len(query.ListLabels(cityLabelPrefix))+len(query.ListLabels(areaLabelPrefix)) > 0
+	return query.HasLabel(cityLabelPrefix) || query.HasLabel(areaLabelPrefix)
 }
 
-// namesIndustry reports whether the query names a category that has subcategories.
-func (t taxonomy) namesIndustry(query searchtext.Query) bool {
-	return slices.ContainsFunc(query.ListLabels(categoryLabelPrefix), func(id string) bool { return len(t.childIDsByCategory[id]) > 0 })
+// listMatchingCategories returns the ids of the categories whose every merchant matches query.
+func (t taxonomy) listMatchingCategories(query searchtext.Query) []string {
+	var categoryIDs []string
+	for _, category := range t.categories {
+		if query.IsSatisfiedBy(categoryLabelPrefix+category.ID, categoryLabelPrefix+api.GetValue(category.ParentID)) {
+			categoryIDs = append(categoryIDs, category.ID)
+		}
+	}
+	return categoryIDs
+}
+
+// isBroad reports whether query may match every merchant of a place or of several categories.
+func (t taxonomy) isBroad(query searchtext.Query) bool {
+	return query.CanMatchByLabels() && (namesPlace(query) || len(t.listMatchingCategories(query)) > 1)
 }
 
 func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) {

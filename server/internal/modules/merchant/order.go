@@ -65,12 +65,13 @@ func (b listBuilder) orderByDistance(candidates *gorm.DB) []cursor.Segment[summa
 		segments = order.SortRows(b.filter.reusePlan(matches.Where(isPromoted)))
 		matches = matches.Where("NOT " + isPromoted)
 	}
-	// A name or a subcategory has few enough matches to sort. For a broader query, that depends on its text.
-	isBroad := namesPlace(query) || b.taxonomy.namesIndustry(query)
+	// A name or one category has few enough matches to sort. For a broad query, a custom plan decides.
+	isBroad := b.taxonomy.isBroad(query)
 	if !isBroad {
 		matches = b.filter.reusePlan(matches)
 	}
-	if (isBroad || query.IsBlank()) && b.filter.includesArea(b.taxonomy.findNearestArea(order.Origin)) {
+	isRegional := len(b.filter.AreaIDs) > 0 || b.filter.Bounds != nil || query.HasLabel(areaLabelPrefix)
+	if (isBroad || query.IsBlank()) && !isRegional {
 		return append(segments, order.ScanIndex(matches)...)
 	}
 	return append(segments, order.SortRows(matches)...)
@@ -87,14 +88,14 @@ func (b listBuilder) orderByRelevance(candidates *gorm.DB) []cursor.Segment[summ
 	return append(segments, orderByPriority(b.matchLabels(candidates, labelsOnly)))
 }
 
-// matchLabels selects the matches of a query that only labels satisfy. Unless it names a place, they all lie in its
+// matchLabels selects the matches of labelsOnly. Unless it names a place, they are nearly all the merchants of some
 // categories, and an index lists each of those in the default order.
-func (b listBuilder) matchLabels(candidates *gorm.DB, query searchtext.Query) *gorm.DB {
-	if namesPlace(query) {
-		return query.Match(tableName)(candidates)
+func (b listBuilder) matchLabels(candidates *gorm.DB, labelsOnly searchtext.Query) *gorm.DB {
+	if namesPlace(labelsOnly) {
+		return labelsOnly.Match(tableName)(candidates)
 	}
-	inCategories := b.taxonomy.matchCategories(candidates, query.ListLabels(categoryLabelPrefix)...)
-	return b.filter.reusePlan(query.MatchWithoutIndex(tableName)(inCategories))
+	inCategories := b.taxonomy.matchCategories(candidates, b.taxonomy.listMatchingCategories(b.filter.Query)...)
+	return b.filter.reusePlan(labelsOnly.MatchWithoutIndex(tableName)(inCategories))
 }
 
 func orderByPriority(matches *gorm.DB) cursor.Segment[summaryRow] {

@@ -86,15 +86,26 @@ func (q Query) WithLabels(labels Labels) Query {
 	return q
 }
 
-// ListLabels returns, without idPrefix, the ids that start with it among the labels that WithLabels added.
-func (q Query) ListLabels(idPrefix string) []string {
-	var ids []string
-	for _, labelID := range q.labelIDs {
-		if id, hasPrefix := strings.CutPrefix(labelID, idPrefix); hasPrefix {
-			ids = append(ids, id)
-		}
+// IsSatisfiedBy reports whether a row matches through the labels of labelIDs alone, whatever its own text.
+func (q Query) IsSatisfiedBy(labelIDs ...string) bool {
+	if len(q.labelIDs) == 0 {
+		return false
 	}
-	return ids
+	isSatisfied, _ := evaluateExpression(strings.Fields(q.expanded), func(operand string) bool {
+		labelID, isLabel := strings.CutPrefix(operand, labelPrefix)
+		return isLabel && slices.Contains(labelIDs, labelID)
+	})
+	return isSatisfied
+}
+
+// CanMatchByLabels reports whether every part of the query names a label.
+func (q Query) CanMatchByLabels() bool {
+	return q.IsSatisfiedBy(q.labelIDs...)
+}
+
+// HasLabel reports whether WithLabels added a label whose id starts with idPrefix.
+func (q Query) HasLabel(idPrefix string) bool {
+	return slices.ContainsFunc(q.labelIDs, func(labelID string) bool { return strings.HasPrefix(labelID, idPrefix) })
 }
 
 // findIDs returns the labels that one tsquery operand of the query joinedText matches.

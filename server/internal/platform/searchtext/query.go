@@ -116,9 +116,9 @@ func (q Query) MatchOutsideName(table string) func(*gorm.DB) *gorm.DB {
 }
 
 // SplitByLabels divides the matches into those whose own text contains a part of the query, and those that match
-// through labels alone, which can be too many to rank. labelsOnly is blank when the query names no label.
+// through labels alone, which can be too many to rank. labelsOnly is blank when no row can match that way.
 func (q Query) SplitByLabels() (ownText, labelsOnly Query) {
-	if len(q.labelIDs) == 0 {
+	if !q.CanMatchByLabels() {
 		return q, Query{}
 	}
 	ownText, labelsOnly = q, q
