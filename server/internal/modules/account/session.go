@@ -13,7 +13,6 @@ import (
 
 	"jianlin/server/api"
 	"jianlin/server/internal/platform/apierror"
-	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/identity"
 )
 
@@ -73,7 +72,7 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (identity
 		LastSeenAt time.Time
 	}
 	db := s.db.WithContext(ctx)
-	result := database.UseGenericPlan(db).Raw(`
+	result := db.Raw(`
 		SELECT users.id, devices.id AS device_id, devices.last_seen_at, users.role,
 			users.suspended_at IS NOT NULL AS is_suspended,
 			users.policy_version_accepted >= (SELECT max(version) FROM policy_versions) AS has_accepted_policy
