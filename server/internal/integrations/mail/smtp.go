@@ -99,12 +99,29 @@ func (s *SMTPSender) submitMessage(connection net.Conn, recipient string, conten
 			return err
 		}
 	}
-	if err := client.SendMail(s.from.Address, []string{recipient}, content); err != nil {
+	if err := s.transferMessage(client, recipient, content); err != nil {
 		return err
 	}
 	// The message is accepted; reporting a failed QUIT would cause a duplicate on retry.
 	_ = client.Quit()
 	return nil
+}
+
+func (s *SMTPSender) transferMessage(client *smtp.Client, recipient string, content *bytes.Buffer) error {
+	if err := client.Mail(s.from.Address, nil); err != nil {
+		return err
+	}
+	if err := client.Rcpt(recipient, nil); err != nil {
+		return markRecipientRefusal(err)
+	}
+	writer, err := client.Data()
+	if err != nil {
+		return err
+	}
+	if _, err := content.WriteTo(writer); err != nil {
+		return err
+	}
+	return writer.Close()
 }
 
 func (s *SMTPSender) openClient(connection net.Conn) (*smtp.Client, error) {

@@ -193,3 +193,22 @@ func TestNewSMTPSenderNamesInvalidVariable(t *testing.T) {
 		assert.ErrorContains(t, err, testCase.expected)
 	}
 }
+
+func TestUnknownRecipientIsAFinalFailure(t *testing.T) {
+	listener := openListener(t)
+	serveSMTP(t, listener)
+
+	err := createSender(t, "smtp://", listener).Send(t.Context(), buildMessage(unknownRecipient))
+
+	assert.ErrorIs(t, err, mail.ErrRecipientRefused)
+}
+
+func TestWrongPasswordIsNotAFinalFailure(t *testing.T) {
+	listener := openListener(t)
+	serveSMTP(t, listener)
+
+	err := createSender(t, "smtp://user:wrong@", listener).Send(t.Context(), buildMessage("member@example.com"))
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, mail.ErrRecipientRefused)
+}

@@ -70,7 +70,7 @@ func (s *Service) requestEmailBinding(ctx context.Context, binding api.EmailBind
 		return err
 	}
 	if owner != nil {
-		return s.sendAlreadyRegisteredMail(ctx, *owner)
+		return s.scheduleAlreadyRegisteredMail(ctx, *owner)
 	}
 	token := EmailToken{Purpose: LinkVerification, Email: email, UserID: &user.ID, PasswordHash: &passwordHash}
 	return s.scheduleLinkMail(ctx, mailEmailBinding, token)

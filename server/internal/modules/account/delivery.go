@@ -60,7 +60,7 @@ func (s *Service) DeliverDueMail(ctx context.Context, logger *slog.Logger) error
 		}
 
 		sendErr := s.sendMail(attemptCtx, token)
-		isRetryable := sendErr != nil && !mail.IsPermanentRefusal(sendErr)
+		isRetryable := sendErr != nil && !errors.Is(sendErr, mail.ErrRecipientRefused)
 		if sendErr != nil {
 			logger.ErrorContext(ctx, "mail delivery failed",
 				"attempt", token.AttemptCount, "retryable", isRetryable, "error", mail.RedactError(sendErr))

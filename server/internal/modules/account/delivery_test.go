@@ -108,9 +108,9 @@ func TestTemporaryFailureIsRetriedAfterFiveSeconds(t *testing.T) {
 	}
 }
 
-func TestPermanentRefusalIsNotRetried(t *testing.T) {
+func TestRefusedRecipientIsNotRetried(t *testing.T) {
 	t.Parallel()
-	server := startServerWithSendError(t, &smtp.SMTPError{Code: 550})
+	server := startServerWithSendError(t, mail.ErrRecipientRefused)
 	requestVerificationLink(t, server, memberPassword)
 
 	assert.Equal(t, 1, countAttemptsAfter(t, server, time.Hour))

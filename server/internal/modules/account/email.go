@@ -38,7 +38,7 @@ func (s *Service) signUpWithEmail(ctx context.Context, request api.EmailSignUp) 
 		return err
 	}
 	if owner != nil {
-		return s.sendAlreadyRegisteredMail(ctx, *owner)
+		return s.scheduleAlreadyRegisteredMail(ctx, *owner)
 	}
 	policyVersion, err := policy.GetLatestVersionNumber(s.db.WithContext(ctx))
 	if err != nil {
@@ -76,6 +76,6 @@ func (s *Service) VerifyEmail(ctx context.Context, secret, password string) erro
 	})
 }
 
-func (s *Service) sendAlreadyRegisteredMail(ctx context.Context, owner User) error {
+func (s *Service) scheduleAlreadyRegisteredMail(ctx context.Context, owner User) error {
 	return s.scheduleLinkMail(ctx, mailAlreadyRegistered, EmailToken{Purpose: LinkPasswordReset, Email: *owner.Email, UserID: &owner.ID})
 }

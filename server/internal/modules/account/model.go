@@ -83,7 +83,7 @@ type EmailToken struct {
 
 	MailKind     MailKind
 	AttemptCount int
-	// SecretSeed and NextAttemptAt are nil once the SMTP server has accepted or permanently refused the mail.
+	// SecretSeed and NextAttemptAt are nil once the SMTP server has accepted the mail or refused its recipient.
 	SecretSeed    *string
 	NextAttemptAt *time.Time
 }
