@@ -1,3 +1,6 @@
+-- Dropping takes the strongest lock. Taken after the weaker one of CREATE INDEX, it could deadlock with a request.
+DROP INDEX merchants_position_index, agency_listings_position_index;
+
 -- Lists one category in the default order. Its nearest sort and its map clusters read it without visiting the table.
 CREATE INDEX merchants_category_list_index ON merchants (category_id, priority, id)
     INCLUDE (lat, lng, position, city_id, area_id) WHERE status = 'active';
@@ -18,5 +21,3 @@ CREATE INDEX agency_listings_nearest_sihanoukville_index ON agency_listings USIN
     WHERE position IS NOT NULL AND city_id = 'sihanoukville';
 CREATE INDEX agency_listings_nearest_siem_reap_index ON agency_listings USING gist (point(lng, lat), position)
     WHERE position IS NOT NULL AND city_id = 'siem-reap';
-
-DROP INDEX merchants_position_index, agency_listings_position_index;
