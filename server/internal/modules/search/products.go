@@ -42,7 +42,7 @@ func (s *Service) SearchProducts(ctx context.Context, query searchtext.Query, ci
 		Where("NOT products.text_tokens @@ ?::tsquery", query.FormatMatch())
 
 	page, err := cursor.Fetch(request,
-		cursor.Ascending(s.db.WithContext(ctx).Table("(?) AS named", named),
+		cursor.Ascending(products.Session(&gorm.Session{NewDB: true}).Table("(?) AS named", named),
 			cursor.NewKey("rank", func(row productRow) int { return row.Rank }),
 			cursor.NewKey("id", func(row productRow) uuid.UUID { return row.ID })),
 		cursor.Ascending(related,

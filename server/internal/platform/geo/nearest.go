@@ -21,8 +21,8 @@ type DistanceOrder[Row any] struct {
 	Origin   Point
 	RadiusKm int
 	GetID    func(Row) uuid.UUID
-	// HasCoveringIndex says that one index holds id, position and every filtered column. Only the ids are then
-	// sorted, which does not read the table.
+	// HasCoveringIndex says that one index holds id, position and the most selective filter's column. Only the ids
+	// are then sorted, which reads the table only for a filter that the index lacks.
 	HasCoveringIndex bool
 }
 
