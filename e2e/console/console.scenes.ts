@@ -63,7 +63,7 @@ test('console import report', async ({ consolePage }) => {
 });
 
 test('console stale save', async ({ consolePage }) => {
-  const json = { code: 'stale_profile', message: 'the stored version differs' };
+  const json = { code: 'stale_version', message: 'the stored version differs' };
   await consolePage.route('**/admin/websites/*', (route) => route.fulfill({ status: 409, json }));
   await consolePage.goto('websites');
   await findButton(consolePage, '编辑').first().click();

@@ -6,7 +6,7 @@ components:
       in: query
       description: >-
         The version that was edited, or `absent` for a creation. If the stored version differs, the answer is 409
-        `stale_profile`, unless the submitted content is already stored, as after a retry. Without it, the save is
+        `stale_version`, unless the submitted content is already stored, as after a retry. Without it, the save is
         unconditional.
       schema: { $ref: '#/components/schemas/ContentVersion' }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 1024 } }

@@ -131,7 +131,6 @@ paths:
   /admin/attractions: { $ref: 'travel.yaml#/paths/adminAttractions' }
   /admin/attractions/{id}: { $ref: 'travel.yaml#/paths/adminAttraction' }
   /websites: { $ref: 'websites.yaml#/paths/websites' }
-  /admin/websites: { $ref: 'websites.yaml#/paths/adminWebsites' }
   /admin/websites/{id}: { $ref: 'websites.yaml#/paths/adminWebsite' }
 
   # Directory administration

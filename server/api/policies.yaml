@@ -25,7 +25,7 @@ paths:
       summary: Publish a version that every member must accept before posting
       description: >-
         Repeating a publication returns the published version. Other text under a published number is refused with 409
-        `stale_profile`, and a skipped number with 409 `stale_policy_version`.
+        `stale_version`, and a skipped number with 409 `stale_policy_version`.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PolicyPublication' } } }

@@ -54,20 +54,6 @@ paths:
           description: One page of attractions.
           content: { application/json: { schema: { $ref: '#/components/schemas/AdminAttractionPage' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
-    post:
-      operationId: createAttraction
-      summary: Add an attraction
-      description: >-
-        The id is derived from the body, so a retry creates the attraction once. If it has been edited since, the answer is
-        409 `stale_profile`.
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/AttractionInput' } } }
-      responses:
-        '201':
-          description: The new attraction.
-          content: { application/json: { schema: { $ref: '#/components/schemas/AdminAttraction' } } }
-        default: { $ref: 'common.yaml#/components/responses/Failure' }
   adminAttraction:
     put:
       operationId: saveAttraction

@@ -9,21 +9,6 @@ paths:
           description: The websites.
           content: { application/json: { schema: { $ref: '#/components/schemas/WebsiteList' } } }
         default: { $ref: 'common.yaml#/components/responses/Failure' }
-  adminWebsites:
-    post:
-      operationId: createWebsite
-      summary: Add a website
-      description: >-
-        The id is derived from the body, so a retry creates the website once. If it has been edited since, the answer is
-        409 `stale_profile`.
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/WebsiteInput' } } }
-      responses:
-        '201':
-          description: The new website.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Website' } } }
-        default: { $ref: 'common.yaml#/components/responses/Failure' }
   adminWebsite:
     put:
       operationId: saveWebsite

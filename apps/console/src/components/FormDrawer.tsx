@@ -67,7 +67,7 @@ export function FormDrawer<Values>({
       onClose={requestClose}
       footer={
         <>
-          {getErrorCode(mutation.error) === 'stale_profile' && <ConflictAlert />}
+          {getErrorCode(mutation.error) === 'stale_version' && <ConflictAlert />}
           <Flex justify="end" gap={8} style={{ padding: 8 }}>
             <Button onClick={requestClose}>取消</Button>
             <Button type="primary" loading={isBusy} onClick={form.submit}>

@@ -15,7 +15,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   image_format_unsupported: '无法读取这张图片，请使用 JPEG 或 PNG 格式',
   import_file_too_large: '文件不能超过 15 MB，请拆分后再导入',
   stale_revision: '作者刚刚修改了这条内容，已载入最新版本，请重新审核',
-  stale_profile: '内容已有变动，这次没有保存',
+  stale_version: '内容已有变动，这次没有保存',
   invalid_transition: '这条内容已经被其他同事处理',
   report_already_resolved: '这条举报已经被其他同事处理',
   cannot_suspend_staff: '不能封禁工作人员，请先收回其后台权限',

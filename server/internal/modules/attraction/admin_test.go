@@ -29,7 +29,7 @@ func buildInput() api.AttractionInput {
 
 func createAttraction(t *testing.T, editor *apitest.Member, input api.AttractionInput) uuid.UUID {
 	t.Helper()
-	return apitest.DecodeJSON[api.AdminAttraction](t, editor.Post(t, "/admin/attractions", input)).ID
+	return apitest.DecodeJSON[api.AdminAttraction](t, editor.Put(t, "/admin/attractions/"+uuid.NewString(), input)).ID
 }
 
 func updateAttraction(t *testing.T, editor *apitest.Member, id uuid.UUID, input api.AttractionInput) apitest.Response {
@@ -73,7 +73,7 @@ func TestInvalidAttractionIsRefusedWithItsField(t *testing.T) {
 		input := buildInput()
 		invalidate(&input)
 
-		violations := api.GetValue(editor.Post(t, "/admin/attractions", input).DecodeError(t).Details)
+		violations := api.GetValue(editor.Put(t, "/admin/attractions/"+uuid.NewString(), input).DecodeError(t).Details)
 
 		require.Len(t, violations, 1, expectedField)
 		assert.Equal(t, expectedField, violations[0].Field)
@@ -154,7 +154,7 @@ func TestPhotoOfHiddenAttractionLoadsOnlyForStaff(t *testing.T) {
 	input := buildInput()
 	input.Hidden, input.Photos = true, []api.AttractionPhotoInput{{ImageID: editor.UploadImage(t).ID, Credit: "小柬"}}
 
-	image := apitest.DecodeJSON[api.AdminAttraction](t, editor.Post(t, "/admin/attractions", input)).Photos[0].Image
+	image := apitest.DecodeJSON[api.AdminAttraction](t, editor.Put(t, "/admin/attractions/"+uuid.NewString(), input)).Photos[0].Image
 
 	assert.Equal(t, http.StatusOK, server.Get(t, server.URL+image.URL).StatusCode)
 	assert.Equal(t, http.StatusNotFound, server.GetUnsignedImage(t, image.ID).StatusCode)

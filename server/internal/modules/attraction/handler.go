@@ -95,15 +95,6 @@ func (h *Handler) ListAdminAttractions(ctx context.Context, request api.ListAdmi
 	return api.ListAdminAttractions200JSONResponse{Items: api.MapItems(page.Rows, h.toAPIAdminAttraction), NextCursor: page.NextCursor}, nil
 }
 
-// CreateAttraction implements POST /admin/attractions.
-func (h *Handler) CreateAttraction(ctx context.Context, request api.CreateAttractionRequestObject) (api.CreateAttractionResponseObject, error) {
-	attraction, err := h.service.createAttraction(ctx, *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	return api.CreateAttraction201JSONResponse(h.toAPIAdminAttraction(attraction)), nil
-}
-
 // SaveAttraction implements PUT /admin/attractions/{id}.
 func (h *Handler) SaveAttraction(ctx context.Context, request api.SaveAttractionRequestObject) (api.SaveAttractionResponseObject, error) {
 	attraction, err := h.service.saveAttraction(ctx, request.ID, *request.Body, request.Params.BaseVersion)

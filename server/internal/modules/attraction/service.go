@@ -67,11 +67,6 @@ func (s *Service) getAttraction(ctx context.Context, id uuid.UUID) (Attraction, 
 	return attraction, err
 }
 
-// createAttraction adds an attraction under an id that is derived from input, so that a retry addresses the same row.
-func (s *Service) createAttraction(ctx context.Context, input api.AttractionInput) (Attraction, error) {
-	return s.saveAttraction(ctx, contentversion.DeriveID(input), input, new(contentversion.Absent))
-}
-
 // saveAttraction creates or replaces an attraction for the staff member in ctx.
 func (s *Service) saveAttraction(ctx context.Context, id uuid.UUID, input api.AttractionInput, baseVersion *string) (Attraction, error) {
 	attraction, err := buildAttraction(s.db.WithContext(ctx), id, input)

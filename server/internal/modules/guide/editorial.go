@@ -48,7 +48,7 @@ func (s *Service) saveEditorial(ctx context.Context, id uuid.UUID, input api.Edi
 		if err != nil {
 			return err
 		}
-		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, contentversion.Compute(input)); isRetry || err != nil {
+		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeVersion(post.StatusPublished, input)); isRetry || err != nil {
 			return err
 		}
 		submission := buildEditorialSubmission(id, input)
@@ -98,9 +98,14 @@ func normalizeEditorial(input api.EditorialGuideInput) (api.EditorialGuideInput,
 	}, cmp.Or(titleErr, summaryErr, blocksErr, linksErr)
 }
 
+// computeVersion includes the status, because saving publishes: a form opened before a takedown must not undo it.
+func computeVersion(status post.Status, input api.EditorialGuideInput) string {
+	return contentversion.Compute([]any{status, input})
+}
+
 // computeEditorialVersion returns the version of the normalized input that row was saved from.
 func computeEditorialVersion(row guideRow) string {
-	return contentversion.Compute(api.EditorialGuideInput{
+	return computeVersion(row.Status, api.EditorialGuideInput{
 		Section:  row.Section,
 		City:     row.CityID,
 		Title:    row.Title,

@@ -103,7 +103,7 @@ func TestSaveOfAnOutdatedProfileIsRefused(t *testing.T) {
 
 	response := f.putMerchant(t, "?profileVersion="+opened.ProfileVersion, opened.Profile)
 
-	assert.Equal(t, "stale_profile", response.DecodeError(t).Code)
+	assert.Equal(t, "stale_version", response.DecodeError(t).Code)
 }
 
 func TestSavingTheProfileKeepsEverythingElse(t *testing.T) {
@@ -159,7 +159,7 @@ func TestStaleOwnerChangeIsRefused(t *testing.T) {
 
 	response := f.putMerchant(t, pathSuffix, map[string]any{"ownerId": f.SignInMember(t).ID})
 
-	assert.Equal(t, "stale_profile", response.DecodeError(t).Code)
+	assert.Equal(t, "stale_version", response.DecodeError(t).Code)
 }
 
 func TestRetriedOwnerChangeSucceeds(t *testing.T) {

@@ -96,7 +96,7 @@ func TestRetriedPublicationReturnsThePublishedVersion(t *testing.T) {
 func TestOtherTextUnderAPublishedNumberIsRefused(t *testing.T) {
 	t.Parallel()
 
-	assert.Equal(t, "stale_profile", publishVersion(t, apitest.NewServer(t), 1).DecodeError(t).Code)
+	assert.Equal(t, "stale_version", publishVersion(t, apitest.NewServer(t), 1).DecodeError(t).Code)
 }
 
 func TestPublicationThatSkipsANumberIsRefused(t *testing.T) {

@@ -25,15 +25,6 @@ func (h *Handler) ListWebsites(ctx context.Context, _ api.ListWebsitesRequestObj
 	return api.ListWebsites200JSONResponse{Items: api.MapItems(websites, toAPIWebsite)}, nil
 }
 
-// CreateWebsite implements POST /admin/websites.
-func (h *Handler) CreateWebsite(ctx context.Context, request api.CreateWebsiteRequestObject) (api.CreateWebsiteResponseObject, error) {
-	website, err := h.service.createWebsite(ctx, *request.Body)
-	if err != nil {
-		return nil, err
-	}
-	return api.CreateWebsite201JSONResponse(toAPIWebsite(website)), nil
-}
-
 // SaveWebsite implements PUT /admin/websites/{id}.
 func (h *Handler) SaveWebsite(ctx context.Context, request api.SaveWebsiteRequestObject) (api.SaveWebsiteResponseObject, error) {
 	website, err := h.service.saveWebsite(ctx, request.ID, *request.Body, request.Params.BaseVersion)

@@ -42,11 +42,6 @@ func (s *Service) SearchContent(ctx context.Context, query searchtext.Query, lim
 	}), err
 }
 
-// createWebsite adds a website under an id that is derived from input, so that a retry addresses the same row.
-func (s *Service) createWebsite(ctx context.Context, input api.WebsiteInput) (Website, error) {
-	return s.saveWebsite(ctx, contentversion.DeriveID(input), input, new(contentversion.Absent))
-}
-
 // saveWebsite creates or replaces a website for the staff member in ctx.
 func (s *Service) saveWebsite(ctx context.Context, id uuid.UUID, input api.WebsiteInput, baseVersion *string) (Website, error) {
 	website, err := buildWebsite(id, input)

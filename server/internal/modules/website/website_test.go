@@ -51,7 +51,7 @@ func TestCreateWebsiteRefusesAnythingButAPlainHTTPSURL(t *testing.T) {
 		"", "example.com", "http://example.com", "ftp://example.com", "javascript:alert(1)", "https:example.com", "https://",
 		"https://www.evisa.gov.kh@example.com", "https://\u0435xample.com", "https://example.com:8443", "https://192.0.2.1",
 	} {
-		response := editor.Post(t, "/admin/websites", buildInput(websiteURL))
+		response := editor.Put(t, "/admin/websites/"+uuid.NewString(), buildInput(websiteURL))
 
 		assert.Equal(t, http.StatusBadRequest, response.StatusCode, websiteURL)
 	}
@@ -61,7 +61,7 @@ func TestCreateWebsiteNormalizesAPastedURL(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.SignInModerator(t).Post(t, "/admin/websites", buildInput(" HTTPS://Example.COM/Apply\n")).RequireSuccess(t)
+	server.SignInModerator(t).Put(t, "/admin/websites/"+uuid.NewString(), buildInput(" HTTPS://Example.COM/Apply\n")).RequireSuccess(t)
 
 	assert.Contains(t, listURLs(t, server), "https://example.com/Apply")
 }

@@ -8,13 +8,14 @@ import (
 	"encoding/json"
 	"fmt"
 
-	"github.com/google/uuid"
-
 	"jianlin/server/internal/platform/apierror"
 )
 
 // Absent is the version of a record that does not exist, and so the base version of a creation.
 const Absent = "absent"
+
+// deleted is the version of a record that once existed. No save is based on it.
+const deleted = "deleted"
 
 const digestByteCount = 8
 
@@ -28,17 +29,12 @@ func Compute(content any) string {
 	return hex.EncodeToString(digest[:digestByteCount])
 }
 
-// DeriveID returns the id of a record that is created from content without a client-chosen id.
-func DeriveID(content any) uuid.UUID {
-	return uuid.NewSHA1(uuid.NameSpaceOID, []byte(Compute(content)))
-}
-
 // CheckBase returns a 409 if the record has changed since baseVersion. A nil baseVersion matches any storedVersion.
 func CheckBase(baseVersion *string, storedVersion string) error {
 	if baseVersion == nil || *baseVersion == storedVersion {
 		return nil
 	}
-	return apierror.Conflict("stale_profile", fmt.Sprintf("the save is based on version %q, but the stored version is %q", *baseVersion, storedVersion))
+	return apierror.Conflict("stale_version", fmt.Sprintf("the save is based on version %q, but the stored version is %q", *baseVersion, storedVersion))
 }
 
 // CheckSave is CheckBase, except that a stale save whose content is already stored is a retry of a save that succeeded.

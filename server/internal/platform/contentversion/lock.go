@@ -12,7 +12,7 @@ import (
 )
 
 // LockRecord locks the client-chosen id until tx ends. It returns the row with that id and its version, or a zero Row
-// and Absent.
+// and, if the id has never been used, Absent.
 func LockRecord[Row any](tx *gorm.DB, id uuid.UUID, computeVersion func(Row) string, scopes ...func(*gorm.DB) *gorm.DB) (Row, string, error) {
 	var row Row
 	if id == uuid.Nil {
@@ -27,7 +27,13 @@ func LockRecord[Row any](tx *gorm.DB, id uuid.UUID, computeVersion func(Row) str
 		return row, "", fmt.Errorf("load %T %s: %w", row, id, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return row, Absent, nil
+		// The step outlives the row, so that a late retry of the creation cannot undo a deletion.
+		version := deleted
+		err := database.RunOnce(tx, "record:"+id.String(), func() error {
+			version = Absent
+			return nil
+		})
+		return row, version, err
 	}
 	return row, computeVersion(row), nil
 }
