@@ -15,11 +15,13 @@ const MaxFileBytes = 5 << 20
 
 const (
 	// A small file can decode to a very large bitmap, so the pixel count is checked before decoding.
-	maxPixelCount    = 4096 * 4096
-	displayEdge      = 1600
-	displayQuality   = 82
-	thumbnailEdge    = 320
-	thumbnailQuality = 70
+	maxPixelCount     = 4096 * 4096
+	displayEdge       = 1600
+	displayQuality    = 82
+	thumbnailEdge     = 320
+	thumbnailQuality  = 70
+	qualityStep       = 10
+	maxThumbnailBytes = 25_000
 )
 
 // The reasons for refusing a file.
@@ -65,7 +67,7 @@ func TranscodeImage(content []byte) (TranscodedImage, error) {
 	if err != nil {
 		return TranscodedImage{}, err
 	}
-	thumbnailFile, err := encodeJPEG(thumbnail, thumbnailQuality)
+	thumbnailFile, err := encodeThumbnail(thumbnail)
 	if err != nil {
 		return TranscodedImage{}, err
 	}
@@ -83,6 +85,16 @@ func flattenOntoWhite(source *image.NRGBA) *image.NRGBA {
 	}
 	background := imaging.New(source.Rect.Dx(), source.Rect.Dy(), color.White)
 	return imaging.Overlay(background, source, image.Point{}, 1)
+}
+
+// encodeThumbnail lowers the quality of a detailed picture until its file is under maxThumbnailBytes.
+func encodeThumbnail(thumbnail image.Image) ([]byte, error) {
+	for quality := thumbnailQuality; ; quality -= qualityStep {
+		file, err := encodeJPEG(thumbnail, quality)
+		if err != nil || len(file) < maxThumbnailBytes || quality <= qualityStep {
+			return file, err
+		}
+	}
 }
 
 func encodeJPEG(source image.Image, quality int) ([]byte, error) {

@@ -5,6 +5,7 @@ import (
 	"encoding/binary"
 	"image"
 	"image/color"
+	"math/rand/v2"
 	"net/http"
 	"slices"
 	"testing"
@@ -105,6 +106,20 @@ func TestLargeUploadIsStoredInTwoSmallerSizes(t *testing.T) {
 
 	assert.Equal(t, image.Pt(1600, 800), image.Pt(uploaded.Width, uploaded.Height))
 	assert.Equal(t, image.Pt(320, 160), downloadPicture(t, server, uploaded.ThumbnailURL).Bounds().Size())
+}
+
+func TestThumbnailOfDetailedPictureIsUnder25Kilobytes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	noise := image.NewNRGBA(image.Rect(0, 0, 320, 320))
+	_, err := rand.NewChaCha8([32]byte{}).Read(noise.Pix)
+	require.NoError(t, err)
+
+	uploaded := apitest.DecodeJSON[api.Image](t, server.SignInMember(t).UploadFile(t, apitest.EncodeImage(t, noise, imaging.PNG)))
+
+	response := server.Get(t, server.URL+uploaded.ThumbnailURL)
+	response.RequireSuccess(t)
+	assert.Less(t, len(response.Body), 25_000)
 }
 
 func TestUploadSizeLimitIsFiveMegabytes(t *testing.T) {
