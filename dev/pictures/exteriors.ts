@@ -1,23 +1,13 @@
+import { EMOJI } from './constants';
 import { listOffsets, type Painter } from './painter';
 import { CREAM, DARK_WOOD, GLASS, LAMPLIGHT, LAWN, WHITE, type Palette } from './palettes';
-import {
-  drawGround,
-  drawHedge,
-  drawPanes,
-  drawPavement,
-  drawRollerDoor,
-  drawShutteredWindow,
-  drawSky,
-  drawSkyline,
-  drawStoreys,
-  EMOJI,
-} from './props';
+import * as scenery from './scenery';
 
 async function drawPool(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
-  drawSkyline(painter, [0, 150, 800, 200]);
+  scenery.drawSky(painter, palette);
+  scenery.drawSkyline(painter, [0, 150, 800, 200]);
   painter.fillBox([0, 296, 800, 54], '#FFFFFF55');
-  drawGround(painter, 350, ['#F2E4CB', '#E0C9A3']);
+  scenery.drawGround(painter, 350, ['#F2E4CB', '#E0C9A3']);
   painter.fillPolygon(WHITE, [110, 402], [690, 402], [830, 600], [-30, 600]);
   painter.fillPolygon(['#6FD3E0', '#1B94B8'], [122, 412], [678, 412], [800, 600], [0, 600]);
   listOffsets(440, 30, 5).forEach((y, index) => {
@@ -35,10 +25,10 @@ async function drawPool(painter: Painter, palette: Palette): Promise<void> {
 }
 
 async function drawBalcony(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
-  drawSkyline(painter, [0, 150, 800, 160]);
+  scenery.drawSky(painter, palette);
+  scenery.drawSkyline(painter, [0, 150, 800, 160]);
   painter.fillBox([0, 310, 800, 160], ['#8CCFE3', '#4FA3C7']);
-  drawGround(painter, 470, ['#D5AC7F', '#B98757']);
+  scenery.drawGround(painter, 470, ['#D5AC7F', '#B98757']);
   listOffsets(20, 40, 20).forEach((x) => painter.fillBox([x, 350, 6, 120], WHITE));
   painter.fillBox([0, 340, 800, 14], WHITE);
   listOffsets(0, 80, 10).forEach((x, index) =>
@@ -56,32 +46,32 @@ async function drawBalcony(painter: Painter, palette: Palette): Promise<void> {
 }
 
 async function drawTower(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
-  drawSkyline(painter, [0, 270, 800, 280]);
+  scenery.drawSky(painter, palette);
+  scenery.drawSkyline(painter, [0, 270, 800, 280]);
   painter.fillBox([460, 190, 180, 360], palette.pale);
-  drawStoreys(painter, [470, 210, 160, 300], palette);
+  scenery.drawStoreys(painter, [470, 210, 160, 300], palette);
   painter.fillBox([190, 60, 270, 490], CREAM);
   painter.fillBox([178, 44, 294, 20], palette.main, 4);
-  drawStoreys(painter, [205, 84, 240, 370], palette);
+  scenery.drawStoreys(painter, [205, 84, 240, 370], palette);
   painter.fillBox([255, 474, 140, 76], LAMPLIGHT);
-  drawPanes(painter, [255, 474, 140, 76], palette.dark, 2);
+  scenery.drawPanes(painter, [255, 474, 140, 76], palette.dark, 2);
   painter.fillBox([230, 456, 190, 18], palette.main, 4);
-  drawPavement(painter);
+  scenery.drawPavement(painter);
   await painter.drawStandingEmoji(EMOJI.palm, [130, 566], 190);
   await painter.drawStandingEmoji(EMOJI.palm, [660, 566], 170);
 }
 
 async function drawVilla(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
-  drawHedge(painter, 460);
-  drawGround(painter, 480, LAWN);
+  scenery.drawSky(painter, palette);
+  scenery.drawHedge(painter, 460);
+  scenery.drawGround(painter, 480, LAWN);
   painter.fillBox([190, 200, 420, 300], [WHITE, palette.pale]);
   painter.fillPolygon([palette.main, palette.dark], [146, 208], [270, 104], [530, 104], [654, 208]);
   for (const x of listOffsets(220, 132, 3)) {
     painter.fillBox([x, 236, 96, 84], GLASS);
-    drawPanes(painter, [x, 236, 96, 84], palette.dark, 2);
+    scenery.drawPanes(painter, [x, 236, 96, 84], palette.dark, 2);
     painter.fillBox([x, 380, 96, 116], LAMPLIGHT);
-    drawPanes(painter, [x, 380, 96, 116], palette.dark, 2);
+    scenery.drawPanes(painter, [x, 380, 96, 116], palette.dark, 2);
   }
   painter.fillBox([172, 338, 456, 18], palette.main, 4);
   painter.fillPolygon('#EADBBE', [346, 500], [454, 500], [510, 600], [290, 600]);
@@ -89,42 +79,42 @@ async function drawVilla(painter: Painter, palette: Palette): Promise<void> {
 }
 
 async function drawShophouse(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
+  scenery.drawSky(painter, palette);
   [palette.pale, '#F6DFA9', palette.light].forEach((wallColor, index) => {
     const left = 70 + index * 220;
     painter.fillBox([left, 120, 220, 430], wallColor);
     painter.fillPolygon('#B65F41', [left - 6, 124], [left + 110, 62], [left + 226, 124]);
-    [150, 280].forEach((y) => drawShutteredWindow(painter, [left + 110, y], palette));
-    drawRollerDoor(painter, [left + 22, 424, 176, 126]);
+    [150, 280].forEach((y) => scenery.drawShutteredWindow(painter, [left + 110, y], palette));
+    scenery.drawRollerDoor(painter, [left + 22, 424, 176, 126]);
     painter.fillBox([left + 10, 402, 200, 26], palette.dark, 4);
   });
-  drawPavement(painter);
+  scenery.drawPavement(painter);
   await painter.drawStandingEmoji(EMOJI.scooter, [560, 582], 140);
 }
 
 async function drawLand(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
+  scenery.drawSky(painter, palette);
   painter.fillEllipse([180, 330], 320, 90, '#7FAE9A');
   painter.fillEllipse([640, 330], 280, 56, '#96BFA4');
-  drawGround(painter, 320, LAWN);
+  scenery.drawGround(painter, 320, LAWN);
   painter.fillPolygon(['#DDB983', '#C4935A'], [230, 366], [590, 366], [710, 520], [100, 520]);
   for (const x of listOffsets(100, 61, 11)) {
     painter.fillBox([x - 5, 478, 10, 46], WHITE, 3);
     painter.fillBox([x - 5, 478, 10, 12], palette.main, 3);
   }
-  drawPavement(painter);
+  scenery.drawPavement(painter);
   await painter.drawStandingEmoji(EMOJI.palm, [150, 400], 190);
   await painter.drawStandingEmoji(EMOJI.palm, [660, 376], 140);
 }
 
 async function drawWarehouse(painter: Painter, palette: Palette): Promise<void> {
-  drawSky(painter, palette);
+  scenery.drawSky(painter, palette);
   painter.fillPolygon([WHITE, palette.pale], [60, 260], [400, 150], [740, 260], [740, 550], [60, 550]);
   painter.strokeLine(palette.main, 22, [44, 264], [400, 150], [756, 264]);
   painter.fillBox([160, 280, 480, 44], GLASS);
-  drawPanes(painter, [160, 280, 480, 44], palette.dark, 6);
-  [120, 430].forEach((x) => drawRollerDoor(painter, [x, 366, 250, 184]));
-  drawPavement(painter);
+  scenery.drawPanes(painter, [160, 280, 480, 44], palette.dark, 6);
+  [120, 430].forEach((x) => scenery.drawRollerDoor(painter, [x, 366, 250, 184]));
+  scenery.drawPavement(painter);
   await painter.drawStandingEmoji(EMOJI.truck, [560, 584], 220);
   await painter.drawStandingEmoji(EMOJI.parcel, [190, 574], 90);
 }

@@ -3,13 +3,13 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { SCENE_HEIGHT, SCENE_WIDTH } from './constants';
 import { listPictureNames, readMerchants, type DemoMerchant } from './demo-data';
 import { EXTERIOR_SCENES } from './exteriors';
 import { INTERIOR_SCENES } from './interiors';
 import { Painter, registerFonts } from './painter';
 import { PALETTES, type Palette } from './palettes';
 import { drawDish, drawItem, drawMenu } from './products';
-import { SCENE_HEIGHT, SCENE_WIDTH } from './props';
 import { STOREFRONT_STYLES } from './storefronts';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../.local/demo-images');
@@ -44,8 +44,8 @@ async function drawMerchantPicture(
 
 async function drawScene(fileName: string): Promise<Painter> {
   const [, sceneName = '', variantText] = /^(.+)-(\d+)\.jpg$/.exec(fileName) ?? [];
-  const draw = SCENES.get(sceneName);
-  if (!draw) {
+  const paintScene = SCENES.get(sceneName);
+  if (!paintScene) {
     throw new Error(`picture "${fileName}" must name one of the scenes ${[...SCENES.keys()].join(', ')}`);
   }
   const variantIndex = Number(variantText) - 1;
@@ -53,7 +53,7 @@ async function drawScene(fileName: string): Promise<Painter> {
   if (variantIndex % 2 === 1) {
     painter.mirrorHorizontally();
   }
-  await draw(painter, selectPalette(variantIndex));
+  await paintScene(painter, selectPalette(variantIndex));
   return painter;
 }
 

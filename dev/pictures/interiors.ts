@@ -1,3 +1,4 @@
+import { EMOJI, SCENE_BOX } from './constants';
 import { listOffsets, type Box, type Painter } from './painter';
 import {
   CHARCOAL,
@@ -12,13 +13,13 @@ import {
   WOOD,
   type Palette,
 } from './palettes';
-import { drawCityWindow, drawGround, drawPendantLamp, drawWallArt, EMOJI, SCENE_BOX } from './props';
+import * as scenery from './scenery';
 
 const FLOOR_TOP = 440;
 
 function drawRoom(painter: Painter, palette: Palette): void {
   painter.fillBox(SCENE_BOX, [palette.pale, '#F3EBDD']);
-  drawGround(painter, FLOOR_TOP, ['#D5AC7F', '#B98757']);
+  scenery.drawGround(painter, FLOOR_TOP, ['#D5AC7F', '#B98757']);
   for (const x of listOffsets(0, 80, 11)) {
     painter.strokeLine('#00000010', 2, [x, FLOOR_TOP], [400 + (x - 400) * 1.6, 600]);
   }
@@ -27,7 +28,7 @@ function drawRoom(painter: Painter, palette: Palette): void {
 
 function drawCurtainedWindow(painter: Painter, box: Box, palette: Palette): void {
   const [x, y, width, height] = box;
-  drawCityWindow(painter, box, palette);
+  scenery.drawCityWindow(painter, box, palette);
   for (const left of [x - 30, x + width - 22]) {
     painter.fillBox([left, y - 16, 52, height + 60], palette.light, [0, 0, 8, 8]);
     [14, 34].forEach((offset) => painter.fillBox([left + offset, y - 16, 4, height + 60], '#00000012'));
@@ -45,7 +46,7 @@ function drawTable(painter: Painter, [x, y, width, height]: Box): void {
 async function drawLivingRoom(painter: Painter, palette: Palette): Promise<void> {
   drawRoom(painter, palette);
   drawCurtainedWindow(painter, [470, 90, 260, 270], palette);
-  [130, 270].forEach((x) => drawWallArt(painter, [x, 120], palette));
+  [130, 270].forEach((x) => scenery.drawWallArt(painter, [x, 120], palette));
   painter.fillEllipse([380, 530], 300, 48, CREAM);
   [130, 410].forEach((x) => painter.fillBox([x, 470, 14, 30], DARK_WOOD, 4));
   painter.fillBox([110, 310, 334, 140], [palette.main, palette.dark], 30);
@@ -62,7 +63,7 @@ async function drawLivingRoom(painter: Painter, palette: Palette): Promise<void>
 async function drawBedroom(painter: Painter, palette: Palette): Promise<void> {
   drawRoom(painter, palette);
   drawCurtainedWindow(painter, [560, 90, 200, 260], palette);
-  drawWallArt(painter, [285, 86], palette);
+  scenery.drawWallArt(painter, [285, 86], palette);
   painter.fillEllipse([340, 556], 300, 34, CREAM);
   listOffsets(170, 68, 5).forEach((x) =>
     painter.fillBox([x, 256, 68, 160], ['#C99461', WOOD], [22, 22, 0, 0]),
@@ -85,7 +86,7 @@ async function drawKitchen(painter: Painter, palette: Palette): Promise<void> {
   for (const y of listOffsets(200, 30, 5)) {
     listOffsets(50, 58, 9).forEach((x) => painter.fillBox([x, y, 55, 27], WHITE, 3));
   }
-  drawCityWindow(painter, [370, 90, 190, 190], palette);
+  scenery.drawCityWindow(painter, [370, 90, 190, 190], palette);
   listOffsets(50, 98, 3).forEach((x) => painter.fillBox([x, 66, 94, 130], palette.light, 6));
   for (const x of listOffsets(50, 104, 5)) {
     painter.fillBox([x, 362, 101, 130], [palette.main, palette.dark], 4);
@@ -108,7 +109,7 @@ async function drawBathroom(painter: Painter, palette: Palette): Promise<void> {
       painter.fillBox([x, y, 77, 57], y < 240 ? palette.pale : palette.light),
     );
   }
-  drawGround(painter, 480, ['#DAD6CE', '#B9B4AA']);
+  scenery.drawGround(painter, 480, ['#DAD6CE', '#B9B4AA']);
   painter.fillCircle([220, 190], 92, GOLD);
   painter.fillCircle([220, 190], 84, GLASS);
   painter.strokeLine(CHARCOAL, 8, [220, 340], [220, 304], [244, 304]);
@@ -126,7 +127,7 @@ async function drawBathroom(painter: Painter, palette: Palette): Promise<void> {
 
 async function drawOffice(painter: Painter, palette: Palette): Promise<void> {
   drawRoom(painter, palette);
-  drawCityWindow(painter, [290, 70, 450, 280], palette, 3);
+  scenery.drawCityWindow(painter, [290, 70, 450, 280], palette, 3);
   painter.fillBox([60, 120, 180, 350], WOOD, 6);
   for (const y of listOffsets(132, 84, 4)) {
     painter.fillBox([72, y, 156, 72], DARK_WOOD);
@@ -143,14 +144,14 @@ async function drawOffice(painter: Painter, palette: Palette): Promise<void> {
 
 async function drawDiningRoom(painter: Painter, palette: Palette): Promise<void> {
   drawRoom(painter, palette);
-  drawCityWindow(painter, [310, 90, 180, 190], palette);
-  [40, 650].forEach((x) => drawWallArt(painter, [x, 120], palette));
+  scenery.drawCityWindow(painter, [310, 90, 180, 190], palette);
+  [40, 650].forEach((x) => scenery.drawWallArt(painter, [x, 120], palette));
   listOffsets(0, 80, 10).forEach((x) =>
     painter.fillBox([x, 316, 79, 130], [palette.main, palette.dark], [20, 20, 0, 0]),
   );
   painter.fillBox([0, 436, 800, 36], palette.main);
   for (const x of [230, 570]) {
-    drawPendantLamp(painter, [x, 170], palette.dark);
+    scenery.drawPendantLamp(painter, [x, 170], palette.dark);
     drawTable(painter, [x - 125, 420, 250, 126]);
   }
   await painter.drawStandingEmoji(EMOJI.teapot, [230, 422], 96);
@@ -198,7 +199,7 @@ async function drawShopFloor(painter: Painter, palette: Palette): Promise<void> 
     });
     painter.fillBox([40, y, 446, 11], WOOD, 4);
   });
-  [570, 700].forEach((x) => drawPendantLamp(painter, [x, 160], palette.main));
+  [570, 700].forEach((x) => scenery.drawPendantLamp(painter, [x, 160], palette.main));
   painter.fillBox([520, 384, 240, 146], [palette.main, palette.dark], 8);
   painter.fillBox([508, 370, 264, 18], CREAM, 8);
   await painter.drawStandingEmoji(EMOJI.laptop, [600, 372], 100);

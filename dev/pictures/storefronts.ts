@@ -1,5 +1,6 @@
 // Lists crop a storefront to its central square and the detail page to a wide strip under the status bar,
 // so every style keeps its sign and emblem inside x 110-690 and y 130-530.
+import { EMOJI, SCENE_BOX } from './constants';
 import { listOffsets, type Painter } from './painter';
 import {
   CHARCOAL,
@@ -15,19 +16,7 @@ import {
   WOOD,
   type Palette,
 } from './palettes';
-import {
-  drawGround,
-  drawHedge,
-  drawPanes,
-  drawPavement,
-  drawRollerDoor,
-  drawShutteredWindow,
-  drawSky,
-  drawSkyline,
-  drawStoreys,
-  EMOJI,
-  SCENE_BOX,
-} from './props';
+import * as scenery from './scenery';
 
 interface Storefront {
   name: string;
@@ -65,10 +54,10 @@ async function drawTimberFront(painter: Painter, shop: Storefront): Promise<void
   drawSignText(painter, shop, 202, '#FFEDBE', 'Serif');
   for (const left of [50, 570]) {
     painter.fillBox([left, 300, 180, 190], LAMPLIGHT);
-    drawPanes(painter, [left, 300, 180, 190], DARK_WOOD, 3);
+    scenery.drawPanes(painter, [left, 300, 180, 190], DARK_WOOD, 3);
     [340, 450].forEach((y) => painter.fillBox([left, y, 180, 6], DARK_WOOD));
   }
-  drawGround(painter, 548, ['#6B5A4C', '#43372E']);
+  scenery.drawGround(painter, 548, ['#6B5A4C', '#43372E']);
   painter.drawGlow([400, 430], 230, '#F6B565');
   painter.fillCircle([400, 424], 140, WOOD);
   painter.fillCircle([400, 424], 130, LAMPLIGHT);
@@ -98,7 +87,7 @@ async function drawAwningFront(painter: Painter, shop: Storefront): Promise<void
     painter.fillBox([x, 268, 56, 66], index % 2 === 0 ? palette.main : WHITE, [0, 0, 28, 28]);
   });
   painter.fillBox([84, 262, 632, 12], palette.dark, 6);
-  drawPavement(painter);
+  scenery.drawPavement(painter);
   await painter.drawStandingEmoji(shop.emoji, [320, 514], 190);
   await painter.drawStandingEmoji(EMOJI.plant, [70, 570], 140);
   await painter.drawStandingEmoji(EMOJI.plant, [724, 570], 120);
@@ -125,7 +114,7 @@ async function drawNeonFront(painter: Painter, shop: Storefront): Promise<void> 
     painter.fillBox([x, 306, 36, 96], palette.main, [0, 0, 6, 6]);
     listOffsets(326, 22, 3).forEach((y) => painter.fillCircle([x + 18, y], 5, CREAM));
   }
-  drawGround(painter, 560, ['#2B2B3A', '#181822']);
+  scenery.drawGround(painter, 560, ['#2B2B3A', '#181822']);
   painter.fillBox([160, 496, 480, 68], DARK_WOOD);
   painter.fillBox([140, 488, 520, 20], WOOD, 6);
   for (const x of listOffsets(220, 120, 4)) {
@@ -140,7 +129,7 @@ async function drawMarketFront(painter: Painter, shop: Storefront): Promise<void
   const packageColors = Object.values(PALETTES).flatMap(({ main, light }) => [main, light]);
   painter.fillBox(SCENE_BOX, [palette.pale, '#E4DED2']);
   painter.fillBox([100, -10, 600, 96], GLASS);
-  drawPanes(painter, [100, -10, 600, 96], WHITE, 5);
+  scenery.drawPanes(painter, [100, -10, 600, 96], WHITE, 5);
   painter.fillBox([50, 270, 700, 280], ['#FFFDF4', '#FCE9BF']);
   for (const left of [66, 550]) {
     listOffsets(352, 62, 4).forEach((y, rowIndex) => {
@@ -158,25 +147,25 @@ async function drawMarketFront(painter: Painter, shop: Storefront): Promise<void
   painter.fillBox([0, 114, 800, 10], palette.dark);
   painter.fillBox([0, 264, 800, 14], GOLD);
   drawSignText(painter, shop, 196, WHITE, 'Sans');
-  drawPavement(painter);
+  scenery.drawPavement(painter);
   painter.fillPolygon(palette.main, [280, 554], [520, 554], [548, 592], [252, 592]);
   await painter.drawStandingEmoji(shop.emoji, [400, 514], 220);
 }
 
 async function drawHotelFront(painter: Painter, shop: Storefront): Promise<void> {
   const { palette } = shop;
-  drawSky(painter, palette);
-  drawSkyline(painter, [0, 260, 800, 290]);
+  scenery.drawSky(painter, palette);
+  scenery.drawSkyline(painter, [0, 260, 800, 290]);
   painter.fillBox([184, 44, 432, 506], [CREAM, palette.pale]);
   painter.fillBox([170, 30, 460, 20], palette.dark, 4);
-  drawStoreys(painter, [200, 68, 400, 220], palette);
+  scenery.drawStoreys(painter, [200, 68, 400, 220], palette);
   painter.fillBox([230, 400, 340, 150], LAMPLIGHT);
   [176, 596].forEach((x) => painter.fillBox([x, 400, 28, 150], WHITE));
   painter.fillBox([134, 276, 532, 128], [palette.main, palette.dark], 10);
   painter.fillBox([124, 398, 552, 10], GOLD, 5);
   drawSignText(painter, shop, 338, '#FFEDBE', 'Serif');
-  drawPanes(painter, [230, 412, 340, 138], palette.dark, 4);
-  drawPavement(painter);
+  scenery.drawPanes(painter, [230, 412, 340, 138], palette.dark, 4);
+  scenery.drawPavement(painter);
   painter.fillPolygon(palette.main, [320, 550], [480, 550], [520, 600], [280, 600]);
   await painter.drawStandingEmoji(EMOJI.palm, [84, 572], 220);
   await painter.drawStandingEmoji(EMOJI.palm, [716, 572], 220);
@@ -185,8 +174,8 @@ async function drawHotelFront(painter: Painter, shop: Storefront): Promise<void>
 
 async function drawResortFront(painter: Painter, shop: Storefront): Promise<void> {
   const { palette } = shop;
-  drawSky(painter, PALETTES.plum);
-  drawHedge(painter, 450);
+  scenery.drawSky(painter, PALETTES.plum);
+  scenery.drawHedge(painter, 450);
   painter.fillBox([140, 180, 520, 290], [CREAM, palette.light]);
   painter.fillPolygon(['#C8593A', '#8F3A26'], [90, 186], [230, 84], [570, 84], [710, 186]);
   painter.strokeLine(GOLD, 7, [208, 60], [230, 84], [570, 84], [592, 60]);
@@ -195,7 +184,7 @@ async function drawResortFront(painter: Painter, shop: Storefront): Promise<void
     painter.fillBox([x, 332, 76, 138], LAMPLIGHT, [38, 38, 0, 0]);
     painter.strokeBox([x, 332, 76, 138], palette.dark, 7, [38, 38, 0, 0]);
   }
-  drawGround(painter, 486, ['#5FC6D8', '#17739C']);
+  scenery.drawGround(painter, 486, ['#5FC6D8', '#17739C']);
   painter.fillBox([0, 464, 800, 24], CREAM);
   listOffsets(176, 98, 5).forEach((x) => painter.fillBox([x, 496, 56, 90], ['#FFEDBE88', '#FFEDBE00']));
   await painter.drawStandingEmoji(EMOJI.palm, [84, 478], 230);
@@ -210,7 +199,7 @@ async function drawOfficeFront(painter: Painter, shop: Storefront): Promise<void
   listOffsets(230, 170, 3).forEach((x) => painter.drawGlow([x, 30], 100, palette.light));
   painter.fillBox([0, 0, 800, 36], CREAM);
   drawSignText(painter, shop, 190, WHITE, 'Sans');
-  drawGround(painter, 530, ['#EFEBE3', '#D3CDC1']);
+  scenery.drawGround(painter, 530, ['#EFEBE3', '#D3CDC1']);
   painter.fillCircle([400, 366], 104, [WHITE, palette.pale]);
   await painter.drawEmoji(shop.emoji, [400, 364], 156);
   painter.fillEllipse([400, 580], 250, 12, SHADOW);
@@ -223,7 +212,7 @@ async function drawOfficeFront(painter: Painter, shop: Storefront): Promise<void
 async function drawArcadeFront(painter: Painter, shop: Storefront): Promise<void> {
   const { palette } = shop;
   painter.fillBox(SCENE_BOX, ['#F6DFA9', '#EBC27E']);
-  listOffsets(40, 180, 5).forEach((x) => drawShutteredWindow(painter, [x, 10], palette));
+  listOffsets(40, 180, 5).forEach((x) => scenery.drawShutteredWindow(painter, [x, 10], palette));
   painter.fillBox([0, 114, 800, 14], CREAM);
   painter.fillBox([144, 152, 520, 124], SHADOW, 6);
   painter.fillBox([140, 144, 520, 124], palette.dark, 6);
@@ -236,15 +225,15 @@ async function drawArcadeFront(painter: Painter, shop: Storefront): Promise<void
   }
   painter.fillBox([262, 294, 276, 270], [palette.pale, palette.light], [138, 138, 0, 0]);
   painter.strokeBox([262, 294, 276, 270], CREAM, 16, [138, 138, 0, 0]);
-  drawGround(painter, 548, ['#C8795A', '#A65C43']);
+  scenery.drawGround(painter, 548, ['#C8795A', '#A65C43']);
   await painter.drawStandingEmoji(shop.emoji, [400, 524], 200);
 }
 
 async function drawGardenFront(painter: Painter, shop: Storefront): Promise<void> {
   const { palette } = shop;
-  drawSky(painter, palette);
-  drawHedge(painter, 470);
-  drawGround(painter, 500, LAWN);
+  scenery.drawSky(painter, palette);
+  scenery.drawHedge(painter, 470);
+  scenery.drawGround(painter, 500, LAWN);
   painter.fillBox([160, 190, 480, 340], ['#C99461', '#A16A3C']);
   listOffsets(184, 24, 19).forEach((x) => painter.fillBox([x, 190, 2, 340], SHADOW));
   painter.fillPolygon([palette.main, palette.dark], [96, 200], [250, 120], [550, 120], [704, 200]);
@@ -255,10 +244,10 @@ async function drawGardenFront(painter: Painter, shop: Storefront): Promise<void
   drawSignText(painter, shop, 251, palette.dark, 'Serif');
   for (const x of [186, 534]) {
     painter.fillBox([x, 352, 80, 100], LAMPLIGHT);
-    drawPanes(painter, [x, 352, 80, 100], DARK_WOOD, 2);
+    scenery.drawPanes(painter, [x, 352, 80, 100], DARK_WOOD, 2);
   }
   painter.fillBox([296, 336, 208, 194], LAMPLIGHT);
-  drawPanes(painter, [296, 336, 208, 194], DARK_WOOD, 1);
+  scenery.drawPanes(painter, [296, 336, 208, 194], DARK_WOOD, 1);
   painter.fillPolygon('#EADBBE', [296, 534], [504, 534], [560, 600], [240, 600]);
   await painter.drawStandingEmoji(shop.emoji, [400, 512], 170);
   await painter.drawStandingEmoji(EMOJI.palm, [86, 570], 250);
@@ -267,7 +256,7 @@ async function drawGardenFront(painter: Painter, shop: Storefront): Promise<void
 
 async function drawWorkshopFront(painter: Painter, shop: Storefront): Promise<void> {
   const { palette } = shop;
-  drawSky(painter, palette);
+  scenery.drawSky(painter, palette);
   painter.fillPolygon([palette.main, palette.dark], [30, 130], [400, 44], [770, 130], [770, 550], [30, 550]);
   listOffsets(46, 26, 28).forEach((x) => painter.fillBox([x, 134, 5, 416], '#FFFFFF14'));
   painter.strokeLine(CREAM, 16, [14, 134], [400, 44], [786, 134]);
@@ -275,11 +264,11 @@ async function drawWorkshopFront(painter: Painter, shop: Storefront): Promise<vo
   drawSignText(painter, shop, 203, palette.dark, 'Sans');
   painter.fillBox([186, 286, 428, 264], GOLD);
   painter.fillBox([200, 300, 400, 250], [palette.light, palette.pale]);
-  drawRollerDoor(painter, [200, 300, 400, 44]);
+  scenery.drawRollerDoor(painter, [200, 300, 400, 44]);
   for (const y of listOffsets(310, 48, 5)) {
     [186, 600].forEach((x) => painter.fillBox([x, y, 14, 24], CHARCOAL));
   }
-  drawPavement(painter);
+  scenery.drawPavement(painter);
   await painter.drawStandingEmoji(shop.emoji, [400, 532], 200);
   await painter.drawStandingEmoji(EMOJI.parcel, [130, 574], 110);
   await painter.drawStandingEmoji(EMOJI.parcel, [676, 574], 90);

@@ -1,23 +1,7 @@
 // Objects that several scenes share. Every scene is SCENE_WIDTH by SCENE_HEIGHT.
+import { SCENE_BOX, SCENE_HEIGHT, SCENE_WIDTH } from './constants';
 import { listOffsets, type Box, type Fill, type Painter, type Point } from './painter';
 import { CHARCOAL, CREAM, FOLIAGE, LAMPLIGHT, SHADOW, WHITE, WOOD, type Palette } from './palettes';
-
-export const SCENE_WIDTH = 800;
-export const SCENE_HEIGHT = 600;
-export const SCENE_BOX: Box = [0, 0, SCENE_WIDTH, SCENE_HEIGHT];
-
-export const EMOJI = {
-  lantern: '1f3ee',
-  laptop: '1f4bb',
-  lotion: '1f9f4',
-  palm: '1f334',
-  parcel: '1f4e6',
-  plant: '1fab4',
-  pot: '1f372',
-  scooter: '1f6f5',
-  teapot: '1fad6',
-  truck: '1f69a',
-};
 
 export function drawSky(painter: Painter, palette: Palette): void {
   painter.fillBox(SCENE_BOX, palette.sky);
