@@ -7,7 +7,7 @@ import {
   type Layer,
   SCENE_HEIGHT,
   SCENE_WIDTH,
-  spaceValues,
+  listSpacedValues,
   traceDome,
   traceEllipse,
 } from './geometry';
@@ -22,7 +22,7 @@ const CLOUDS_PATH = [
   traceDome([262, 34, 44, 7]),
 ].join('');
 
-const STARS_PATH = spaceValues(12, 388, 22)
+const STARS_PATH = listSpacedValues(12, 388, 22)
   .map((x, index) => traceEllipse(x, 54 + Math.sin(index * 2.4) * 44, index % 3 === 0 ? 1.4 : 0.9))
   .join('');
 

@@ -3,7 +3,7 @@ import {
   fillPaths,
   type Layer,
   type Point,
-  spaceValues,
+  listSpacedValues,
   strokePaths,
   traceArch,
   traceBars,
@@ -26,13 +26,13 @@ const TOWER_TIERS: Point[] = [
 
 /** One side of a tower from its base to its tip; `direction` is -1 for the left side and 1 for the right. */
 function listTowerEdge([x, y, width, height]: Box, direction: number): Point[] {
-  const reach = (direction * width) / 2;
+  const edgeOffsetX = (direction * width) / 2;
   const notches = TOWER_TIERS.flatMap(([widthRatio, heightRatio]): Point[] => [
-    [x + reach * widthRatio * 0.92, y - height * (heightRatio - 0.03)],
-    [x + reach * widthRatio * 1.08, y - height * (heightRatio + 0.035)],
-    [x + reach * widthRatio * 0.88, y - height * (heightRatio + 0.02)],
+    [x + edgeOffsetX * widthRatio * 0.92, y - height * (heightRatio - 0.03)],
+    [x + edgeOffsetX * widthRatio * 1.08, y - height * (heightRatio + 0.035)],
+    [x + edgeOffsetX * widthRatio * 0.88, y - height * (heightRatio + 0.02)],
   ]);
-  return [[x + reach * 0.92, y], ...notches, [x, y - height]];
+  return [[x + edgeOffsetX * 0.92, y], ...notches, [x, y - height]];
 }
 
 export function drawTowers(boxes: Box[], material: Material = 'stone'): Layer[] {
@@ -65,7 +65,7 @@ export function drawTerraces(
 ): Layer[] {
   const [x, y, width, height] = box;
   const stepHeight = height / stepCount;
-  const steps = spaceValues(width, topWidth, stepCount).map((stepWidth, index): Box => [
+  const steps = listSpacedValues(width, topWidth, stepCount).map((stepWidth, index): Box => [
     x,
     y - index * stepHeight,
     stepWidth,
@@ -74,7 +74,7 @@ export function drawTerraces(
   const ledges = steps.map(([, stepY, stepWidth]) =>
     traceBox([x, stepY - stepHeight * 0.5, stepWidth, stepHeight * 0.25]),
   );
-  const treads = spaceValues(y - 1, y - height + 1, Math.ceil(height / 4)).map(
+  const treads = listSpacedValues(y - 1, y - height + 1, Math.ceil(height / 4)).map(
     (treadY) => `M${x - 7} ${treadY}h14`,
   );
   return [
@@ -101,8 +101,8 @@ export function drawGallery([x, y, width, height]: Box): Layer[] {
 export function drawStoneFace([x, y]: Point, scale: number): Layer[] {
   const formatPoint = (offsetX: number, offsetY: number): string =>
     `${x + offsetX * scale} ${y + offsetY * scale}`;
-  const traceCurve = (centerX: number, curveY: number, halfWidth: number, sag: number): string =>
-    `M${formatPoint(centerX - halfWidth, curveY)}Q${formatPoint(centerX, curveY + sag)} ${formatPoint(centerX + halfWidth, curveY)}`;
+  const traceCurve = (centerX: number, curveY: number, halfWidth: number, controlOffsetY: number): string =>
+    `M${formatPoint(centerX - halfWidth, curveY)}Q${formatPoint(centerX, curveY + controlOffsetY)} ${formatPoint(centerX + halfWidth, curveY)}`;
   const brows = [traceCurve(-8, -8, 6.5, -4), traceCurve(8, -8, 6.5, -4)];
   const eyes = [traceCurve(-8, -3, 4.5, 3.5), traceCurve(8, -3, 4.5, 3.5)];
   const noseAndMouth = [traceCurve(0, 5, 4, 3), traceCurve(0, 10, 9, 6), traceCurve(0, 15.5, 4, 2)];
@@ -141,7 +141,7 @@ export function drawGable([x, y, width, height]: Box, material: Material): Layer
 }
 
 export function drawHall([x, y, width, height]: Box, material: Material = 'wall'): Layer[] {
-  const bayPositions = spaceValues(x - width / 2 + 10, x + width / 2 - 10, Math.round(width / 16));
+  const bayPositions = listSpacedValues(x - width / 2 + 10, x + width / 2 - 10, Math.round(width / 16));
   const bays = bayPositions.map((bayX) => traceArch([bayX, y - 2, 7, height * 0.7]));
   return [
     fillPaths(material, [traceBox([x, y, width, height])]),
@@ -152,7 +152,7 @@ export function drawHall([x, y, width, height]: Box, material: Material = 'wall'
 /** Flat-roofed blocks with a grid of lit windows. */
 export function drawCityBlocks(boxes: Box[], material: Material): Layer[] {
   const windows = boxes.flatMap(([x, y, width, height]) =>
-    spaceValues(y - 6, y - height + 10, Math.round(height / 11)).flatMap((rowY) =>
+    listSpacedValues(y - 6, y - height + 10, Math.round(height / 11)).flatMap((rowY) =>
       traceBars([x, rowY, width - 12, 4.5], Math.round(width / 9), 3.4),
     ),
   );

@@ -25,7 +25,7 @@ export function strokePaths(material: Material, strokeWidth: number, paths: stri
 }
 
 /** Returns `count` evenly spaced values from `first` to `last`. */
-export function spaceValues(first: number, last: number, count: number): number[] {
+export function listSpacedValues(first: number, last: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) => first + ((last - first) * index) / (count - 1));
 }
 
@@ -56,25 +56,25 @@ export function traceDome([x, y, width, height]: Box): string {
 }
 
 export function traceArch([x, y, width, height]: Box): string {
-  const half = width / 2;
-  return `M${x - half} ${y}v${width - height}q0 ${-half} ${half} ${-width}q${half} ${half} ${half} ${width}V${y}Z`;
+  const halfWidth = width / 2;
+  return `M${x - halfWidth} ${y}v${width - height}q0 ${-halfWidth} ${halfWidth} ${-width}q${halfWidth} ${halfWidth} ${halfWidth} ${width}V${y}Z`;
 }
 
 /** A needle with concave sides. */
 export function traceSpire([x, y, width, height]: Box): string {
-  const waistY = y - height * 0.25;
-  return `M${x - width / 2} ${y}Q${x - 1} ${waistY} ${x} ${y - height}Q${x + 1} ${waistY} ${x + width / 2} ${y}Z`;
+  const controlY = y - height * 0.25;
+  return `M${x - width / 2} ${y}Q${x - 1} ${controlY} ${x} ${y - height}Q${x + 1} ${controlY} ${x + width / 2} ${y}Z`;
 }
 
 export function traceHill([x, y, width, height]: Box): string {
-  const quarter = width / 4;
-  const ascent = `c${quarter} 0 ${quarter} ${-height} ${quarter * 2} ${-height}`;
-  return `M${x - width / 2} ${y}${ascent}s${quarter} ${height} ${quarter * 2} ${height}Z`;
+  const quarterWidth = width / 4;
+  const ascent = `c${quarterWidth} 0 ${quarterWidth} ${-height} ${quarterWidth * 2} ${-height}`;
+  return `M${x - width / 2} ${y}${ascent}s${quarterWidth} ${height} ${quarterWidth * 2} ${height}Z`;
 }
 
 /** `count` upright bars of `barWidth`, spread across the box: columns, windows or posts. */
 export function traceBars([x, y, width, height]: Box, count: number, barWidth: number): string[] {
-  return spaceValues(x - width / 2, x + width / 2, count).map((barX) =>
+  return listSpacedValues(x - width / 2, x + width / 2, count).map((barX) =>
     traceBox([barX, y, barWidth, height]),
   );
 }

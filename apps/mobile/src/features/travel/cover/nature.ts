@@ -5,7 +5,7 @@ import {
   type Layer,
   type Point,
   SCENE_WIDTH,
-  spaceValues,
+  listSpacedValues,
   strokePaths,
   traceBox,
   traceDome,
@@ -19,7 +19,7 @@ type Plant = [x: number, baseY: number, height: number];
 
 export function drawTreeLine(): Layer {
   const crownHeights = [30, 42, 26, 36, 22];
-  const crowns = spaceValues(0, SCENE_WIDTH, 13).map((x, index) =>
+  const crowns = listSpacedValues(0, SCENE_WIDTH, 13).map((x, index) =>
     traceDome([x, HORIZON_Y, 58, crownHeights[index % crownHeights.length] ?? 0]),
   );
   return fillPaths('haze', crowns);
@@ -27,18 +27,23 @@ export function drawTreeLine(): Layer {
 
 /** Rounded masses of leaves: bushes on the ground, or the crown of a tree. */
 export function drawFoliage(boxes: Box[]): Layer[] {
-  const traceClumps = (scale: number, lift: number): string[] =>
+  const traceClumps = (scale: number, highlightOffset: number): string[] =>
     boxes.flatMap(([x, y, width, height]) => [
       traceEllipse(
-        x - width * 0.28 - lift,
-        y - height * 0.32 - lift,
+        x - width * 0.28 - highlightOffset,
+        y - height * 0.32 - highlightOffset,
         width * 0.24 * scale,
         height * 0.34 * scale,
       ),
-      traceEllipse(x - lift, y - height * 0.52 - lift, width * 0.3 * scale, height * 0.5 * scale),
       traceEllipse(
-        x + width * 0.28 - lift,
-        y - height * 0.3 - lift,
+        x - highlightOffset,
+        y - height * 0.52 - highlightOffset,
+        width * 0.3 * scale,
+        height * 0.5 * scale,
+      ),
+      traceEllipse(
+        x + width * 0.28 - highlightOffset,
+        y - height * 0.3 - highlightOffset,
         width * 0.24 * scale,
         height * 0.32 * scale,
       ),
@@ -51,7 +56,7 @@ export function drawSugarPalms(palms: Plant[]): Layer[] {
   const traceCrowns = (radiusRatio: number): string[] =>
     palms.map(([x, y, height]) =>
       tracePolygon(
-        spaceValues(0, Math.PI * 2, 41).map((angle, index) => {
+        listSpacedValues(0, Math.PI * 2, 41).map((angle, index) => {
           const radius = height * radiusRatio * (index % 2 === 0 ? 1 : 0.62);
           return [x + Math.cos(angle) * radius, y - height + Math.sin(angle) * radius];
         }),
@@ -65,9 +70,9 @@ export function drawSugarPalms(palms: Plant[]): Layer[] {
   ];
 }
 
-/** `lean` is the horizontal distance from the foot of the trunk to the crown. */
-export function drawCoconutPalm([x, y, height]: Plant, lean: number): Layer[] {
-  const crown = `${x + lean} ${y - height}`;
+/** `crownOffsetX` is the horizontal distance from the foot of the trunk to the crown. */
+export function drawCoconutPalm([x, y, height]: Plant, crownOffsetX: number): Layer[] {
+  const crown = `${x + crownOffsetX} ${y - height}`;
   const traceFronds = (tips: Point[]): string[] =>
     tips.map(([ratioX, ratioY]) => {
       const [tipX, tipY] = [ratioX * height, ratioY * height];
@@ -127,10 +132,10 @@ export function drawBoat([x, y]: Point): Layer[] {
 }
 
 export function drawBirds(points: Point[], wingSpan: number): Layer {
-  const wing = wingSpan / 2;
+  const wingLength = wingSpan / 2;
   const birds = points.map(
     ([x, y]) =>
-      `M${x - wing} ${y}q${wing * 0.6} ${-wing * 0.4} ${wing} ${wing * 0.4}q${wing * 0.4} ${-wing * 0.8} ${wing} ${-wing * 0.4}`,
+      `M${x - wingLength} ${y}q${wingLength * 0.6} ${-wingLength * 0.4} ${wingLength} ${wingLength * 0.4}q${wingLength * 0.4} ${-wingLength * 0.8} ${wingLength} ${-wingLength * 0.4}`,
   );
   return strokePaths('shadow', 1.2, birds, 0.75);
 }

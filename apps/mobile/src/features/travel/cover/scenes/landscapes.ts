@@ -4,7 +4,7 @@ import {
   fillPaths,
   type Point,
   type Scene,
-  spaceValues,
+  listSpacedValues,
   strokePaths,
   traceArch,
   traceBars,
@@ -126,7 +126,7 @@ export function drawWaterfall(): Scene {
       ),
       fillPaths(
         'foam',
-        spaceValues(128, 272, 7).map((x) => traceEllipse(x, 200, 17, 9)),
+        listSpacedValues(128, 272, 7).map((x) => traceEllipse(x, 200, 17, 9)),
       ),
       ...drawFoliage([
         [92, 102, 140, 56],
@@ -144,7 +144,7 @@ export function drawWaterfall(): Scene {
 }
 
 export function drawCave(): Scene {
-  const bats = spaceValues(0, 1, 46).map((progress, index): Point => [
+  const bats = listSpacedValues(0, 1, 46).map((progress, index): Point => [
     236 - progress * 220,
     138 - progress * 96 + Math.sin(progress * 7) * 12 + Math.sin(index * 2.4) * (4 + progress * 16),
   ]);

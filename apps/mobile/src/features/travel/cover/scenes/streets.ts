@@ -3,7 +3,7 @@ import {
   fillPaths,
   type Layer,
   type Scene,
-  spaceValues,
+  listSpacedValues,
   strokePaths,
   traceBars,
   traceBox,
@@ -16,7 +16,7 @@ import { drawBoat, drawRipples, drawSugarPalms, drawTreeLine } from '../nature';
 import type { Material } from '../palette';
 
 function drawStall(x: number, awning: Material, goods: Material): Layer[] {
-  const scallops = spaceValues(x - 48, x + 48, 7).map((scallopX) => traceEllipse(scallopX, 146, 8, 7));
+  const scallops = listSpacedValues(x - 48, x + 48, 7).map((scallopX) => traceEllipse(scallopX, 146, 8, 7));
   const stripes = [-32, 0, 32].map(
     (offset) =>
       `M${x + offset - 8} 146L${x + offset * 0.7 - 5} 116h10L${x + offset + 8} 146a8 7 0 0 1 -16 0Z`,
@@ -39,7 +39,7 @@ function drawStall(x: number, awning: Material, goods: Material): Layer[] {
 export function drawMarket(): Scene {
   // The lanterns hang from the parabola of the wire.
   const traceLanterns = (radius: number): string[] =>
-    spaceValues(24, 376, 9).map((x) => traceEllipse(x, 92 - (x - 200) ** 2 / 1000, radius));
+    listSpacedValues(24, 376, 9).map((x) => traceEllipse(x, 92 - (x - 200) ** 2 / 1000, radius));
   return {
     backdrop: drawCityBlocks(
       [

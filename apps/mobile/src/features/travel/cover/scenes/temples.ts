@@ -2,7 +2,7 @@ import { drawGallery, drawStoneFace, drawTerraces, drawTowers } from '../buildin
 import {
   fillPaths,
   type Scene,
-  spaceValues,
+  listSpacedValues,
   strokePaths,
   traceArch,
   traceBars,
@@ -134,7 +134,7 @@ export function drawTempleJungle(): Scene {
 }
 
 export function drawTempleGate(): Scene {
-  const guardians = spaceValues(0.6, 1.5, 4).flatMap((scale) =>
+  const guardians = listSpacedValues(0.6, 1.5, 4).flatMap((scale) =>
     [-1, 1].flatMap((direction) => {
       const [x, y] = [200 + direction * scale * 78, 170 + scale * 58];
       return [
@@ -254,7 +254,7 @@ function traceElephant(x: number): string {
 }
 
 export function drawTempleTerrace(): Scene {
-  const elephantPositions = spaceValues(8, 328, 5);
+  const elephantPositions = listSpacedValues(8, 328, 5);
   return {
     backdrop: drawFoliage([
       [50, 146, 150, 76],
