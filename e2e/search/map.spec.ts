@@ -57,6 +57,21 @@ test('a pin opens a card that leads to the merchant', async ({ page }) => {
   await expect(page.getByRole('heading', { name: '蜀香居火锅' })).toBeVisible();
 });
 
+test('a pin at the edge moves into view when it is selected', async ({ page }) => {
+  await page.goto('/merchants/map?query=蜀香居火锅');
+  const pin = findButton(page, '蜀香居火锅');
+  await pin.waitFor();
+  await page.mouse.move(100, 250);
+  await page.mouse.down();
+  await page.mouse.move(285, 250, { steps: 5 });
+  await page.mouse.up();
+  await expect(pin).not.toBeInViewport({ ratio: 1 });
+
+  await pin.dispatchEvent('click');
+
+  await expect(pin).toBeInViewport({ ratio: 1 });
+});
+
 test('the list and the map hand their filters to each other', async ({ page }) => {
   await page.goto('/search?query=火锅');
 

@@ -73,7 +73,10 @@ function SizedMap({
   const pixelsPerKm =
     camera.scale / (EQUATOR_KM * Math.cos((projectToCoordinates(camera).lat * Math.PI) / 180));
 
-  useImperativeHandle(ref, () => ({ fitBounds: (bounds) => setCamera(fitCamera(bounds, viewport)) }));
+  useImperativeHandle(ref, () => ({
+    fitBounds: (bounds) => setCamera(fitCamera(bounds, viewport)),
+    panTo: (location) => setCamera(({ scale }) => ({ ...projectToWorld(location), scale })),
+  }));
 
   useEffect(() => {
     onReady();

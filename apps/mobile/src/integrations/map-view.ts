@@ -15,6 +15,8 @@ export interface MapMarker {
 
 export interface MapViewHandle {
   fitBounds(bounds: Bounds): void;
+  /** Centres `location` between the paddings and keeps the zoom. */
+  panTo(location: Coordinates): void;
 }
 
 /** The heights covered by controls. Fitted and reported bounds exclude them. */
@@ -31,7 +33,7 @@ export interface MapViewProps {
   padding: MapPadding;
   colorScheme: 'light' | 'dark';
   isInteractive: boolean;
-  /** The map has a size and accepts `fitBounds`. */
+  /** The map has a size and accepts camera moves. */
   onReady: () => void;
   /** Tiles have been drawn. */
   onLoad: () => void;

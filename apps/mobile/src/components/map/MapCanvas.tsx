@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useColorScheme, usePalette } from '@/design-system';
 import { type MapMarker, type MapPadding, type MapViewHandle, useIntegrations } from '@/integrations';
 import { useSavedLocation } from '@/store/user-location.store';
-import type { Bounds } from '@/utils/geo';
+import type { Bounds, Coordinates } from '@/utils/geo';
 
 import { UserLocationDot } from './MapPins';
 import { type StateAction, StateView } from '../states/StateView';
@@ -16,6 +16,8 @@ export interface MapCanvasProps extends PropsWithChildren {
   initialBounds: Bounds;
   /** The camera moves here once the map has a size, and again for each new object: keep it in state or a memo. */
   focus?: Bounds;
+  /** The camera centres each new object, because a selected pin near an edge would be clipped or under its card. */
+  selectedLocation?: Coordinates;
   markers?: MapMarker[];
   /** Draws a circle around the saved location. */
   radiusKm?: number;
@@ -32,6 +34,7 @@ export interface MapCanvasProps extends PropsWithChildren {
 /** The one map. Its children are overlays, hidden together with the map when it cannot load. */
 export function MapCanvas({
   focus,
+  selectedLocation,
   markers = [],
   radiusKm,
   padding = { top: 0, bottom: 0 },
@@ -54,6 +57,10 @@ export function MapCanvas({
   useEffect(() => {
     if (isReady && focus) mapRef.current?.fitBounds(focus);
   }, [isReady, focus]);
+
+  useEffect(() => {
+    if (selectedLocation) mapRef.current?.panTo(selectedLocation);
+  }, [selectedLocation]);
 
   useEffect(() => {
     if (loadStatus !== 'loading') return;

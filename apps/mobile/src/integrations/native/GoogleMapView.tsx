@@ -36,6 +36,8 @@ export function GoogleMapView({
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => mapRef.current?.animateToRegion(convertToRegion(bounds), CAMERA_ANIMATION_MS),
+    panTo: (location) =>
+      mapRef.current?.animateCamera({ center: convertToLatLng(location) }, { duration: CAMERA_ANIMATION_MS }),
   }));
 
   useEffect(() => {

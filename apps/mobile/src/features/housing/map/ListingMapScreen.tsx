@@ -97,6 +97,7 @@ export function ListingMapScreen(): ReactElement {
         key={filters.city}
         initialBounds={getBoundsAround(mapCenter, NEARBY_RADIUS_KM)}
         focus={map.focus}
+        selectedLocation={selectedListing?.location}
         markers={[...map.clusters.map(buildClusterMarker), ...map.items.flatMap(buildListingMarkers)]}
         toolbar={<MapToolbar filters={filters} onChange={changeFilters} />}
         control={

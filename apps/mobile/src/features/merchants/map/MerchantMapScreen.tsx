@@ -80,6 +80,7 @@ export function MerchantMapScreen(): ReactElement {
       <MapScreen
         initialBounds={getBoundsAround(mapCenter, NEARBY_RADIUS_KM)}
         focus={map.focus}
+        selectedLocation={selectedMerchant?.location}
         radiusKm={filters.radiusKm}
         markers={[...map.clusters.map(buildClusterMarker), ...map.items.flatMap(buildMerchantMarkers)]}
         toolbar={<MerchantMapToolbar filters={filters} onChange={changeFilters} onOpenList={openList} />}

@@ -1,8 +1,9 @@
+import type { Schemas } from '@jianlin/api-schema';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getBoundsAround, getFittedBounds } from '@/utils/geo';
+import { type Bounds, getBoundsAround, getFittedBounds } from '@/utils/geo';
 import { BKK1, buildMerchant, buildPage } from '@test/builders';
-import { fitBoundsMock } from '@test/FakeMapView';
+import { fitBoundsMock, panToMock } from '@test/FakeMapView';
 import { advanceTime, pressControl, TestApp } from '@test/render-app';
 
 let app: TestApp;
@@ -16,6 +17,12 @@ async function finishMapLayout(): Promise<void> {
   fireEvent(screen.getByTestId('map'), 'ready');
   fireEvent(screen.getByTestId('map'), 'load');
   fireEvent(screen.getByTestId('map'), 'boundsChange', getBoundsAround(BKK1, 3));
+  await advanceTime(100);
+}
+
+async function moveCamera(bounds: Bounds, merchantsInView: Schemas['MerchantSummary'][]): Promise<void> {
+  app.api.on('GET /merchants/markers', { merchants: merchantsInView, clusters: [] });
+  fireEvent(screen.getByTestId('map'), 'boundsChange', bounds);
   await advanceTime(100);
 }
 
@@ -63,6 +70,28 @@ it('loads the markers of the new viewport after a pan', async () => {
   await advanceTime(100);
 
   expect(app.api.getLastQuery('GET /merchants/markers').bounds).toMatch(/^10\.59.*,103\.60\d+$/);
+});
+
+it('centres a selected pin', async () => {
+  await app.launch('/merchants/map');
+  await finishMapLayout();
+
+  await pressControl('蜀香居火锅');
+
+  expect(panToMock.mock.calls).toEqual([[BKK1]]);
+});
+
+it('does not centre the selected pin again when it comes back into view', async () => {
+  const merchant = buildMerchant({ location: BKK1 });
+  app.api.on('GET /merchants/markers', { merchants: [merchant], clusters: [] });
+  await app.launch('/merchants/map');
+  await finishMapLayout();
+  await pressControl('蜀香居火锅');
+
+  await moveCamera(getBoundsAround({ lat: 10.6, lng: 103.5 }, 1), []);
+  await moveCamera(getBoundsAround(BKK1, 1), [merchant]);
+
+  expect(panToMock).toHaveBeenCalledTimes(1);
 });
 
 it('zooms into a cluster', async () => {

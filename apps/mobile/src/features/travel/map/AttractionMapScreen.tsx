@@ -125,6 +125,7 @@ export function AttractionMapScreen(): ReactElement {
       <MapScreen
         initialBounds={getBoundsAround(city?.center ?? homeCenter, CITY_RADIUS_KM)}
         focus={chosenFocus ?? cityFocus}
+        selectedLocation={selected?.location}
         markers={groupPins(located, viewport).map(buildMarker)}
         toolbar={toolbar}
         control={
