@@ -51,18 +51,20 @@ function ArticleByline({ guide }: { guide: Schemas['Guide'] }): ReactElement {
   const { author } = guide;
   const { label, tone } = GUIDE_TYPES[guide.type];
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row items-center gap-2.5">
       {author ? <Avatar nickname={author.nickname} /> : <AppLogo size={36} />}
-      <View className="flex-1 pl-1">
-        <Text font="medium" numberOfLines={1}>
-          {author?.nickname ?? EDITORIAL_BYLINE}
-        </Text>
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <Text font="medium" numberOfLines={1} className="flex-1">
+            {author?.nickname ?? EDITORIAL_BYLINE}
+          </Text>
+          {author && <Tag label={label} tone={tone} />}
+          <Tag label={GUIDE_SECTIONS[guide.section].label} />
+        </View>
         <Text variant="micro" color="foreground-muted">
           {joinLabels(`${updateDate}更新`, cityName, !author && '以官方最新规定为准')}
         </Text>
       </View>
-      {author && <Tag label={label} tone={tone} />}
-      <Tag label={GUIDE_SECTIONS[guide.section].label} />
     </View>
   );
 }
