@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"jianlin/server/api"
+	"jianlin/server/internal/modules/media"
 	"jianlin/server/internal/platform/cursor"
 	"jianlin/server/internal/platform/textlimit"
 )
@@ -45,6 +46,7 @@ func (h *Handler) toAPIOwnPost(post Post) api.MyPost {
 		Title:    post.Title,
 		Subtitle: post.Subtitle,
 		Excerpt:  textlimit.BuildExcerpt(post.Body, excerptLength),
+		Cover:    media.ToOptionalAPI(post.MerchantCover),
 	}
 	if len(post.Images) > 0 {
 		item.Cover = new(h.service.signer.SignImage(post.Images[0]))

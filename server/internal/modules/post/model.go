@@ -33,6 +33,8 @@ type Post struct {
 	SubmittedAt     time.Time
 	ApprovedAt      *time.Time
 	ExpiresAt       *time.Time
+	// MerchantCover is the cover of an active parent merchant. It is filled only by listOwnPosts.
+	MerchantCover *media.Image `gorm:"->;serializer:json"`
 }
 
 // Field is one value of a detail table as a moderator reads it, so that the queue and report snapshots have one shape

@@ -95,7 +95,9 @@ func BuildSubmissionKeys() []cursor.Key[Post] {
 }
 
 func (s *Service) listOwnPosts(ctx context.Context, kinds []Kind, request cursor.Request) (cursor.Page[Post], error) {
-	query := s.db.WithContext(ctx).Model(&Post{}).Where("author_id = ? AND kind IN ?", identity.MustGetUser(ctx).ID, kinds)
+	query := s.db.WithContext(ctx).Model(&Post{}).
+		Select("posts.*, (SELECT cover FROM merchants WHERE id = posts.parent_merchant_id AND status = 'active') AS merchant_cover").
+		Where("author_id = ? AND kind IN ?", identity.MustGetUser(ctx).ID, kinds)
 	return cursor.Fetch(request, cursor.Descending(query, BuildSubmissionKeys()...))
 }
 

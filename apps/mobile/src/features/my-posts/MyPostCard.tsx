@@ -40,7 +40,7 @@ export function MyPostCard({ post, showsKind }: MyPostCardProps): ReactElement {
       <Touchable onPress={() => router.navigate(routes.view)} className="flex-row items-center gap-3">
         <Photo
           image={post.cover}
-          fallback={<ArtCover source={POST_KINDS[state.kind].art} variantKey={state.kind} />}
+          fallback={<ArtCover source={POST_KINDS[state.kind].art} variantKey={state.parentId ?? state.id} />}
           className="h-14 w-14 rounded-image"
         />
         <View className="flex-1 gap-1">
