@@ -1,6 +1,6 @@
-import { focusManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { showToast } from '@/design-system';
@@ -29,11 +29,18 @@ export function ServicesProvider({ children }: PropsWithChildren): ReactElement 
   return (
     <ServicesContext value={services}>
       <PersistQueryClientProvider client={services.queryClient} persistOptions={services.persistOptions}>
-        <BackgroundEffects />
-        {children}
+        <RestoredCacheGate>
+          <BackgroundEffects />
+          {children}
+        </RestoredCacheGate>
       </PersistQueryClientProvider>
     </ServicesContext>
   );
+}
+
+/** Without the gate, the first screen would render with skeletons and then again with the cached data. */
+function RestoredCacheGate({ children }: PropsWithChildren): ReactNode {
+  return useIsRestoring() ? null : children;
 }
 
 function startServices(integrations: Integrations): StartedServices {

@@ -1,4 +1,4 @@
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { type SavedLocation, useSavedLocation } from '@/store/user-location.store';
@@ -18,14 +18,12 @@ export function buildLocationKey(location: SavedLocation | null): string | null 
 /** Drops lists that were sorted around a previous location, since their order hints at it. */
 export function useLocationCacheCleanup(): void {
   const queryClient = useQueryClient();
-  const isRestoring = useIsRestoring();
   const currentKey = buildLocationKey(useSavedLocation());
 
   useEffect(() => {
-    if (isRestoring) return;
     queryClient.removeQueries({
       predicate: ({ queryKey }) =>
         queryKey.some((part) => part !== currentKey && String(part).startsWith(LOCATION_KEY_PREFIX)),
     });
-  }, [queryClient, isRestoring, currentKey]);
+  }, [queryClient, currentKey]);
 }

@@ -53,9 +53,6 @@ function prepareForStorage(query: StoredQuery): StoredQuery {
       fetchFailureReason: null,
       fetchMeta: null,
       isInvalidated: true,
-      // Screens mount before the cache is restored, so stored counts would make `isFetchedAfterMount` true.
-      dataUpdateCount: 0,
-      errorUpdateCount: 0,
     },
   };
 }
