@@ -1,10 +1,13 @@
 import {
   type InfiniteData,
+  type InfiniteQueryPageParamsOptions,
   type QueryClient,
+  type QueryFunction,
   type QueryKey,
   type QueryMeta,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  usePrefetchInfiniteQuery,
 } from '@tanstack/react-query';
 
 import { readData } from './api-client';
@@ -16,7 +19,7 @@ export interface Page<Item> {
 
 export type PagedQuery<ListPage> = UseInfiniteQueryResult<InfiniteData<ListPage>>;
 
-interface PagedQueryOptions<ListPage> {
+export interface PagedQueryOptions<ListPage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data?: ListPage }>;
   enabled?: boolean;
@@ -25,17 +28,35 @@ interface PagedQueryOptions<ListPage> {
   meta?: QueryMeta;
 }
 
-/** Pages through a `{items, nextCursor}` list. */
-export function usePagedQuery<ListPage extends Page<unknown>>({
+interface InfiniteOptions<ListPage>
+  extends
+    Omit<PagedQueryOptions<ListPage>, 'fetchPage'>,
+    InfiniteQueryPageParamsOptions<ListPage, string | null> {
+  queryFn: QueryFunction<ListPage, QueryKey, string | null>;
+}
+
+function buildInfiniteOptions<ListPage extends Page<unknown>>({
   fetchPage,
   ...options
-}: PagedQueryOptions<ListPage>): PagedQuery<ListPage> {
-  return useInfiniteQuery({
+}: PagedQueryOptions<ListPage>): InfiniteOptions<ListPage> {
+  return {
     ...options,
     queryFn: ({ pageParam, signal }) => readData(fetchPage(pageParam ?? undefined, signal)),
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-  });
+  };
+}
+
+/** Pages through a `{items, nextCursor}` list. */
+export function usePagedQuery<ListPage extends Page<unknown>>(
+  options: PagedQueryOptions<ListPage>,
+): PagedQuery<ListPage> {
+  return useInfiniteQuery(buildInfiniteOptions(options));
+}
+
+/** Requests the first page of a list that mounts later, unless it is cached. */
+export function usePagedPrefetch<ListPage extends Page<unknown>>(options: PagedQueryOptions<ListPage>): void {
+  usePrefetchInfiniteQuery(buildInfiniteOptions(options));
 }
 
 /** Finds a row in the cached lists under `queryKey`, so that its detail can open before it has loaded. */

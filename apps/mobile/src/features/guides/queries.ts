@@ -11,7 +11,12 @@ import {
 import { showToast } from '@/design-system';
 import { readData } from '@/services/api-client';
 import { getErrorMessage } from '@/services/error-messages';
-import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
+import {
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedPrefetch,
+  usePagedQuery,
+} from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient } from '@/services/services-context';
 
@@ -42,13 +47,21 @@ export function useGuideQuery(id: string | undefined): UseQueryResult<Guide> {
   });
 }
 
-export function useCommentListQuery(guideId: string): PagedQuery<Schemas['CommentPage']> {
+function useCommentListOptions(guideId: string): PagedQueryOptions<Schemas['CommentPage']> {
   const api = useApiClient();
-  return usePagedQuery({
+  return {
     queryKey: ['guides', 'comments', guideId],
     fetchPage: (cursor, signal) =>
       api.GET('/guides/{id}/comments', { params: { path: { id: guideId }, query: { cursor } }, signal }),
-  });
+  };
+}
+
+export function useCommentListQuery(guideId: string): PagedQuery<Schemas['CommentPage']> {
+  return usePagedQuery(useCommentListOptions(guideId));
+}
+
+export function useCommentListPrefetch(guideId: string): void {
+  usePagedPrefetch(useCommentListOptions(guideId));
 }
 
 export function useOwnCommentQuery(id: string): UseQueryResult<Schemas['Comment']> {

@@ -5,8 +5,6 @@ import { View } from 'react-native';
 
 import { DividedList, Icon, SectionCard, Tag, Text, type Tone, Touchable } from '@/design-system';
 
-import { useContentMatchesQuery } from './queries';
-
 const CONTENT_TYPES: Record<
   Schemas['ContentType'],
   { label: string; tone: Tone; buildHref(id: string): Href }
@@ -19,17 +17,7 @@ const CONTENT_TYPES: Record<
   classified: { label: '信息', tone: 'neutral', buildHref: (id) => `/classifieds/${id}` },
 };
 
-interface RelatedContentProps {
-  query: string;
-  correctedQuery: string | undefined;
-}
-
-/** A correction is based on merchants alone, so content that matches the typed query comes before it. */
-export function RelatedContent({ query, correctedQuery }: RelatedContentProps): ReactElement | null {
-  const typedMatches = useContentMatchesQuery(query).data?.items ?? [];
-  const correctedMatches = useContentMatchesQuery(correctedQuery ?? query).data?.items ?? [];
-  const matches = typedMatches.length > 0 ? typedMatches : correctedMatches;
-
+export function RelatedContent({ matches }: { matches: Schemas['ContentMatch'][] }): ReactElement | null {
   if (matches.length === 0) return null;
   return (
     <SectionCard title="相关内容">

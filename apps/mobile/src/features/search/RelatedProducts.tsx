@@ -1,3 +1,4 @@
+import type { Schemas } from '@jianlin/api-schema';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,18 +7,15 @@ import { SectionCard, TextButton } from '@/design-system';
 import { ProductTile } from '@/features/merchants';
 import { buildRouteParams } from '@/utils/route-params';
 
-import { useProductMatchesQuery } from './queries';
-
 const PREVIEW_PRODUCT_COUNT = 3;
 
-export function RelatedProducts({
-  query,
-  allCities,
-}: {
+interface RelatedProductsProps {
+  firstPage: Schemas['ProductMatchPage'] | undefined;
   query: string;
   allCities: boolean;
-}): ReactElement | null {
-  const firstPage = useProductMatchesQuery(query, allCities).data?.pages[0];
+}
+
+export function RelatedProducts({ firstPage, query, allCities }: RelatedProductsProps): ReactElement | null {
   if (!firstPage || firstPage.items.length === 0) return null;
 
   const { items, nextCursor } = firstPage;

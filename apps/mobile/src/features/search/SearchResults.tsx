@@ -11,6 +11,7 @@ import {
 import { useCatalog } from '@/services/catalog';
 import { useCityId } from '@/store/user-location.store';
 
+import { useContentMatches, useProductMatchesQuery } from './queries';
 import { RelatedContent } from './RelatedContent';
 import { RelatedProducts } from './RelatedProducts';
 
@@ -25,6 +26,9 @@ export function SearchResults({ query, filters, onFiltersChange }: SearchResults
   const merchantsQuery = useMerchantListQuery(filters);
   const firstPage = merchantsQuery.data?.pages[0];
   const correctedQuery = firstPage?.correctedQuery;
+  // Requested here, in parallel with the merchants, because their cards mount only inside a loaded list.
+  const productPage = useProductMatchesQuery(correctedQuery ?? query, filters.allCities).data?.pages[0];
+  const contentMatches = useContentMatches(query, correctedQuery);
 
   // A keyword that matches nothing in the selected city, such as 西港火锅 in 金边, is searched in every city.
   const hasNoMatchInCity =
@@ -49,8 +53,12 @@ export function SearchResults({ query, filters, onFiltersChange }: SearchResults
   );
   const related = (
     <>
-      <RelatedProducts query={correctedQuery ?? query} allCities={filters.allCities} />
-      <RelatedContent query={query} correctedQuery={correctedQuery} />
+      <RelatedProducts
+        firstPage={productPage}
+        query={correctedQuery ?? query}
+        allCities={filters.allCities}
+      />
+      <RelatedContent matches={contentMatches} />
     </>
   );
 

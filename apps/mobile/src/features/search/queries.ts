@@ -55,7 +55,17 @@ export function useProductMatchesQuery(
   });
 }
 
-export function useContentMatchesQuery(query: string): UseQueryResult<Schemas['ContentMatches']> {
+/** A correction is based on merchants alone, so content that matches the typed query comes before it. */
+export function useContentMatches(
+  query: string,
+  correctedQuery: string | undefined,
+): Schemas['ContentMatch'][] {
+  const typedMatches = useContentMatchesQuery(query).data?.items ?? [];
+  const correctedMatches = useContentMatchesQuery(correctedQuery ?? query).data?.items ?? [];
+  return typedMatches.length > 0 ? typedMatches : correctedMatches;
+}
+
+function useContentMatchesQuery(query: string): UseQueryResult<Schemas['ContentMatches']> {
   const api = useApiClient();
   return useQuery({
     queryKey: ['search', 'content', query],

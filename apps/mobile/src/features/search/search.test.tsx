@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMerchant, buildPage } from '@test/builders';
+import { stallRequest } from '@test/fake-api';
 import { advanceTime, pressControl, TestApp } from '@test/render-app';
 
 let app: TestApp;
@@ -84,3 +85,14 @@ it('shows matching content when no merchant matches', async () => {
 
   expect(await screen.findByText('护照丢了怎么办')).toBeOnTheScreen();
 });
+
+it.each(['GET /search/products', 'GET /search/content'])(
+  'sends %s before the merchants arrive',
+  async (route) => {
+    app.api.on('GET /merchants', stallRequest);
+
+    await app.launch('/search?query=火锅');
+
+    expect(app.api.listCalls(route)).toHaveLength(1);
+  },
+);

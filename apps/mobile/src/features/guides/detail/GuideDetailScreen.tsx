@@ -15,7 +15,7 @@ import { useAccount } from '@/services/account';
 import { useRecordVisit } from '@/store/history.store';
 
 import { GUIDE_SECTIONS } from '../guide-sections';
-import { useGuideQuery } from '../queries';
+import { useCommentListPrefetch, useGuideQuery } from '../queries';
 import { CommentThread } from './CommentThread';
 import { GuideActionBar } from './GuideActionBar';
 import { GuideArticle } from './GuideArticle';
@@ -25,6 +25,7 @@ type Guide = Schemas['Guide'];
 export function GuideDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGuideQuery(id);
+  useCommentListPrefetch(id);
   return (
     <DetailQueryState query={query} skeleton={<ArticleSkeleton />}>
       {(guide) => <GuideDetail guide={guide} query={query} />}

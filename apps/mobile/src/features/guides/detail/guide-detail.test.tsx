@@ -28,6 +28,14 @@ beforeEach(() => {
   serveGuide();
 });
 
+it('requests the comments before the guide arrives', async () => {
+  app.api.on(`GET ${GUIDE_URL}`, stallRequest);
+
+  await app.launch(GUIDE_URL);
+
+  expect(app.api.listCalls(`GET ${GUIDE_URL}/comments`)).toHaveLength(1);
+});
+
 it('keeps a checked item after a restart and an edit of the checklist', async () => {
   serveGuide({ blocks: [buildChecklist('材料', '护照', '照片')] });
   await app.launch(GUIDE_URL);
