@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, Tag, Text, Touchable } from '@/design-system';
 import { useAccount } from '@/services/account';
-import { useNowMs } from '@/store/clock.store';
-import { formatRelativeTime } from '@/utils/time';
+import { useRelativeTime } from '@/store/clock.store';
 
 import { Avatar } from '../Avatar';
 import { POST_KINDS } from './post-kinds';
@@ -22,7 +21,7 @@ interface PostBylineProps {
 /** The first row of a review or a comment: its author, its age, its status until published, and its menu. */
 export function PostByline({ author, state, roleLabel }: PostBylineProps): ReactElement {
   const showPostMenu = usePostMenu();
-  const nowMs = useNowMs();
+  const age = useRelativeTime(state.submittedAt);
   const isOwn = useAccount()?.id === author.id;
   const tagLabel = isOwn ? '我' : roleLabel;
   const title = `${author.nickname}的${POST_KINDS[state.kind].label}`;
@@ -38,7 +37,7 @@ export function PostByline({ author, state, roleLabel }: PostBylineProps): React
           {tagLabel ? <Tag tone="primary" label={tagLabel} /> : null}
         </View>
         <Text variant="micro" color="foreground-muted">
-          {formatRelativeTime(state.submittedAt, nowMs)}
+          {age}
         </Text>
       </View>
       {state.status !== 'published' && <PostStatusTag status={state.status} />}

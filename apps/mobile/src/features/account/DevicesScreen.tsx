@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { QueryState, ScrollContent, SignInGate, TextCardSkeletons } from '@/components';
 import { Button, confirmAction, type IconName, ListCard, ListRow, Screen, Tag, Text } from '@/design-system';
-import { useNowMs } from '@/store/clock.store';
-import { formatRelativeTime } from '@/utils/time';
+import { useRelativeTime } from '@/store/clock.store';
 
 import { useDevicesQuery, useRevokeDeviceMutation } from './queries';
 
@@ -40,7 +39,7 @@ export function DevicesScreen(): ReactElement {
 }
 
 function DeviceRow({ device }: { device: Schemas['Device'] }): ReactElement {
-  const nowMs = useNowMs();
+  const age = useRelativeTime(device.lastSeenAt);
   const mutation = useRevokeDeviceMutation();
 
   async function confirmRevocation(): Promise<void> {
@@ -58,7 +57,7 @@ function DeviceRow({ device }: { device: Schemas['Device'] }): ReactElement {
       <ListRow
         icon={PLATFORM_ICONS[device.platform]}
         title={device.name}
-        subtitle={device.current ? '正在使用' : `最近使用：${formatRelativeTime(device.lastSeenAt, nowMs)}`}
+        subtitle={device.current ? '正在使用' : `最近使用：${age}`}
         trailing={
           device.current ? (
             <Tag tone="primary" label="本机" />

@@ -6,16 +6,15 @@ import { View } from 'react-native';
 import { Photo, PriceText } from '@/components';
 import { Card, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { joinLabels } from '@/utils/text';
-import { formatRelativeTime } from '@/utils/time';
 
 import { CATEGORIES } from './categories';
 
 export function ClassifiedCard({ classified }: { classified: Schemas['ClassifiedSummary'] }): ReactElement {
   const { id, category, title, excerpt, cover, employer, priceText } = classified;
   const city = useCatalog().findCity(classified.city);
-  const publicationTime = formatRelativeTime(classified.approvedAt, useNowMs());
+  const publicationTime = useRelativeTime(classified.approvedAt);
 
   return (
     <Card onPress={() => router.navigate(`/classifieds/${id}`)} className="flex-row items-center gap-3 p-3">

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { POST_KINDS, RejectionNotice } from '@/components';
 import { Card, Icon, type IconName, Text, type Tone, TONES } from '@/design-system';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { cn } from '@/utils/cn';
-import { formatRelativeTime } from '@/utils/time';
 
 const RESULTS: Record<Schemas['ModerationResult'], { label: string; icon: IconName; tone: Tone }> = {
   approved: { label: '已通过审核', icon: 'checkmark-circle', tone: 'primary' },
@@ -28,7 +27,7 @@ export function NotificationCard({
 }: NotificationCardProps): ReactElement {
   const { post, postTitle, result, reason, isRead, createdAt } = notification;
   const { label, icon, tone } = RESULTS[result];
-  const nowMs = useNowMs();
+  const age = useRelativeTime(createdAt);
 
   return (
     <Card onPress={onPress} className="flex-row gap-3">
@@ -50,7 +49,7 @@ export function NotificationCard({
         <RejectionNotice reason={reason} />
         <View className="flex-row items-center gap-0.5">
           <Text variant="caption" color="foreground-muted" className="flex-1">
-            {formatRelativeTime(createdAt, nowMs)}
+            {age}
           </Text>
           <Text variant="caption" font="medium" color="primary">
             {actionLabel}

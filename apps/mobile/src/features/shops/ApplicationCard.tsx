@@ -5,15 +5,14 @@ import { View } from 'react-native';
 
 import { getPostRoutes, POST_KINDS, PostStatusTag, RejectionNotice, useDeletePost } from '@/components';
 import { Button, Card, Tag, Text } from '@/design-system';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { joinLabels } from '@/utils/text';
-import { formatRelativeTime } from '@/utils/time';
 
 import { StepIndicator } from './StepIndicator';
 
 export function ApplicationCard({ application }: { application: Schemas['ShopApplication'] }): ReactElement {
   const { state, shopName, changeSummary } = application;
-  const submissionTime = formatRelativeTime(state.submittedAt, useNowMs());
+  const submissionTime = useRelativeTime(state.submittedAt);
   const isApproved = state.status === 'published';
 
   return (

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { HighlightedHeading, Photo } from '@/components';
 import { ArtCover, Card, Icon, type IconName, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { joinLabels } from '@/utils/text';
-import { formatRelativeTime } from '@/utils/time';
 
 import { GUIDE_SECTIONS } from '../guide-sections';
 import { EDITORIAL_BYLINE, GUIDE_TYPES } from '../guide-types';
@@ -46,7 +45,7 @@ export const GuideCard = memo(function GuideCard({ guide }: GuideCardProps): Rea
 
 function CardByline({ guide }: GuideCardProps): ReactElement {
   const cityName = useCatalog().findCity(guide.city)?.name;
-  const age = formatRelativeTime(guide.updatedAt, useNowMs());
+  const age = useRelativeTime(guide.updatedAt);
   const { label, tone } = GUIDE_TYPES[guide.type];
   return (
     <>

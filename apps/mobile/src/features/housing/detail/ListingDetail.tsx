@@ -10,11 +10,10 @@ import {
 } from '@/components';
 import { Notice, SectionCard, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { useRecordVisit } from '@/store/history.store';
 import type { DisplayImage } from '@/utils/image';
 import { joinLabels } from '@/utils/text';
-import { formatRelativeTime } from '@/utils/time';
 
 import { ListingArtCover } from '../list/ListingCard';
 import { formatPrice, formatSize, getDealLabel } from '../listing';
@@ -42,7 +41,7 @@ export function ListingDetail({
   const { id, source, title, property, layout } = summary;
   const userListing = 'author' in listing ? listing : undefined;
   const area = useCatalog().findArea(property.areaId);
-  const age = formatRelativeTime(summary.updatedAt, useNowMs());
+  const age = useRelativeTime(summary.updatedAt);
   const { shareText } = useSystemActions();
   const facts = joinLabels(formatPrice(property), layout, formatSize(property));
   useRecordVisit({

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { Photo } from '@/components';
 import { ArtCover, Card, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { useSavedLocation } from '@/store/user-location.store';
 import { formatDistance } from '@/utils/geo';
-import { formatRelativeTime } from '@/utils/time';
 
 import { formatSize, type ListingSummary, PROPERTY_TYPES } from '../listing';
 import { PriceLabel } from '../PriceLabel';
@@ -25,7 +24,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   const { id, source, title, property, layout, tags, updatedAt } = listing;
   const area = useCatalog().findArea(property.areaId);
   const distance = formatDistance(useSavedLocation(), listing.location);
-  const nowMs = useNowMs();
+  const age = useRelativeTime(updatedAt);
   const facts = [layout ?? PROPERTY_TYPES[property.type].label, formatSize(property), area?.name];
 
   return (
@@ -58,7 +57,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
         <View className="flex-row items-baseline gap-2">
           <PriceLabel property={property} />
           <Text variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1 text-right">
-            {distance ?? formatRelativeTime(updatedAt, nowMs)}
+            {distance ?? age}
           </Text>
         </View>
       </View>

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { ArtCircle, Card, Tag, Text } from '@/design-system';
 import { useCatalog } from '@/services/catalog';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { joinLabels } from '@/utils/text';
-import { formatRelativeTime } from '@/utils/time';
 
 import { formatSize, getDealLabel, type ListingSummary, PROPERTY_TYPES } from '../listing';
 import { PriceLabel } from '../PriceLabel';
@@ -15,7 +14,7 @@ export function WantedCard({ listing }: { listing: ListingSummary }): ReactEleme
   const { id, title, excerpt, property, layout, updatedAt } = listing;
   const propertyType = PROPERTY_TYPES[property.type];
   const areaName = useCatalog().findArea(property.areaId)?.name;
-  const age = formatRelativeTime(updatedAt, useNowMs());
+  const age = useRelativeTime(updatedAt);
   const isRent = property.deal === 'rent';
 
   return (
