@@ -35,6 +35,16 @@ test('a category list pages to the count that the categories tab shows', async (
   }).toPass({ intervals: [100] });
 });
 
+test('a full page of the home feed is under 6 KB compressed', async ({ page }) => {
+  const feedResponse = page.waitForResponse('**/api/v1/merchants?*');
+
+  await page.goto('/');
+
+  const response = await feedResponse;
+  expect((await response.json()).items).toHaveLength(20);
+  expect(Number(response.headers()['content-length'])).toBeLessThan(6000);
+});
+
 test('pressing the current tab scrolls to the top', async ({ page }) => {
   await page.goto('/');
   await page.getByTestId('merchant-card').first().hover();

@@ -1,5 +1,6 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
@@ -18,17 +19,25 @@ function PhotoRow({ image }: { image: Schemas['Image'] }): ReactElement {
   );
 }
 
-beforeEach(() => {
+it('caches a public thumbnail on disk', () => {
   render(<PhotoRow image={buildImage()} />);
-  fireEvent(screen.getByTestId('photo'), 'error', { nativeEvent: { error: 'status 404' } });
+
+  expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('memory-disk');
 });
 
-it('shows the fallback when the image fails to load', () => {
-  expect(screen.getByText('fallback')).toBeOnTheScreen();
-});
+describe('after a failed load', () => {
+  beforeEach(() => {
+    render(<PhotoRow image={buildImage()} />);
+    fireEvent(screen.getByTestId('photo'), 'error', { nativeEvent: { error: 'status 404' } });
+  });
 
-it('does not carry a failure over to the next image of a recycled row', () => {
-  screen.rerender(<PhotoRow image={buildImage()} />);
+  it('shows the fallback', () => {
+    expect(screen.getByText('fallback')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByTestId('photo')).toBeOnTheScreen();
+  it('does not carry a failure over to the next image of a recycled row', () => {
+    screen.rerender(<PhotoRow image={buildImage()} />);
+
+    expect(screen.getByTestId('photo')).toBeOnTheScreen();
+  });
 });

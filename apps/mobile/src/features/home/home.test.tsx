@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildMerchant, buildPage, CATALOG } from '@test/builders';
-import { buildErrorResponse } from '@test/fake-api';
+import { buildErrorResponse, stallRequest } from '@test/fake-api';
 import { pressControl, readTexts, TestApp } from '@test/render-app';
 
 let app: TestApp;
@@ -12,11 +12,36 @@ beforeEach(() => {
   app.api.on('GET /merchants', buildPage([buildMerchant({ name: '湄江茶餐厅' })]));
 });
 
-it('loads with two requests', async () => {
+it('loads with two requests for a visitor', async () => {
   await app.launch();
   await screen.findByText('湄江茶餐厅');
 
   expect(app.api.calls.map((call) => call.route).sort()).toEqual(['GET /catalog', 'GET /merchants']);
+});
+
+it('loads with two requests for a member, and waits for neither the account nor the unread count', async () => {
+  app.storeSessionToken();
+  app.api.on('GET /me/account', stallRequest).on('GET /me/notifications/unread-count', stallRequest);
+
+  await app.launch();
+  await screen.findByText('湄江茶餐厅');
+
+  expect(app.api.calls.map((call) => call.route).sort()).toEqual([
+    'GET /catalog',
+    'GET /me/account',
+    'GET /me/notifications/unread-count',
+    'GET /merchants',
+  ]);
+});
+
+it('paints from the cache on a second launch, before any response', async () => {
+  await app.launch();
+  app.api.on('GET /catalog', stallRequest).on('GET /merchants', stallRequest);
+
+  await app.restart();
+
+  expect(await screen.findByText('湄江茶餐厅')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '餐饮美食' })).toBeOnTheScreen();
 });
 
 it('shows the four categories with the most merchants as tiles', async () => {
