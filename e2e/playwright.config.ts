@@ -76,6 +76,7 @@ export default defineConfig({
       fullyParallel: true,
       use: { deviceScaleFactor: 1.5 },
     },
+    { name: 'bench', testMatch: '**/*.bench.ts', timeout: 300_000 },
   ],
   webServer: USES_DEV_SERVERS
     ? []
