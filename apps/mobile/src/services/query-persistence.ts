@@ -53,6 +53,9 @@ function prepareForStorage(query: StoredQuery): StoredQuery {
       fetchFailureReason: null,
       fetchMeta: null,
       isInvalidated: true,
+      // Sign-out resets the counts to 0, so higher ones at mount would keep `isFetchedAfterMount` false after it.
+      dataUpdateCount: 0,
+      errorUpdateCount: 0,
     },
   };
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { MINUTE_MS } from '@/utils/time';
 import { buildAccount } from '@test/builders';
@@ -41,6 +42,20 @@ it('sends the E.164 number, both confirmations and the device', async () => {
     consent: { ageConfirmed: true, policyAccepted: true },
     device: { name: '测试手机' },
   });
+});
+
+it('asks for an updated policy after a sign-out and a sign-in in one launch', async () => {
+  app.signIn();
+  await app.launch();
+  await app.restart('/account');
+  await pressControl('退出登录');
+  await pressControl('确认退出');
+  app.api.on('GET /me/account', buildAccount({ policyAccepted: false }));
+  act(() => router.navigate('/sign-in'));
+
+  await signInWithPhone();
+
+  expect(await screen.findByRole('button', { name: '暂不同意' })).toBeOnTheScreen();
 });
 
 it('keeps the token in secure storage', async () => {
