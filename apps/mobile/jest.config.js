@@ -19,7 +19,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest kills a worker that takes over 500 ms to exit and reports a leak; freeing a larger heap can take that long.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     { ...sharedConfig, preset: 'jest-expo/ios', testMatch: ['<rootDir>/src/**/!(*.android).test.ts?(x)'] },
     { ...sharedConfig, preset: 'jest-expo/android', testMatch: ['<rootDir>/src/**/*.android.test.ts?(x)'] },
