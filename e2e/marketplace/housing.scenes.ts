@@ -29,7 +29,7 @@ test('agency listings', async ({ page }) => {
 
 test('listing map', async ({ page }) => {
   await page.goto('/housing/map?deal=sale');
-  await findButton(page, /^\$.*百色河畔/).click();
+  await findButton(page, /^\$.*汇通中心/).click();
   await captureScene(page, 'housing-map');
   await findButton(page, '2 套房源').first().click();
   await captureScene(page, 'housing-map-building');
