@@ -47,10 +47,13 @@ it('sends the E.164 number, both confirmations and the device', async () => {
 it('asks for an updated policy after a sign-out and a sign-in in one launch', async () => {
   app.signIn();
   await app.launch();
+  // Each launch adds one to the account query's update count, and a sign-in adds two.
+  await app.restart();
   await app.restart('/account');
   await pressControl('退出登录');
   await pressControl('确认退出');
-  app.api.on('GET /me/account', buildAccount({ policyAccepted: false }));
+  const account = buildAccount({ policyAccepted: false });
+  app.api.on('POST /auth/phone-sessions', { token: 'new-token', account }).on('GET /me/account', account);
   act(() => router.navigate('/sign-in'));
 
   await signInWithPhone();
