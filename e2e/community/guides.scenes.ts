@@ -33,7 +33,9 @@ test('guide list and search', async ({ page }) => {
 test('editorial guide', async ({ page }) => {
   await page.goto('/guides');
   await findButton(page, /^签证延期/).click();
-  await findText(page, /以官方最新规定为准/).first().waitFor();
+  await findText(page, /以官方最新规定为准/)
+    .first()
+    .waitFor();
   await captureScene(page, 'guide-header');
   await page.getByRole('checkbox', { name: '护照原件' }).click();
   await captureScene(page, 'guide');
