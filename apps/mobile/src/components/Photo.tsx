@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/design-system';
 import { useIntegrations } from '@/integrations';
 import { cn } from '@/utils/cn';
-import { type DisplayImage, resolveImageUrl } from '@/utils/image';
+import { type DisplayImage, getImageKey, resolveImageUrl } from '@/utils/image';
 
 interface PhotoProps {
   image: DisplayImage | undefined;
@@ -38,7 +38,7 @@ export function Photo({
           testID="photo"
           accessibilityLabel=""
           source={{ uri: resolveImageUrl(url, apiUrl) }}
-          recyclingKey={image?.id ?? url}
+          recyclingKey={image && getImageKey(image)}
           contentFit={contentFit}
           cachePolicy={cachePolicy}
           transition={180}

@@ -1,7 +1,6 @@
 import {
   type InfiniteData,
   type InfiniteQueryPageParamsOptions,
-  type QueryClient,
   type QueryFunction,
   type QueryKey,
   type QueryMeta,
@@ -57,17 +56,4 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
 /** Requests the first page of a list that mounts later, unless it is cached. */
 export function usePagedPrefetch<ListPage extends Page<unknown>>(options: PagedQueryOptions<ListPage>): void {
   usePrefetchInfiniteQuery(buildInfiniteOptions(options));
-}
-
-/** Finds a row in the cached lists under `queryKey`, so that its detail can open before it has loaded. */
-export function findListedItem<Item extends { id: string }>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  id: string,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((item) => item.id === id);
 }

@@ -10,6 +10,7 @@ import {
   type IconName,
   ListCard,
   showToast,
+  Skeleton,
   Text,
   Touchable,
 } from '@/design-system';
@@ -23,7 +24,7 @@ import { PhoneRow } from './PhoneRow';
 import { useSystemActions } from './use-system-actions';
 import { requireSignIn } from '../sign-in/require-sign-in';
 
-interface PosterContact {
+export interface PosterContact {
   name: string;
   /** An E.164 number, or display text when masked. */
   phone?: string;
@@ -68,6 +69,20 @@ export function PosterContactBar({ contact }: { contact: PosterContact }): React
         </Text>
       </View>
       {renderAction()}
+    </ActionBar>
+  );
+}
+
+/** Reserves the height of a `PosterContactBar` while the contact loads. */
+export function PosterContactBarSkeleton(): ReactElement {
+  return (
+    <ActionBar>
+      <Skeleton className="h-[42px] w-[42px]" />
+      <View className="flex-1 gap-2.5 pl-1">
+        <Skeleton className="h-3.5 w-14" />
+        <Skeleton className="h-3 w-20" />
+      </View>
+      <Skeleton className="h-12 w-36" />
     </ActionBar>
   );
 }

@@ -80,6 +80,7 @@ export function DetailScreen({
         </View>
       </View>
       <ScrollView
+        tabIndex={0}
         // The content starts under the status bar, which would hide the spinner.
         refreshControl={refreshControl && cloneElement(refreshControl, { progressViewOffset: insets.top })}
         scrollEventThrottle={16}
@@ -90,7 +91,7 @@ export function DetailScreen({
       >
         <View style={{ height: COVER_HEIGHT + insets.top }}>{cover}</View>
         <View className="gap-3 px-4" style={{ marginTop: -CARD_OVERLAP }}>
-          <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
+          {query.data !== undefined && <OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
           {children}
         </View>
       </ScrollView>

@@ -30,6 +30,24 @@ export function DetailQueryState<Data>({
   );
 }
 
+interface SummaryQueryStateProps<Summary> extends Omit<DetailQueryStateProps<Summary>, 'query'> {
+  query: QuerySnapshot<unknown>;
+  /** Taken from the data of `query` once it has loaded, and from a cached list row until then. */
+  summary: Summary | undefined;
+}
+
+/**
+ * A `DetailQueryState` that renders the screen as soon as there is a `summary`. Unlike `placeholderData`, a summary
+ * needs no values for the fields that a row lacks, and stays visible after any failure but a 404.
+ */
+export function SummaryQueryState<Summary>({
+  query: { error, dataUpdatedAt, refetch },
+  summary,
+  ...props
+}: SummaryQueryStateProps<Summary>): ReactElement {
+  return <DetailQueryState query={{ data: summary, error, dataUpdatedAt, refetch }} {...props} />;
+}
+
 function CoverSkeleton(): ReactElement {
   return (
     <>

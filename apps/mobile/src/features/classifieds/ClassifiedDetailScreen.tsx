@@ -1,18 +1,21 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
   CoverAlbum,
-  DetailQueryState,
   DetailScreen,
   InfoRow,
+  type PosterContact,
   PosterContactBar,
+  PosterContactBarSkeleton,
   PosterContactCard,
   PostStatusNotice,
   PriceText,
+  QueryFallback,
   type QuerySnapshot,
+  SummaryQueryState,
   useDeletePost,
   usePostMenu,
 } from '@/components';
@@ -26,6 +29,7 @@ import {
   ListCard,
   Notice,
   SectionCard,
+  Skeleton,
   Tag,
   Text,
 } from '@/design-system';
@@ -37,29 +41,87 @@ import { joinLabels } from '@/utils/text';
 import { formatDate, formatRelativeTime } from '@/utils/time';
 
 import { CATEGORIES } from './categories';
-import { useClassifiedQuery } from './queries';
+import { useCachedClassifiedSummary, useClassifiedQuery } from './queries';
 
 type Classified = Schemas['Classified'];
+/** The list row until the detail has loaded. */
+type ClassifiedOrSummary = Classified | Schemas['ClassifiedSummary'];
 
 export function ClassifiedDetailScreen(): ReactElement {
-  const query = useClassifiedQuery(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useClassifiedQuery(id);
+  const cachedSummary = useCachedClassifiedSummary(id);
   return (
-    <DetailQueryState query={query}>
-      {(classified) => <ClassifiedDetail classified={classified} query={query} />}
-    </DetailQueryState>
+    <SummaryQueryState query={query} summary={query.data ?? cachedSummary}>
+      {(summary) => <ClassifiedDetail summary={summary} query={query} />}
+    </SummaryQueryState>
   );
 }
 
 interface ClassifiedDetailProps {
-  classified: Classified;
+  summary: ClassifiedOrSummary;
   query: QuerySnapshot<Classified>;
 }
 
-function ClassifiedDetail({ classified, query }: ClassifiedDetailProps): ReactElement {
-  const { id, state, author, category, title, priceText, images, phone, telegram } = classified;
+function ClassifiedDetail({ summary, query }: ClassifiedDetailProps): ReactElement {
+  const { id, category, title } = summary;
+  const classified = query.data;
+  const hasLoadFailed = !classified && query.error !== null;
+  const images = listImages(summary);
   const showPostMenu = usePostMenu();
-  const ownState = useAccount()?.id === author.id ? state : undefined;
-  const contact = { name: author.nickname, phone, telegram, isMasked: false };
+  const ownState = useAccount()?.id === classified?.author.id ? classified?.state : undefined;
+
+  function renderFooter(): ReactNode {
+    if (!classified) return !hasLoadFailed && <PosterContactBarSkeleton />;
+    return ownState ? (
+      <AuthorActionBar state={ownState} />
+    ) : (
+      <PosterContactBar contact={getContact(classified)} />
+    );
+  }
+
+  return (
+    <DetailScreen
+      query={query}
+      title={title}
+      hasArtCover={images.length === 0}
+      cover={
+        <CoverAlbum
+          images={images}
+          isPartial={!classified}
+          fallback={<ArtCover source={CATEGORIES[category].art} variantKey={id} />}
+        />
+      }
+      headerActions={
+        classified && [
+          {
+            icon: 'ellipsis-horizontal',
+            label: '更多',
+            onPress: () =>
+              showPostMenu({ id, title, author: classified.author, ownState, onHidden: closeScreen }),
+          },
+        ]
+      }
+      footer={renderFooter()}
+    >
+      <SummaryCard summary={summary} />
+      <PostStatusNotice state={classified?.state} />
+      {!hasLoadFailed && <SafetyNotice category={category} />}
+      {category === 'job' && (
+        <ListCard>
+          <JobFactRow icon="business-outline" label="招聘单位" value={summary.employer} />
+          {!hasLoadFailed && (
+            <JobFactRow icon="location-outline" label="工作地点" value={classified?.workplace} />
+          )}
+        </ListCard>
+      )}
+      {classified ? <ClassifiedSections classified={classified} /> : <QueryFallback query={query} />}
+    </DetailScreen>
+  );
+}
+
+function ClassifiedSections({ classified }: { classified: Classified }): ReactElement {
+  const { id, author, category, title, body, priceText, images } = classified;
   useRecordVisit({
     type: 'classified',
     id,
@@ -70,56 +132,32 @@ function ClassifiedDetail({ classified, query }: ClassifiedDetailProps): ReactEl
   });
 
   return (
-    <DetailScreen
-      query={query}
-      title={title}
-      hasArtCover={images.length === 0}
-      cover={
-        <CoverAlbum
-          images={images}
-          fallback={<ArtCover source={CATEGORIES[category].art} variantKey={id} />}
-        />
-      }
-      headerActions={[
-        {
-          icon: 'ellipsis-horizontal',
-          label: '更多',
-          onPress: () => showPostMenu({ id, title, author, ownState, onHidden: closeScreen }),
-        },
-      ]}
-      footer={ownState ? <AuthorActionBar state={ownState} /> : <PosterContactBar contact={contact} />}
-    >
-      <SummaryCard classified={classified} />
-      <PostStatusNotice state={state} />
-      {category === 'job' ? (
-        <JobFacts classified={classified} />
-      ) : (
-        <Notice tone="warning" icon="shield-checkmark">
-          约在公共场所验货，不要提前转账。
-        </Notice>
-      )}
+    <>
       <SectionCard title={CATEGORIES[category].bodyLabel}>
         <Text selectable color="foreground-secondary">
-          {classified.body}
+          {body}
         </Text>
       </SectionCard>
-      <PosterContactCard contact={contact} />
-    </DetailScreen>
+      <PosterContactCard contact={getContact(classified)} />
+    </>
   );
 }
 
-function SummaryCard({
-  classified: { state, category, city, title, priceText },
-}: {
-  classified: Classified;
-}): ReactElement {
+function listImages(summary: ClassifiedOrSummary): Schemas['Image'][] {
+  if ('images' in summary) return summary.images;
+  return summary.cover ? [summary.cover] : [];
+}
+
+function getContact({ author, phone, telegram }: Classified): PosterContact {
+  return { name: author.nickname, phone, telegram, isMasked: false };
+}
+
+function SummaryCard({ summary }: { summary: ClassifiedOrSummary }): ReactElement {
+  const { category, city, title, priceText } = summary;
   const cityName = useCatalog().findCity(city)?.name;
   const nowMs = useNowMs();
-  const { approvedAt, expiresAt } = state;
-  const validityLabels =
-    approvedAt && expiresAt
-      ? [`${formatRelativeTime(approvedAt, nowMs)}发布`, `${formatDate(expiresAt, nowMs)}到期`]
-      : [];
+  const { approvedAt, expiresAt }: Partial<Schemas['PostState']> =
+    'state' in summary ? summary.state : summary;
 
   return (
     <Card className="gap-1.5">
@@ -131,26 +169,29 @@ function SummaryCard({
         {title}
       </Text>
       <Text variant="caption" color="foreground-muted">
-        {joinLabels(cityName, ...validityLabels)}
+        {joinLabels(
+          cityName,
+          approvedAt && `${formatRelativeTime(approvedAt, nowMs)}发布`,
+          expiresAt && `${formatDate(expiresAt, nowMs)}到期`,
+        )}
       </Text>
     </Card>
   );
 }
 
-function JobFacts({ classified }: { classified: Classified }): ReactElement {
-  return (
-    <>
-      <Notice tone="danger" icon="warning" title="警惕虚假招聘">
-        先核实单位和地址，白天结伴去面试，并告诉亲友去向。凡是收费、扣押护照、限制外出，或许诺高薪、包机票却说不清工作内容的，请立即拒绝并举报。
-      </Notice>
-      <ListCard>
-        <JobFactRow icon="business-outline" label="招聘单位" value={classified.employer} />
-        <JobFactRow icon="location-outline" label="工作地点" value={classified.workplace} />
-      </ListCard>
-    </>
+function SafetyNotice({ category }: Pick<Classified, 'category'>): ReactElement {
+  return category === 'job' ? (
+    <Notice tone="danger" icon="warning" title="警惕虚假招聘">
+      先核实单位和地址，白天结伴去面试，并告诉亲友去向。凡是收费、扣押护照、限制外出，或许诺高薪、包机票却说不清工作内容的，请立即拒绝并举报。
+    </Notice>
+  ) : (
+    <Notice tone="warning" icon="shield-checkmark">
+      约在公共场所验货，不要提前转账。
+    </Notice>
   );
 }
 
+/** Every job has both facts, so `value` is absent only until the detail has loaded. */
 function JobFactRow({ icon, label, value }: { icon: IconName; label: string; value?: string }): ReactElement {
   return (
     <InfoRow
@@ -161,7 +202,7 @@ function JobFactRow({ icon, label, value }: { icon: IconName; label: string; val
         </Text>
       }
     >
-      <Text selectable>{value}</Text>
+      {value ? <Text selectable>{value}</Text> : <Skeleton className="h-3.5 w-3/5" />}
     </InfoRow>
   );
 }

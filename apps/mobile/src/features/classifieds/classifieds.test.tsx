@@ -4,6 +4,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage } from '@test/builders';
+import { stallRequest } from '@test/fake-api';
 import { buildPostState } from '@test/posts';
 import { advanceTime, pressControl, readTexts, TestApp } from '@test/render-app';
 
@@ -31,7 +32,8 @@ beforeEach(() => {
 
 describe('list', () => {
   beforeEach(() => {
-    const summary = { ...BICYCLE, excerpt: BICYCLE.body, approvedAt: STATE.submittedAt };
+    const { id, category, city, title, body } = BICYCLE;
+    const summary = { id, category, city, title, excerpt: body, approvedAt: STATE.submittedAt };
     app.api.on('GET /classifieds', ({ query }) => buildPage(query.has('city') ? [] : [summary]));
   });
 
@@ -61,6 +63,16 @@ describe('list', () => {
     await pressControl('查看全部城市');
 
     expect(await screen.findByText('折叠自行车')).toBeOnTheScreen();
+  });
+
+  it('opens a detail from the list row before it has loaded', async () => {
+    app.api.on(`GET /classifieds/${ID}`, stallRequest);
+    await app.launch('/classifieds');
+    await pressControl('查看全部城市');
+
+    await pressControl(/折叠自行车/);
+
+    expect(screen.getByRole('heading', { name: '折叠自行车' })).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,8 @@
 import type { operations, Schemas } from '@jianlin/api-schema';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
+import { findListedItem } from '@/services/cached-items';
 import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient } from '@/services/services-context';
@@ -16,6 +17,10 @@ export function useClassifiedListQuery(filters: ClassifiedFilters): PagedQuery<S
     fetchPage: (cursor, signal) =>
       api.GET('/classifieds', { params: { query: { ...filters, cursor } }, signal }),
   });
+}
+
+export function useCachedClassifiedSummary(id: string): Schemas['ClassifiedSummary'] | undefined {
+  return findListedItem(useQueryClient(), ['classifieds', 'list'], id);
 }
 
 export function useClassifiedQuery(id: string): UseQueryResult<Schemas['Classified']> {

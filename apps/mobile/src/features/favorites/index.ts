@@ -1,4 +1,4 @@
 export { FavoriteButton } from './FavoriteButton';
-export { useFavoritesQuery } from './queries';
+export { findFavorite, useFavoritesQuery } from './queries';
 export { useVisitorFavoritesMerge } from './use-visitor-favorites-merge';
 export { useVisitorFavorites } from './visitor-favorites.store';

@@ -1,5 +1,6 @@
 import type { Schemas } from '@jianlin/api-schema';
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -14,6 +15,7 @@ import { useApiClient } from '@/services/services-context';
 import { useIsSignedIn } from '@/store/session.store';
 
 import { applyFavoriteChange, type Favorite, type FavoriteTarget, getTargetId } from './favorite';
+import { useVisitorFavoritesStore } from './visitor-favorites.store';
 
 const FAVORITES_QUERY_KEY = ['favorites'];
 
@@ -25,6 +27,14 @@ export function useFavoritesQuery(): UseQueryResult<Favorite[]> {
     queryFn: async ({ signal }) => (await readData(api.GET('/me/favorites', { signal }))).items,
     enabled: useIsSignedIn(),
   });
+}
+
+/** Finds a member's or a visitor's favorite, without a request or a subscription. */
+export function findFavorite(queryClient: QueryClient, targetId: string): Favorite | undefined {
+  const favorites =
+    queryClient.getQueryData<Favorite[]>(FAVORITES_QUERY_KEY) ??
+    useVisitorFavoritesStore.getState().favorites;
+  return favorites.find((favorite) => favorite.targetId === targetId);
 }
 
 /** Its variable is whether `target` should be a favorite. */

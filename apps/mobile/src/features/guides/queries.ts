@@ -9,7 +9,9 @@ import {
 } from '@tanstack/react-query';
 
 import { showToast } from '@/design-system';
+import { findFavorite } from '@/features/favorites';
 import { readData } from '@/services/api-client';
+import { findListedItem } from '@/services/cached-items';
 import { getErrorMessage } from '@/services/error-messages';
 import {
   type PagedQuery,
@@ -34,6 +36,15 @@ export function useGuideListQuery(filters: GuideFilters): PagedQuery<Schemas['Gu
     fetchPage: (cursor, signal) => api.GET('/guides', { params: { query: { ...filters, cursor } }, signal }),
     ...(filters.query && TRANSIENT_QUERY_OPTIONS),
   });
+}
+
+/** The guide as a cached list row or a favorite holds it. */
+export function useCachedGuideSummary(id: string): Schemas['GuideSummary'] | undefined {
+  const queryClient = useQueryClient();
+  return (
+    findListedItem<Schemas['GuideSummary']>(queryClient, ['guides', 'list'], id) ??
+    findFavorite(queryClient, id)?.guide
+  );
 }
 
 /** Stays idle without an `id`. */

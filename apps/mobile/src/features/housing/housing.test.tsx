@@ -1,6 +1,8 @@
+import type { Schemas } from '@jianlin/api-schema';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BKK1, buildPage } from '@test/builders';
+import { stallRequest } from '@test/fake-api';
 import { buildAgencyListing, buildListingSummary, buildUserListing, ONE_BEDROOM_RENTAL } from '@test/housing';
 import { buildPostState } from '@test/posts';
 import { advanceTime, fillField, pressControl, readTexts, TestApp } from '@test/render-app';
@@ -90,11 +92,10 @@ describe('list', () => {
 });
 
 describe('map', () => {
-  it('shows the card of a pressed price pin', async () => {
-    app.api.on('GET /housing/listings/markers', {
-      listings: [buildListingSummary({ location: BKK1 })],
-      clusters: [],
-    });
+  const summary = buildListingSummary({ location: BKK1 });
+
+  beforeEach(async () => {
+    app.api.on('GET /housing/listings/markers', { listings: [summary], clusters: [] });
     await app.launch('/housing/map');
     fireEvent(screen.getByTestId('map'), 'boundsChange', {
       south: 11.5,
@@ -102,7 +103,18 @@ describe('map', () => {
       north: 11.6,
       east: 105,
     });
+  });
 
+  it('opens a detail from the map card before it has loaded', async () => {
+    app.api.on(`GET /housing/agency-listings/${summary.id}`, stallRequest);
+    await pressControl(/^\$480/);
+
+    fireEvent.press(screen.getByTestId('listing-card'));
+
+    expect(await screen.findByTestId('listing-summary')).toHaveTextContent(/万景岗精装一房/);
+  });
+
+  it('shows the card of a pressed price pin', async () => {
     await pressControl(/^\$480/);
 
     expect(screen.getByTestId('listing-card')).toHaveTextContent(/万景岗精装一房/);
@@ -175,6 +187,61 @@ describe('detail', () => {
     await pressControl('分享');
 
     expect(app.integrations.system.shareText).toHaveBeenCalledWith(expect.not.stringMatching(/345|chen_88/));
+  });
+});
+
+describe('detail opened from a row', () => {
+  async function launchList(summary: Schemas['ListingSummary']): Promise<void> {
+    app.api.on(LIST_ROUTE, buildPage([summary]));
+    await app.launch(`/housing?source=${summary.source}`);
+    await screen.findByText(summary.title);
+  }
+
+  it.each([
+    { source: 'agency', path: 'agency-listings' },
+    { source: 'personal', path: 'user-listings' },
+    { source: 'wanted', path: 'user-listings' },
+  ] as const)('shows the $source summary before the detail has loaded', async ({ source, path }) => {
+    const summary = buildListingSummary({ source });
+    app.api.on(`GET /housing/${path}/${summary.id}`, stallRequest);
+    await launchList(summary);
+
+    await pressControl(/万景岗精装一房/);
+
+    expect(screen.getByTestId('listing-summary')).toHaveTextContent(/\$480.*万景岗精装一房/);
+  });
+
+  it('replaces the summary with the not-found state after a 404', async () => {
+    await launchList(buildListingSummary());
+
+    await pressControl(/万景岗精装一房/);
+
+    expect(await screen.findByText('内容已下架')).toBeOnTheScreen();
+    expect(screen.queryByTestId('listing-summary')).toBeNull();
+  });
+
+  describe('while offline', () => {
+    beforeEach(async () => {
+      const listing = buildAgencyListing();
+      app.api.on(`GET /housing/agency-listings/${listing.summary.id}`, listing);
+      await launchList(listing.summary);
+      app.api.isReachable = false;
+      await pressControl(/万景岗精装一房/);
+      await screen.findByText('没有网络连接');
+    });
+
+    it('keeps the summary, without a call button', () => {
+      expect(screen.getByTestId('listing-summary')).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: '拨打电话' })).toBeNull();
+    });
+
+    it('loads the rest on retry', async () => {
+      app.api.isReachable = true;
+
+      await pressControl('重试');
+
+      expect(await screen.findByRole('button', { name: '拨打电话' })).toBeOnTheScreen();
+    });
   });
 });
 

@@ -1,7 +1,8 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
+import { findCachedItem, findListedItem } from '@/services/cached-items';
 import { buildLocationHeader, buildLocationKey } from '@/services/location-request';
 import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
@@ -54,6 +55,19 @@ export function useListingMarkersQuery(
     enabled,
     ...TRANSIENT_QUERY_OPTIONS,
   });
+}
+
+/** The listing as a cached map card or list row holds it. Markers are never persisted, so they come first. */
+export function useCachedListingSummary(id: string): Schemas['ListingSummary'] | undefined {
+  const queryClient = useQueryClient();
+  return (
+    findCachedItem(
+      queryClient,
+      ['housing', 'markers'],
+      id,
+      (markers: Schemas['ListingMarkers']) => markers.listings,
+    ) ?? findListedItem(queryClient, ['housing', 'list'], id)
+  );
 }
 
 export function useAgencyListingQuery(id: string): UseQueryResult<Schemas['AgencyListing']> {

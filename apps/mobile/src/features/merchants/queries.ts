@@ -8,8 +8,9 @@ import {
 } from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
+import { findListedItem } from '@/services/cached-items';
 import { buildLocationHeader, buildLocationKey } from '@/services/location-request';
-import { findListedItem, type PagedQuery, usePagedQuery } from '@/services/paged-query';
+import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient } from '@/services/services-context';
 import { useCityId, useSavedLocation } from '@/store/user-location.store';

@@ -2,7 +2,8 @@ import type { Schemas } from '@jianlin/api-schema';
 import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
-import { findListedItem, type PagedQuery, usePagedQuery } from '@/services/paged-query';
+import { findListedItem } from '@/services/cached-items';
+import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient } from '@/services/services-context';
 

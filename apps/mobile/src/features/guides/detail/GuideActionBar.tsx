@@ -2,7 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
 
 import { requireSignIn } from '@/components';
-import { ActionBar, LabeledIconButton, Text, Touchable } from '@/design-system';
+import { ActionBar, LabeledIconButton, Skeleton, Text, Touchable } from '@/design-system';
 import { FavoriteButton } from '@/features/favorites';
 import { useIntegrations } from '@/integrations';
 
@@ -23,6 +23,17 @@ export function GuideActionBar({ guide }: { guide: Schemas['Guide'] }): ReactEle
       </Touchable>
       <UsefulButton guide={guide} />
       <FavoriteButton target={{ guide }} />
+    </ActionBar>
+  );
+}
+
+/** Reserves the height of a `GuideActionBar` while the guide loads. */
+export function GuideActionBarSkeleton(): ReactElement {
+  return (
+    <ActionBar>
+      <Skeleton className="mr-1 h-11 flex-1" />
+      <Skeleton className="mx-1 h-9 w-9" />
+      <Skeleton className="mx-1 h-9 w-9" />
     </ActionBar>
   );
 }

@@ -1,12 +1,14 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import {
-  DetailQueryState,
   OfflineBanner,
+  QueryFallback,
   type QuerySnapshot,
   ScrollContent,
+  SummaryQueryState,
   TextCardSkeletons,
   usePostMenu,
 } from '@/components';
@@ -15,21 +17,45 @@ import { useAccount } from '@/services/account';
 import { useRecordVisit } from '@/store/history.store';
 
 import { GUIDE_SECTIONS } from '../guide-sections';
-import { useCommentListPrefetch, useGuideQuery } from '../queries';
+import { useCachedGuideSummary, useCommentListPrefetch, useGuideQuery } from '../queries';
 import { CommentThread } from './CommentThread';
-import { GuideActionBar } from './GuideActionBar';
+import { GuideActionBar, GuideActionBarSkeleton } from './GuideActionBar';
 import { GuideArticle } from './GuideArticle';
+import { GuideHeader } from './GuideHeader';
 
 type Guide = Schemas['Guide'];
 
 export function GuideDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGuideQuery(id);
+  const cachedSummary = useCachedGuideSummary(id);
   useCommentListPrefetch(id);
   return (
-    <DetailQueryState query={query} skeleton={<ArticleSkeleton />}>
-      {(guide) => <GuideDetail guide={guide} query={query} />}
-    </DetailQueryState>
+    <SummaryQueryState query={query} summary={query.data ?? cachedSummary} skeleton={<ArticleSkeleton />}>
+      {(guide) =>
+        'state' in guide ? (
+          <GuideDetail guide={guide} query={query} />
+        ) : (
+          <PartialGuideDetail summary={guide} query={query} />
+        )
+      }
+    </SummaryQueryState>
+  );
+}
+
+interface PartialGuideDetailProps {
+  summary: Schemas['GuideSummary'];
+  query: QuerySnapshot<Guide>;
+}
+
+function PartialGuideDetail({ summary, query }: PartialGuideDetailProps): ReactElement {
+  return (
+    <Screen title="" footer={!query.error && <GuideActionBarSkeleton />}>
+      <ScrollContent>
+        <GuideHeader guide={summary} />
+        <QueryFallback query={query} skeleton={<BodySkeleton />} />
+      </ScrollContent>
+    </Screen>
   );
 }
 
@@ -82,8 +108,19 @@ function ArticleSkeleton(): ReactElement {
     <>
       <Skeleton className="h-7 w-4/5" />
       <Skeleton className="h-9 w-2/5" />
-      <Skeleton className="h-4 w-full" />
-      <Skeleton className="h-4 w-3/4" />
+      <BodySkeleton />
+    </>
+  );
+}
+
+function BodySkeleton(): ReactElement {
+  return (
+    <>
+      <View className="gap-3 py-1.5">
+        <Skeleton className="h-4 w-full" />
+        <Skeleton className="h-4 w-full" />
+        <Skeleton className="h-4 w-3/4" />
+      </View>
       <TextCardSkeletons />
     </>
   );

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/utils/time';
 import { buildPage } from '@test/builders';
 import { buildErrorResponse, stallRequest } from '@test/fake-api';
-import { buildGuide, GUIDE_ID } from '@test/guides';
+import { buildGuide, buildGuideSummary, GUIDE_ID } from '@test/guides';
 import { buildPostState } from '@test/posts';
 import { pressControl, TestApp } from '@test/render-app';
 
@@ -34,6 +34,28 @@ it('requests the comments before the guide arrives', async () => {
   await app.launch(GUIDE_URL);
 
   expect(app.api.listCalls(`GET ${GUIDE_URL}/comments`)).toHaveLength(1);
+});
+
+it('opens from the list row before the guide has loaded', async () => {
+  app.api.on('GET /guides', buildPage([buildGuideSummary()])).on(`GET ${GUIDE_URL}`, stallRequest);
+  await app.launch('/guides');
+
+  await pressControl(/签证续签/);
+
+  expect(screen.getByTestId('guide-header')).toHaveTextContent(/签证续签.*柬邻编辑部/);
+});
+
+it('opens from a favorite before the guide has loaded', async () => {
+  const guide = buildGuideSummary();
+  const favorite = { targetType: 'guide', targetId: guide.id, createdAt: guide.updatedAt, guide };
+  app.storeState('visitor-favorites', { favorites: [favorite] });
+  app.api.on(`GET ${GUIDE_URL}`, stallRequest);
+  await app.launch('/favorites');
+  await pressControl('指南 1', 'tab');
+
+  await pressControl(/签证续签/);
+
+  expect(screen.getByTestId('guide-header')).toHaveTextContent(/签证续签/);
 });
 
 it('keeps a checked item after a restart and an edit of the checklist', async () => {

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
-  DetailQueryState,
   DriverCardButton,
   InfoRow,
   MapPreview,
@@ -31,19 +30,16 @@ export function AgencyListingScreen(): ReactElement {
   const query = useAgencyListingQuery(id);
 
   return (
-    <DetailQueryState query={query}>
+    <ListingDetail
+      id={id}
+      query={query}
+      renderFooter={({ agentName, agentPhone }) => (
+        <PosterContactBar contact={{ name: agentName ?? '经纪人', phone: agentPhone, isMasked: false }} />
+      )}
+      onOpenMenu={({ summary }) => showMenu(summary)}
+    >
       {(listing) => (
-        <ListingDetail
-          query={query}
-          listing={listing}
-          images={listing.photos}
-          footer={
-            <PosterContactBar
-              contact={{ name: listing.agentName ?? '经纪人', phone: listing.agentPhone, isMasked: false }}
-            />
-          }
-          onOpenMenu={() => showMenu(listing.summary)}
-        >
+        <>
           {listing.address || listing.buildingName || listing.summary.location ? (
             <LocationCard listing={listing} />
           ) : null}
@@ -57,9 +53,9 @@ export function AgencyListingScreen(): ReactElement {
             <PhoneRow phone={listing.agentPhone} />
           </ListCard>
           <SimilarListings listing={listing.summary} />
-        </ListingDetail>
+        </>
       )}
-    </DetailQueryState>
+    </ListingDetail>
   );
 }
 

@@ -19,7 +19,7 @@ export function ListingSummaryCard({ listing }: { listing: ListingSummary }): Re
   ].filter(({ value }) => value);
 
   return (
-    <Card className="gap-2.5">
+    <Card testID="listing-summary" className="gap-2.5">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
           <PriceLabel variant="display" property={property} />

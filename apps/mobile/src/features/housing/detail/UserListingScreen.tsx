@@ -1,7 +1,8 @@
+import type { Schemas } from '@jianlin/api-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { DetailQueryState, PosterContactBar, PosterContactCard, usePostMenu } from '@/components';
+import { PosterContactBar, PosterContactCard, usePostMenu } from '@/components';
 import { ActionBar, Button, closeScreen, Text } from '@/design-system';
 import { useAccount } from '@/services/account';
 
@@ -25,30 +26,34 @@ export function UserListingScreen(): ReactElement {
     </ActionBar>
   );
 
+  function getOwnState({ author, state }: Schemas['UserListing']): Schemas['PostState'] | undefined {
+    return author.id === account?.id ? state : undefined;
+  }
+
+  function showMenu(listing: Schemas['UserListing']): void {
+    const { summary, author } = listing;
+    showPostMenu({ id, title: summary.title, author, ownState: getOwnState(listing), onHidden: closeScreen });
+  }
+
   return (
-    <DetailQueryState query={query}>
-      {(listing) => {
-        const { summary, images, contact, author, state } = listing;
-        const ownState = author.id === account?.id ? state : undefined;
-        return (
-          <ListingDetail
-            query={query}
-            listing={listing}
-            images={images}
-            footer={ownState ? editBar : <PosterContactBar contact={contact} />}
-            onOpenMenu={() =>
-              showPostMenu({ id, title: summary.title, author, ownState, onHidden: closeScreen })
-            }
-          >
-            <PosterContactCard contact={contact} />
-            <Text
-              variant="caption"
-              color="foreground-muted"
-              className="text-center"
-            >{`由“${author.nickname}”发布，柬邻不参与交易`}</Text>
-          </ListingDetail>
-        );
-      }}
-    </DetailQueryState>
+    <ListingDetail
+      id={id}
+      query={query}
+      renderFooter={(listing) =>
+        getOwnState(listing) ? editBar : <PosterContactBar contact={listing.contact} />
+      }
+      onOpenMenu={showMenu}
+    >
+      {({ contact, author }) => (
+        <>
+          <PosterContactCard contact={contact} />
+          <Text
+            variant="caption"
+            color="foreground-muted"
+            className="text-center"
+          >{`由“${author.nickname}”发布，柬邻不参与交易`}</Text>
+        </>
+      )}
+    </ListingDetail>
   );
 }
