@@ -39,6 +39,16 @@ it("keeps a visitor's favorite across a restart", async () => {
   expect(await screen.findByText('湄江茶餐厅')).toBeOnTheScreen();
 });
 
+it('opens a merchant from its favorite before the detail has loaded', async () => {
+  app.signIn();
+  app.api.on('GET /me/favorites', { items: [favorite] }).on(`GET ${DETAIL_URL}`, stallRequest);
+  await app.launch('/favorites');
+
+  await pressControl(/湄江茶餐厅/);
+
+  expect(screen.getByRole('heading', { name: '湄江茶餐厅' })).toBeOnTheScreen();
+});
+
 it('fills the heart before the server answers', async () => {
   app.signIn();
   app.api.on(`PUT ${FAVORITE_PATH}`, stallRequest);

@@ -7,8 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { findFavorite } from '@/features/favorites';
 import { readData } from '@/services/api-client';
-import { findListedItem } from '@/services/cached-items';
+import { findCachedItem, findListedItem } from '@/services/cached-items';
 import { buildLocationHeader, buildLocationKey } from '@/services/location-request';
 import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
@@ -88,7 +89,7 @@ export function useFirstPageMarkersQuery(
   const api = useApiClient();
   const { key, query, header } = useMerchantRequest(filters);
   return useQuery({
-    queryKey: ['merchants', 'first-page-markers', ...key],
+    queryKey: ['merchants', 'markers', 'first-page', ...key],
     async queryFn({ signal }) {
       const { items } = await readData(api.GET('/merchants', { params: { query, header }, signal }));
       return { merchants: items, clusters: [] };
@@ -98,7 +99,7 @@ export function useFirstPageMarkersQuery(
   });
 }
 
-/** While it loads, `data` is a placeholder built from a cached list row, if there is one. */
+/** While it loads, `data` is a placeholder built from a cached list row, map card or favorite. */
 export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']> {
   const api = useApiClient();
   const queryClient = useQueryClient();
@@ -109,8 +110,18 @@ export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']
   });
 }
 
+function findMerchantSummary(queryClient: QueryClient, id: string): Schemas['MerchantSummary'] | undefined {
+  const selectMerchants = (markers: Schemas['MerchantMarkers']): Schemas['MerchantSummary'][] =>
+    markers.merchants;
+  return (
+    findCachedItem(queryClient, ['merchants', 'markers'], id, selectMerchants) ??
+    findListedItem(queryClient, ['merchants', 'list'], id) ??
+    findFavorite(queryClient, id)?.merchant
+  );
+}
+
 function buildPlaceholderMerchant(queryClient: QueryClient, id: string): Schemas['Merchant'] | undefined {
-  const summary = findListedItem<Schemas['MerchantSummary']>(queryClient, ['merchants', 'list'], id);
+  const summary = findMerchantSummary(queryClient, id);
   return (
     summary && {
       ...summary,

@@ -2,7 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
-import { findListedItem } from '@/services/cached-items';
+import { findCachedItem, findListedItem } from '@/services/cached-items';
 import { type PagedQuery, usePagedQuery } from '@/services/paged-query';
 import { TRANSIENT_QUERY_OPTIONS } from '@/services/query-client';
 import { useApiClient } from '@/services/services-context';
@@ -33,7 +33,7 @@ export function useAttractionMarkersQuery(
   });
 }
 
-/** While it loads, `data` is a placeholder built from a cached list row, if there is one. */
+/** While it loads, `data` is a placeholder built from a cached map card or list row. */
 export function useAttractionQuery(id: string): UseQueryResult<Schemas['Attraction']> {
   const api = useApiClient();
   const queryClient = useQueryClient();
@@ -45,6 +45,10 @@ export function useAttractionQuery(id: string): UseQueryResult<Schemas['Attracti
 }
 
 function buildPlaceholderAttraction(queryClient: QueryClient, id: string): Schemas['Attraction'] | undefined {
-  const summary = findListedItem<Schemas['AttractionSummary']>(queryClient, ['attractions', 'list'], id);
+  const summary =
+    findCachedItem(queryClient, ['attractions', 'markers'], id, (markers: Schemas['AttractionMarkers']) => [
+      ...markers.located,
+      ...markers.unlocated,
+    ]) ?? findListedItem<Schemas['AttractionSummary']>(queryClient, ['attractions', 'list'], id);
   return summary && { ...summary, details: { intro: '', tips: [] }, photos: [] };
 }

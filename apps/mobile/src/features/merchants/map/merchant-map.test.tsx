@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { type Bounds, getBoundsAround, getFittedBounds } from '@/utils/geo';
 import { BKK1, buildMerchant, buildPage } from '@test/builders';
+import { stallRequest } from '@test/fake-api';
 import { fitBoundsMock, panToMock } from '@test/FakeMapView';
 import { advanceTime, pressControl, TestApp } from '@test/render-app';
 
@@ -92,6 +93,19 @@ it('does not centre the selected pin again when it comes back into view', async 
   await moveCamera(getBoundsAround(BKK1, 1), [merchant]);
 
   expect(panToMock).toHaveBeenCalledTimes(1);
+});
+
+it('opens a merchant from its map card before the detail has loaded', async () => {
+  const merchant = buildMerchant({ location: BKK1 });
+  app.api.on('GET /merchants/markers', { merchants: [merchant], clusters: [] });
+  app.api.on(`GET /merchants/${merchant.id}`, stallRequest);
+  await app.launch('/merchants/map');
+  await finishMapLayout();
+  await pressControl('蜀香居火锅');
+
+  fireEvent.press(screen.getByTestId('merchant-card'));
+
+  expect(await screen.findByRole('button', { name: '收藏' })).toBeOnTheScreen();
 });
 
 it('zooms into a cluster', async () => {
