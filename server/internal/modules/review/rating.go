@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"jianlin/server/api"
-	"jianlin/server/internal/platform/database"
 )
 
 // LoadRatings returns the rating of each target that has a visible review. The targets themselves must be visible.
@@ -58,7 +57,7 @@ func (s *Service) queryVisibleStars(ctx context.Context, targetIDs []uuid.UUID) 
 		Scopes(s.posts.VisibleIgnoringParent(ctx)).Where("posts.parent_id IN ?", targetIDs)
 	// OFFSET 0 has the subquery planned alone. Otherwise the two filters count as independent, the row estimate is far
 	// too low, and the planner looks up every author separately.
-	return database.UseGenericPlan(s.db.WithContext(ctx)).Table("reviews").
+	return s.db.WithContext(ctx).Table("reviews").
 		Joins("JOIN (? OFFSET 0) AS posts ON posts.id = reviews.post_id", visiblePosts).Where("reviews.target_id IN ?", targetIDs)
 }
 
