@@ -74,8 +74,9 @@ func (s *Service) readPublicFile(ctx context.Context, id uuid.UUID, variant medi
 	visiblePost := s.db.Model(&post.Post{}).Select("1").Where("posts.id = images.post_id").
 		Scopes(post.VisibleTo(uuid.Nil, s.now()))
 	var count int64
+	// With EXISTS, PostgreSQL may check the visibility of every post to hash their ids.
 	err := database.UseGenericPlan(s.db.WithContext(ctx)).Table("images").
-		Where("id = ? AND (("+visibleOwnerCondition+") OR EXISTS (?))", id, visiblePost).
+		Where("id = ? AND (("+visibleOwnerCondition+") OR (?) IS NOT NULL)", id, visiblePost).
 		Count(&count).Error
 	if err != nil {
 		return nil, fmt.Errorf("check the visibility of image %s: %w", id, err)
