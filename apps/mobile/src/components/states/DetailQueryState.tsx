@@ -36,10 +36,7 @@ interface SummaryQueryStateProps<Summary> extends Omit<DetailQueryStateProps<Sum
   summary: Summary | undefined;
 }
 
-/**
- * A `DetailQueryState` that renders the screen as soon as there is a `summary`. Unlike `placeholderData`, a summary
- * needs no values for the fields that a row lacks, and stays visible after any failure but a 404.
- */
+/** A `DetailQueryState` that renders the screen from `summary`, which stays visible after any failure but a 404. */
 export function SummaryQueryState<Summary>({
   query: { error, dataUpdatedAt, refetch },
   summary,

@@ -1,15 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  DetailQueryState,
-  type DriverCardParams,
-  type QuerySnapshot,
-  ScrollContent,
-  useSystemActions,
-} from '@/components';
+import { DetailQueryState, type DriverCardParams, ScrollContent, useSystemActions } from '@/components';
 import { ActionBar, Button, Icon, IconButton, Notice, Screen, Text } from '@/design-system';
 import { useAgencyListingQuery } from '@/features/housing';
 import { useMerchantQuery } from '@/features/merchants';
@@ -27,14 +20,9 @@ export function DriverCardScreen(): ReactElement {
   return <MerchantDriverCard id={id} />;
 }
 
-/** A placeholder built from a list row has no address. */
-function omitPlaceholder<Data>(query: UseQueryResult<Data>): QuerySnapshot<Data> {
-  return { ...query, data: query.isPlaceholderData ? undefined : query.data };
-}
-
 function MerchantDriverCard({ id }: { id: string }): ReactElement {
   return (
-    <DetailQueryState query={omitPlaceholder(useMerchantQuery(id))}>
+    <DetailQueryState query={useMerchantQuery(id)}>
       {(merchant) => (
         <DriverCard destination={{ ...merchant, phone: merchant.phones[0] }} callLabel="请商家指路" />
       )}
@@ -44,7 +32,7 @@ function MerchantDriverCard({ id }: { id: string }): ReactElement {
 
 function AttractionDriverCard({ id }: { id: string }): ReactElement {
   return (
-    <DetailQueryState query={omitPlaceholder(useAttractionQuery(id))}>
+    <DetailQueryState query={useAttractionQuery(id)}>
       {({ name, city, location, details }) => (
         <DriverCard destination={{ ...details, name, location, cityId: city }} />
       )}
@@ -54,7 +42,7 @@ function AttractionDriverCard({ id }: { id: string }): ReactElement {
 
 function ListingDriverCard({ id }: { id: string }): ReactElement {
   return (
-    <DetailQueryState query={omitPlaceholder(useAgencyListingQuery(id))}>
+    <DetailQueryState query={useAgencyListingQuery(id)}>
       {({ summary: { property, location }, buildingName = '', address, agentPhone }) => (
         <DriverCard
           destination={{ name: buildingName, address, location, areaId: property.areaId, phone: agentPhone }}

@@ -19,7 +19,7 @@ it('loads with two requests for a visitor', async () => {
   expect(app.api.calls.map((call) => call.route).sort()).toEqual(['GET /catalog', 'GET /merchants']);
 });
 
-it('loads with two requests for a member, and waits for neither the account nor the unread count', async () => {
+it('waits for only two of the four requests of a member', async () => {
   app.storeSessionToken();
   app.api.on('GET /me/account', stallRequest).on('GET /me/notifications/unread-count', stallRequest);
 

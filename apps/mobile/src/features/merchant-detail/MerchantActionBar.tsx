@@ -1,4 +1,3 @@
-import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
 
 import { useStartNavigation, useSystemActions } from '@/components';
@@ -7,10 +6,12 @@ import { FavoriteButton } from '@/features/favorites';
 import { WriteReviewButton } from '@/features/reviews';
 import { formatPhone } from '@/utils/phone';
 
-export function MerchantActionBar({ merchant }: { merchant: Schemas['Merchant'] }): ReactElement {
+import type { PartialMerchant } from './partial-merchant';
+
+export function MerchantActionBar({ merchant }: { merchant: PartialMerchant }): ReactElement {
   const { callPhone, copyText } = useSystemActions();
   const startNavigation = useStartNavigation();
-  const { name, location, address, phones } = merchant;
+  const { name, location, address, phones = [] } = merchant;
 
   function callMerchant(): void {
     const actions = phones.map((phone) => ({

@@ -1,19 +1,20 @@
 import type { Schemas } from '@jianlin/api-schema';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
   CoverAlbum,
-  DetailQueryState,
   DetailScreen,
   openReport,
   PhotoGrid,
+  QueryFallback,
+  type QuerySnapshot,
+  SummaryQueryState,
   TextCardSkeletons,
   useSystemActions,
 } from '@/components';
-import { SectionCard, SkeletonGroup, Text, TextButton } from '@/design-system';
-import { MerchantArtCover, useMerchantQuery } from '@/features/merchants';
+import { SectionCard, Text, TextButton } from '@/design-system';
+import { MerchantArtCover, useCachedMerchantSummary, useMerchantQuery } from '@/features/merchants';
 import { ReviewSection, useRefreshReviews } from '@/features/reviews';
 import { OwnershipCard } from '@/features/shops';
 import { useCatalog } from '@/services/catalog';
@@ -31,55 +32,81 @@ type Merchant = Schemas['Merchant'];
 export function MerchantDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useMerchantQuery(id);
+  const cachedSummary = useCachedMerchantSummary(id);
   return (
-    <DetailQueryState query={query}>
-      {(merchant) => <MerchantDetail merchant={merchant} query={query} />}
-    </DetailQueryState>
+    <SummaryQueryState query={query} summary={query.data ?? cachedSummary}>
+      {(summary) => <MerchantDetail summary={summary} query={query} />}
+    </SummaryQueryState>
   );
 }
 
-function MerchantDetail({
-  merchant,
-  query,
-}: {
-  merchant: Merchant;
-  query: UseQueryResult<Merchant>;
-}): ReactElement {
+interface MerchantDetailProps {
+  summary: Schemas['MerchantSummary'];
+  query: QuerySnapshot<Merchant>;
+}
+
+function MerchantDetail({ summary, query }: MerchantDetailProps): ReactElement {
+  const { id, name, cover, categoryId, areaId } = summary;
+  const merchant = query.data;
+  const hasLoadFailed = !merchant && query.error !== null;
   const catalog = useCatalog();
-  const refreshReviews = useRefreshReviews(merchant.id);
+  const refreshReviews = useRefreshReviews(id);
   const { shareText } = useSystemActions();
-  const { cover, ambienceImages, menuImages, intro } = merchant;
-  const subtitle = joinLabels(
-    catalog.findCategory(merchant.categoryId)?.name,
-    catalog.findArea(merchant.areaId)?.name,
-  );
-  useRecordVisit({ type: 'merchant', id: merchant.id, title: merchant.name, subtitle, image: cover });
+  const ambienceImages = merchant?.ambienceImages ?? [];
+  const subtitle = joinLabels(catalog.findCategory(categoryId)?.name, catalog.findArea(areaId)?.name);
+  useRecordVisit({ type: 'merchant', id, title: name, subtitle, image: cover });
 
   return (
     <DetailScreen
       query={query}
-      title={merchant.name}
+      title={name}
       hasArtCover={!cover && ambienceImages.length === 0}
       cover={
         <CoverAlbum
           images={cover ? [cover, ...ambienceImages] : ambienceImages}
-          fallback={<MerchantArtCover merchant={merchant} />}
+          isPartial={!merchant}
+          fallback={<MerchantArtCover merchant={summary} />}
         />
       }
-      headerActions={[
-        { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(merchant, catalog)) },
-      ]}
-      footer={<MerchantActionBar merchant={merchant} />}
+      headerActions={
+        merchant && [
+          {
+            icon: 'share-outline',
+            label: '分享',
+            onPress: () => shareText(buildShareText(merchant, catalog)),
+          },
+        ]
+      }
+      footer={<MerchantActionBar merchant={summary} />}
       onRefresh={refreshReviews}
     >
-      <MerchantSummaryCard merchant={merchant} />
-      {query.isPlaceholderData ? (
-        <SkeletonGroup>
-          <TextCardSkeletons count={2} />
-        </SkeletonGroup>
+      <MerchantSummaryCard merchant={summary} />
+      {merchant ? (
+        <MerchantSections merchant={merchant} />
       ) : (
-        <MerchantContactCard merchant={merchant} />
+        <QueryFallback query={query} skeleton={<TextCardSkeletons count={2} />} />
       )}
+      {!hasLoadFailed && <ReviewSection targetType="merchant" targetId={id} />}
+      {merchant && (
+        <>
+          <OwnershipCard merchant={merchant} />
+          <TextButton
+            icon="flag-outline"
+            label="举报"
+            className="self-center px-4"
+            onPress={() => openReport({ targetType: 'merchant', targetId: id, title: name })}
+          />
+        </>
+      )}
+    </DetailScreen>
+  );
+}
+
+function MerchantSections({ merchant }: { merchant: Merchant }): ReactElement {
+  const { ambienceImages, menuImages, intro } = merchant;
+  return (
+    <>
+      <MerchantContactCard merchant={merchant} />
       {merchant.products.length > 0 && <ProductsCard merchant={merchant} />}
       {intro ? (
         <SectionCard title="商家简介">
@@ -98,14 +125,6 @@ function MerchantDetail({
           <PhotoGrid images={menuImages} label="菜单" />
         </SectionCard>
       )}
-      <ReviewSection targetType="merchant" targetId={merchant.id} />
-      {!query.isPlaceholderData && <OwnershipCard merchant={merchant} />}
-      <TextButton
-        icon="flag-outline"
-        label="举报"
-        className="self-center px-4"
-        onPress={() => openReport({ targetType: 'merchant', targetId: merchant.id, title: merchant.name })}
-      />
-    </DetailScreen>
+    </>
   );
 }

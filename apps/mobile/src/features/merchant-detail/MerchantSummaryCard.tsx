@@ -1,4 +1,3 @@
-import type { Schemas } from '@jianlin/api-schema';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,9 +8,11 @@ import { openReviewList } from '@/features/reviews';
 import { useCatalog } from '@/services/catalog';
 import { countCharacters, joinLabels } from '@/utils/text';
 
+import type { PartialMerchant } from './partial-merchant';
+
 const MAX_TAG_LENGTH = 12;
 
-export function MerchantSummaryCard({ merchant }: { merchant: Schemas['Merchant'] }): ReactElement {
+export function MerchantSummaryCard({ merchant }: { merchant: PartialMerchant }): ReactElement {
   const catalog = useCatalog();
   const otherNames = joinLabels(
     ...[merchant.englishName, merchant.khmerName].filter((name) => name !== merchant.name),

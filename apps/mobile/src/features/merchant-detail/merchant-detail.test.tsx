@@ -40,6 +40,18 @@ it('opens from the list row before the detail has loaded', async () => {
   expect(screen.getByRole('heading', { name: '蜀香居火锅' })).toBeOnTheScreen();
 });
 
+it('offers navigation from the list row while offline', async () => {
+  app.api.on('GET /merchants', buildPage([buildMerchant({ location: { lat: 11.55, lng: 104.92 } })]));
+  await app.launch();
+  await screen.findByText('蜀香居火锅');
+  app.api.isReachable = false;
+
+  await pressControl(/蜀香居火锅/);
+  await screen.findByText('没有网络连接');
+
+  expect(screen.getByRole('button', { name: '导航' })).toBeOnTheScreen();
+});
+
 it('says that a removed merchant is gone', async () => {
   await app.launch(`/merchants/${buildMerchant().id}`);
 

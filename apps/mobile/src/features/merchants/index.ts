@@ -8,4 +8,9 @@ export { MerchantArtCover, MerchantCard, RecommendedBadge } from './MerchantCard
 export { MerchantList } from './MerchantList';
 export { MerchantListScreen } from './MerchantListScreen';
 export { ProductTile } from './ProductTile';
-export { type MerchantListParams, useMerchantListQuery, useMerchantQuery } from './queries';
+export {
+  type MerchantListParams,
+  useCachedMerchantSummary,
+  useMerchantListQuery,
+  useMerchantQuery,
+} from './queries';

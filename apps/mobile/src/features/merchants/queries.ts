@@ -1,11 +1,5 @@
 import type { operations, Schemas } from '@jianlin/api-schema';
-import {
-  keepPreviousData,
-  type QueryClient,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { findFavorite } from '@/features/favorites';
 import { readData } from '@/services/api-client';
@@ -99,37 +93,25 @@ export function useFirstPageMarkersQuery(
   });
 }
 
-/** While it loads, `data` is a placeholder built from a cached list row, map card or favorite. */
 export function useMerchantQuery(id: string): UseQueryResult<Schemas['Merchant']> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useQuery<Schemas['Merchant']>({
+  return useQuery({
     queryKey: ['merchants', 'detail', id],
     queryFn: ({ signal }) => readData(api.GET('/merchants/{id}', { params: { path: { id } }, signal })),
-    placeholderData: () => buildPlaceholderMerchant(queryClient, id),
   });
 }
 
-function findMerchantSummary(queryClient: QueryClient, id: string): Schemas['MerchantSummary'] | undefined {
-  const selectMerchants = (markers: Schemas['MerchantMarkers']): Schemas['MerchantSummary'][] =>
-    markers.merchants;
+/** The merchant as a cached map card, list row or favorite holds it. */
+export function useCachedMerchantSummary(id: string): Schemas['MerchantSummary'] | undefined {
+  const queryClient = useQueryClient();
   return (
-    findCachedItem(queryClient, ['merchants', 'markers'], id, selectMerchants) ??
+    findCachedItem(
+      queryClient,
+      ['merchants', 'markers'],
+      id,
+      (markers: Schemas['MerchantMarkers']) => markers.merchants,
+    ) ??
     findListedItem(queryClient, ['merchants', 'list'], id) ??
     findFavorite(queryClient, id)?.merchant
-  );
-}
-
-function buildPlaceholderMerchant(queryClient: QueryClient, id: string): Schemas['Merchant'] | undefined {
-  const summary = findMerchantSummary(queryClient, id);
-  return (
-    summary && {
-      ...summary,
-      phones: [],
-      ambienceImages: [],
-      menuImages: [],
-      products: [],
-      ownership: 'other',
-    }
   );
 }

@@ -1,5 +1,5 @@
 import type { Schemas } from '@jianlin/api-schema';
-import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { readData } from '@/services/api-client';
 import { findCachedItem, findListedItem } from '@/services/cached-items';
@@ -33,22 +33,21 @@ export function useAttractionMarkersQuery(
   });
 }
 
-/** While it loads, `data` is a placeholder built from a cached map card or list row. */
 export function useAttractionQuery(id: string): UseQueryResult<Schemas['Attraction']> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useQuery<Schemas['Attraction']>({
+  return useQuery({
     queryKey: ['attractions', 'detail', id],
     queryFn: ({ signal }) => readData(api.GET('/attractions/{id}', { params: { path: { id } }, signal })),
-    placeholderData: () => buildPlaceholderAttraction(queryClient, id),
   });
 }
 
-function buildPlaceholderAttraction(queryClient: QueryClient, id: string): Schemas['Attraction'] | undefined {
-  const summary =
+/** The attraction as a cached map card or list row holds it. */
+export function useCachedAttractionSummary(id: string): Schemas['AttractionSummary'] | undefined {
+  const queryClient = useQueryClient();
+  return (
     findCachedItem(queryClient, ['attractions', 'markers'], id, (markers: Schemas['AttractionMarkers']) => [
       ...markers.located,
       ...markers.unlocated,
-    ]) ?? findListedItem<Schemas['AttractionSummary']>(queryClient, ['attractions', 'list'], id);
-  return summary && { ...summary, details: { intro: '', tips: [] }, photos: [] };
+    ]) ?? findListedItem(queryClient, ['attractions', 'list'], id)
+  );
 }

@@ -1,26 +1,26 @@
 import type { Schemas } from '@jianlin/api-schema';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
   buildNavigationUrls,
   CoverAlbum,
-  DetailQueryState,
   DetailScreen,
   openReport,
-  TextCardSkeletons,
+  QueryFallback,
+  type QuerySnapshot,
+  SummaryQueryState,
   useStartNavigation,
   useSystemActions,
 } from '@/components';
-import { ActionBar, Button, LabeledIconButton, SkeletonGroup } from '@/design-system';
+import { ActionBar, Button, LabeledIconButton } from '@/design-system';
 import { ReviewSection, useRefreshReviews, WriteReviewButton } from '@/features/reviews';
 import { useCatalog } from '@/services/catalog';
 import { useRecordVisit } from '@/store/history.store';
 import { joinLabels } from '@/utils/text';
 
 import { DrawnCover } from '../AttractionCover';
-import { useAttractionQuery } from '../queries';
+import { useAttractionQuery, useCachedAttractionSummary } from '../queries';
 import { AttractionFactsCard } from './AttractionFactsCard';
 import { AttractionArticle, AttractionCredits, AttractionSummaryCard } from './AttractionSections';
 import { NearbyAttractions } from './NearbyAttractions';
@@ -30,21 +30,24 @@ type Attraction = Schemas['Attraction'];
 export function AttractionDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useAttractionQuery(id);
+  const cachedSummary = useCachedAttractionSummary(id);
   return (
-    <DetailQueryState query={query}>
-      {(attraction) => <AttractionDetail attraction={attraction} query={query} />}
-    </DetailQueryState>
+    <SummaryQueryState query={query} summary={query.data ?? cachedSummary}>
+      {(summary) => <AttractionDetail summary={summary} query={query} />}
+    </SummaryQueryState>
   );
 }
 
 interface AttractionDetailProps {
-  attraction: Attraction;
-  query: UseQueryResult<Attraction>;
+  summary: Schemas['AttractionSummary'];
+  query: QuerySnapshot<Attraction>;
 }
 
-function AttractionDetail({ attraction, query }: AttractionDetailProps): ReactElement {
-  const { id, name, tags, cover, photos } = attraction;
-  const city = useCatalog().findCity(attraction.city);
+function AttractionDetail({ summary, query }: AttractionDetailProps): ReactElement {
+  const { id, name, tags, cover } = summary;
+  const attraction = query.data;
+  const images = attraction?.photos.map((photo) => photo.image) ?? (cover ? [cover] : []);
+  const city = useCatalog().findCity(summary.city);
   const refreshReviews = useRefreshReviews(id);
   const { shareText } = useSystemActions();
   useRecordVisit({
@@ -60,23 +63,18 @@ function AttractionDetail({ attraction, query }: AttractionDetailProps): ReactEl
       query={query}
       title={name}
       cover={
-        <CoverAlbum
-          images={photos.map((photo) => photo.image)}
-          fallback={<DrawnCover attraction={attraction} />}
-        />
+        <CoverAlbum images={images} isPartial={!attraction} fallback={<DrawnCover attraction={summary} />} />
       }
-      headerActions={[
-        { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(attraction)) },
-      ]}
-      footer={<AttractionActionBar attraction={attraction} />}
+      headerActions={
+        attraction && [
+          { icon: 'share-outline', label: '分享', onPress: () => shareText(buildShareText(attraction)) },
+        ]
+      }
+      footer={<AttractionActionBar summary={summary} englishName={attraction?.details.englishName} />}
       onRefresh={refreshReviews}
     >
-      <AttractionSummaryCard attraction={attraction} />
-      {query.isPlaceholderData ? (
-        <SkeletonGroup>
-          <TextCardSkeletons />
-        </SkeletonGroup>
-      ) : (
+      <AttractionSummaryCard attraction={summary} details={attraction?.details} />
+      {attraction ? (
         <>
           <AttractionFactsCard attraction={attraction} />
           <AttractionArticle attraction={attraction} />
@@ -84,13 +82,20 @@ function AttractionDetail({ attraction, query }: AttractionDetailProps): ReactEl
           <NearbyAttractions attraction={attraction} />
           <AttractionCredits attraction={attraction} />
         </>
+      ) : (
+        <QueryFallback query={query} />
       )}
     </DetailScreen>
   );
 }
 
-function AttractionActionBar({ attraction }: { attraction: Attraction }): ReactElement {
-  const { id, name, location, details } = attraction;
+interface AttractionActionBarProps {
+  summary: Schemas['AttractionSummary'];
+  englishName: string | undefined;
+}
+
+function AttractionActionBar({ summary, englishName }: AttractionActionBarProps): ReactElement {
+  const { id, name, location } = summary;
   const { copyText } = useSystemActions();
   const startNavigation = useStartNavigation();
   return (
@@ -113,7 +118,7 @@ function AttractionActionBar({ attraction }: { attraction: Attraction }): ReactE
           variant="secondary"
           icon="copy-outline"
           label="复制名称"
-          onPress={() => copyText(details.englishName ?? name, '已复制，可以到地图或叫车软件里搜索')}
+          onPress={() => copyText(englishName ?? name, '已复制，可以到地图或叫车软件里搜索')}
           className="ml-1 flex-1"
         />
       )}

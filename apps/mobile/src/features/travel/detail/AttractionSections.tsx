@@ -11,9 +11,14 @@ interface SectionProps {
   attraction: Schemas['Attraction'];
 }
 
-export function AttractionSummaryCard({ attraction }: SectionProps): ReactElement {
+interface AttractionSummaryCardProps {
+  attraction: Schemas['AttractionSummary'];
+  details: Schemas['AttractionDetails'] | undefined;
+}
+
+export function AttractionSummaryCard({ attraction, details }: AttractionSummaryCardProps): ReactElement {
   const city = useCatalog().findCity(attraction.city);
-  const otherNames = joinLabels(attraction.details.englishName, attraction.details.khmerName);
+  const otherNames = joinLabels(details?.englishName, details?.khmerName);
   return (
     <Card className="gap-1.5">
       <View>
