@@ -194,7 +194,7 @@ func TestNewSMTPSenderNamesInvalidVariable(t *testing.T) {
 	}
 }
 
-func TestUnknownRecipientIsAFinalFailure(t *testing.T) {
+func TestUnknownRecipientIsAPermanentFailure(t *testing.T) {
 	listener := openListener(t)
 	serveSMTP(t, listener)
 
@@ -203,7 +203,7 @@ func TestUnknownRecipientIsAFinalFailure(t *testing.T) {
 	assert.ErrorIs(t, err, mail.ErrRecipientRefused)
 }
 
-func TestWrongPasswordIsNotAFinalFailure(t *testing.T) {
+func TestWrongPasswordIsNotAPermanentFailure(t *testing.T) {
 	listener := openListener(t)
 	serveSMTP(t, listener)
 

@@ -67,7 +67,7 @@ const (
 	mailPasswordReset     MailKind = "password_reset"
 )
 
-// EmailToken is the stored side of a mailed link, and the delivery state of its mail.
+// EmailToken is the database row of a mailed link, and the delivery state of its mail.
 type EmailToken struct {
 	TokenHash []byte
 	Purpose   LinkPurpose

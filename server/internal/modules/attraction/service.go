@@ -86,11 +86,7 @@ func (s *Service) saveAttraction(ctx context.Context, id uuid.UUID, input api.At
 		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeVersion(attraction)); isRetry || err != nil {
 			return err
 		}
-		action := "attraction.update"
-		if storedVersion == contentversion.Absent {
-			action = "attraction.create"
-		}
-		return writeWithAudit(ctx, tx, attraction, action)
+		return writeWithAudit(ctx, tx, attraction, contentversion.BuildSaveAction("attraction", storedVersion))
 	})
 	return attraction, err
 }

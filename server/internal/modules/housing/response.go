@@ -55,8 +55,7 @@ func toAPIUserSummary(listing UserListing) api.ListingSummary {
 		summary.Source = api.ListingSourceWanted
 		summary.Excerpt = new(textlimit.BuildExcerpt(listing.Body, excerptLength))
 	}
-	if len(listing.Images) > 0 {
-		cover := listing.Images[0].ToAPI()
+	if cover := listing.Images.ToAPICover(); cover != nil {
 		summary.Cover = &api.ListingPhoto{URL: cover.URL, ThumbnailURL: cover.ThumbnailURL}
 	}
 	return summary

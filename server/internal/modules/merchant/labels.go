@@ -29,7 +29,7 @@ func (s *Service) FindCategories(ctx context.Context, query searchtext.Query) ([
 	}), nil
 }
 
-func namesPlace(query searchtext.Query) bool {
+func hasLocationLabel(query searchtext.Query) bool {
 	return query.HasLabel(cityLabelPrefix) || query.HasLabel(areaLabelPrefix)
 }
 
@@ -46,7 +46,7 @@ func (t taxonomy) listMatchingCategories(query searchtext.Query) []string {
 
 // isBroad reports whether query may match every merchant of a place or of several categories.
 func (t taxonomy) isBroad(query searchtext.Query) bool {
-	return query.CanMatchByLabels() && (namesPlace(query) || len(t.listMatchingCategories(query)) > 1)
+	return query.CanMatchByLabels() && (hasLocationLabel(query) || len(t.listMatchingCategories(query)) > 1)
 }
 
 func (s *Service) getSearchCatalog(ctx context.Context) (*searchCatalog, error) {

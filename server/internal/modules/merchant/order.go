@@ -91,7 +91,7 @@ func (b listBuilder) orderByRelevance(candidates *gorm.DB) []cursor.Segment[summ
 // matchLabels selects the matches of labelsOnly. Unless it names a place, they are nearly all the merchants of some
 // categories, and an index lists each of those in the default order.
 func (b listBuilder) matchLabels(candidates *gorm.DB, labelsOnly searchtext.Query) *gorm.DB {
-	if namesPlace(labelsOnly) {
+	if hasLocationLabel(labelsOnly) {
 		return labelsOnly.Match(tableName)(candidates)
 	}
 	inCategories := b.taxonomy.matchCategories(candidates, b.taxonomy.listMatchingCategories(b.filter.Query)...)

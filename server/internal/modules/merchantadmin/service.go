@@ -41,11 +41,7 @@ func (s *Service) saveProfile(ctx context.Context, id uuid.UUID, profile api.Sho
 		if isRetry, err := contentversion.CheckSave(baseVersion, storedVersion, computeProfileVersion(target)); isRetry || err != nil {
 			return err
 		}
-		action := "merchant.update"
-		if storedVersion == contentversion.Absent {
-			action = "merchant.create"
-		}
-		return saveAndAudit(ctx, tx, &target, action)
+		return saveAndAudit(ctx, tx, &target, contentversion.BuildSaveAction("merchant", storedVersion))
 	})
 }
 

@@ -41,6 +41,16 @@ func TestApprovalAppliesNicknameChange(t *testing.T) {
 	server.PublishPost(t, change.State)
 
 	assert.Equal(t, "金边小满", member.GetAccount(t).Nickname)
+}
+
+func TestApprovalClosesNicknameChange(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInMember(t)
+	change := apitest.DecodeJSON[api.NicknameChange](t, submitNickname(t, member, "金边小满"))
+
+	server.PublishPost(t, change.State)
+
 	assert.Nil(t, getOpenChange(t, member))
 }
 

@@ -11,7 +11,6 @@ import (
 	"jianlin/server/api"
 	"jianlin/server/internal/modules/audit"
 	"jianlin/server/internal/platform/apierror"
-	"jianlin/server/internal/platform/contentversion"
 	"jianlin/server/internal/platform/database"
 	"jianlin/server/internal/platform/identity"
 )
@@ -84,12 +83,11 @@ func loadRetriedVersion(tx *gorm.DB, submitted Version) (Version, error) {
 	if err := tx.Take(&published, "version = ?", submitted.Number).Error; err != nil {
 		return Version{}, fmt.Errorf("load policy version %d: %w", submitted.Number, err)
 	}
-	_, err := contentversion.CheckSave(new(contentversion.Absent), computeContentVersion(published), computeContentVersion(submitted))
-	return published, err
-}
-
-func computeContentVersion(version Version) string {
-	return contentversion.Compute([]string{version.Agreement, version.PrivacyPolicy, version.ChangeSummary})
+	if published.Agreement != submitted.Agreement || published.PrivacyPolicy != submitted.PrivacyPolicy ||
+		published.ChangeSummary != submitted.ChangeSummary {
+		return Version{}, apierror.Conflict("stale_version", fmt.Sprintf("version %d is published with another text", submitted.Number))
+	}
+	return published, nil
 }
 
 func newStaleVersionError(expected, actual int) error {

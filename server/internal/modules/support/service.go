@@ -50,7 +50,7 @@ func (s *Service) submitFeedback(ctx context.Context, id uuid.UUID, submission a
 	if err := s.limiter.Consume(ctx, feedbackLimit, ratelimit.GetAddressSubject(ctx)); err != nil {
 		return err
 	}
-	// The content is part of the row's id, so a retry after an edit is not mistaken for a repeat.
+	// text and contact determine rowID, so a retry after editing them adds a row. One that changes only the category updates it.
 	rowID := uuid.NewSHA1(id, []byte(text+"\x00"+contact))
 	feedback := Feedback{ID: rowID, Category: submission.Category, Text: text, Contact: contact}
 	if user, isSignedIn := identity.GetUser(ctx); isSignedIn {

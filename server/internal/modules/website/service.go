@@ -59,11 +59,7 @@ func (s *Service) saveWebsite(ctx context.Context, id uuid.UUID, input api.Websi
 		if err := tx.Save(&website).Error; err != nil {
 			return fmt.Errorf("save website %s: %w", id, err)
 		}
-		action := "website.update"
-		if storedVersion == contentversion.Absent {
-			action = "website.create"
-		}
-		return recordAuditEntry(ctx, tx, action, website)
+		return recordAuditEntry(ctx, tx, contentversion.BuildSaveAction("website", storedVersion), website)
 	})
 }
 

@@ -46,3 +46,11 @@ func CheckSave(baseVersion *string, storedVersion, submittedVersion string) (isR
 	}
 	return false, err
 }
+
+// BuildSaveAction returns the audit action of a save over storedVersion, such as website.create or website.update.
+func BuildSaveAction(targetType, storedVersion string) string {
+	if storedVersion == Absent {
+		return targetType + ".create"
+	}
+	return targetType + ".update"
+}

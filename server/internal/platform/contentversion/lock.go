@@ -28,12 +28,10 @@ func LockRecord[Row any](tx *gorm.DB, id uuid.UUID, computeVersion func(Row) str
 	}
 	if result.RowsAffected == 0 {
 		// The step outlives the row, so that a late retry of the creation cannot undo a deletion.
-		version := deleted
-		err := database.RunOnce(tx, "record:"+id.String(), func() error {
-			version = Absent
-			return nil
-		})
-		return row, version, err
+		if isNew, err := database.RecordStep(tx, "record:"+id.String()); err != nil || !isNew {
+			return row, deleted, err
+		}
+		return row, Absent, nil
 	}
 	return row, computeVersion(row), nil
 }
