@@ -58,6 +58,7 @@ export * from './scrolling/PagedSheet';
 export * from './scrolling/ScrollContent';
 export * from './scrolling/use-refreshable-scroll';
 export * from './sign-in/SignInGate';
+export * from './sign-in/open-member-route';
 export * from './sign-in/require-sign-in';
 export * from './states/DetailQueryState';
 export * from './states/OfflineBanner';

@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Notice } from '@/design-system';
-import { useNowMs } from '@/store/clock.store';
+import { useRelativeTime } from '@/store/clock.store';
 import { useIsOffline } from '@/store/connectivity.store';
-import { formatRelativeTime } from '@/utils/time';
 
 interface OfflineBannerProps {
   /** When the content below the banner was fetched. */
@@ -13,7 +12,7 @@ interface OfflineBannerProps {
 
 /** Says how old the cached content is while the app is offline. */
 export function OfflineBanner({ updatedAtMs, className }: OfflineBannerProps): ReactElement {
-  const age = formatRelativeTime(updatedAtMs, useNowMs()).replace('刚刚', '刚才');
+  const age = useRelativeTime(updatedAtMs).replace('刚刚', '刚才');
   const spacedAge = /^\d/.test(age) ? ` ${age}` : age;
   return (
     <OfflineNotice className={className}>

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { PagedList, requireSignIn, SelectFilter, StateView } from '@/components';
+import { PagedList, openMemberRoute, SelectFilter, StateView } from '@/components';
 import { FloatingButton, Notice, Screen, SearchField, TextTabs } from '@/design-system';
 import { toEntryOptions, useCatalog } from '@/services/catalog';
 import { useCityId } from '@/store/user-location.store';
@@ -26,7 +26,7 @@ export function ClassifiedListScreen(): ReactElement {
   const cityOptions = [{ value: undefined, label: '全部城市' }, ...toEntryOptions(cities)];
 
   function openEditor(): void {
-    requireSignIn(() => router.navigate({ pathname: '/classifieds/edit', params: { category } }));
+    openMemberRoute({ pathname: '/classifieds/edit', params: { category } });
   }
 
   return (

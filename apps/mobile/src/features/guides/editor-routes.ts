@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
-
-import { requireSignIn } from '@/components';
+import { openMemberRoute } from '@/components';
 
 import type { GuideSection } from './guide-sections';
 import type { GuideType } from './guide-types';
@@ -9,9 +7,9 @@ import type { GuideType } from './guide-types';
 export type GuidePresets = { type?: GuideType; section?: GuideSection };
 
 export function openGuideEditor(presets: GuidePresets): void {
-  requireSignIn(() => router.navigate({ pathname: '/guides/edit', params: presets }));
+  openMemberRoute({ pathname: '/guides/edit', params: presets });
 }
 
 export function openCommentEditor(guideId: string): void {
-  requireSignIn(() => router.navigate({ pathname: '/guides/comment', params: { guideId } }));
+  openMemberRoute({ pathname: '/guides/comment', params: { guideId } });
 }

@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, requireSignIn } from '@/components';
+import { Avatar, requireSignIn, openMemberRoute } from '@/components';
 import { Icon, LightStatusBar, Text, Touchable } from '@/design-system';
 import { maskIdentifier } from '@/features/account';
 import { UnreadBadge, useUnreadCount } from '@/features/notifications';
 import { useAccount } from '@/services/account';
 import { useIsSignedIn } from '@/store/session.store';
-
-import { openMemberRoute } from './open-member-route';
 
 const AVATAR_SIZE = 56;
 

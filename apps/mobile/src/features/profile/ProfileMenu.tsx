@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openMemberRoute } from '@/components';
 import { ListCard, ListRow } from '@/design-system';
 import { useDevicesQuery } from '@/features/account';
 import { THEME_LABELS } from '@/features/preferences';
 import { useIntegrations } from '@/integrations';
 import { useSettingsStore } from '@/store/settings.store';
-
-import { openMemberRoute } from './open-member-route';
 
 export function ProfileMenu(): ReactElement {
   const { appVersion } = useIntegrations();

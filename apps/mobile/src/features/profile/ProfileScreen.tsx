@@ -6,12 +6,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HeaderBackdrop, OfflineBanner, ScrollContent, type Tile, TileGrid } from '@/components';
+import {
+  HeaderBackdrop,
+  OfflineBanner,
+  ScrollContent,
+  type Tile,
+  TileGrid,
+  openMemberRoute,
+} from '@/components';
 import { Notice } from '@/design-system';
 import { useAccountQuery } from '@/services/account';
 import { useIsSignedIn } from '@/store/session.store';
 
-import { openMemberRoute } from './open-member-route';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileMenu } from './ProfileMenu';
 

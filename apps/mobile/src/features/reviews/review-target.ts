@@ -1,7 +1,7 @@
 import type { Schemas } from '@jianlin/api-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { requireSignIn } from '@/components';
+import { openMemberRoute } from '@/components';
 
 /** A member has one review per target, so the target also identifies the review to edit. */
 export type ReviewTarget = { targetType: Schemas['ReviewTargetType']; targetId: string };
@@ -20,5 +20,5 @@ export function openReviewList(target: ReviewTarget): void {
 }
 
 export function openReviewEditor(target: ReviewTarget): void {
-  requireSignIn(() => router.navigate({ pathname: '/reviews/edit', params: target }));
+  openMemberRoute({ pathname: '/reviews/edit', params: target });
 }

@@ -4,7 +4,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMerchant, buildPage } from '@test/builders';
-import { buildErrorResponse } from '@test/fake-api';
+import { buildErrorResponse, stallRequest } from '@test/fake-api';
 import { buildPostState } from '@test/posts';
 import { fillField, pressControl, TestApp } from '@test/render-app';
 
@@ -108,7 +108,7 @@ describe('review section', () => {
     serveSummary(ONE_REVIEW);
     app.api.on('PUT /me/blocks/member-1', () => {
       app.api.on('GET /reviews', buildPage([]));
-      app.api.on(`GET /merchants/${MERCHANT_ID}`, () => new Promise(() => undefined));
+      app.api.on(`GET /merchants/${MERCHANT_ID}`, stallRequest);
     });
     await app.launch(`/merchants/${MERCHANT_ID}`);
 

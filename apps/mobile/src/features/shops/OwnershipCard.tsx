@@ -2,7 +2,7 @@ import type { Schemas } from '@jianlin/api-schema';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { requireSignIn } from '@/components';
+import { openMemberRoute } from '@/components';
 import { ListCard, ListRow } from '@/design-system';
 
 /** On a merchant's page: offers anyone the claim of an unclaimed shop, and its owner the editor. */
@@ -26,7 +26,7 @@ export function OwnershipCard({
           icon="storefront-outline"
           title="我是店主，认领这家店"
           subtitle="免费更新电话、照片和商品"
-          onPress={() => requireSignIn(() => router.navigate(`/shops/claim?merchantId=${id}`))}
+          onPress={() => openMemberRoute(`/shops/claim?merchantId=${id}`)}
         />
       )}
     </ListCard>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PagedList, QueryFilter, requireSignIn, StateView, TextCardSkeletons } from '@/components';
+import { PagedList, QueryFilter, openMemberRoute, StateView, TextCardSkeletons } from '@/components';
 import { BackButton, FloatingButton, Screen, TextButton, TextTabs } from '@/design-system';
 import { buildRouteParams } from '@/utils/route-params';
 
@@ -78,7 +78,7 @@ export function HousingScreen(): ReactElement {
 }
 
 function openEditor({ source, deal }: ListingFilters): void {
-  requireSignIn(() => router.navigate({ pathname: '/housing/edit', params: { source, deal } }));
+  openMemberRoute({ pathname: '/housing/edit', params: { source, deal } });
 }
 
 function NoListingsView({ filters, onChange }: ListingFilterProps): ReactElement {
