@@ -33,7 +33,7 @@ for (const [name, { listUrl, title }] of Object.entries(ROWS)) {
     );
     await findButton(page, '返回').click();
     await row.click();
-    await page.getByRole('progressbar').waitFor();
+    await page.getByRole('progressbar').first().waitFor();
     await captureScene(page, `partial-${name}`);
 
     await Promise.all(stalledRoutes.map((route) => route.continue()));
